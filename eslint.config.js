@@ -1,0 +1,91 @@
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier';
+import globals from 'globals';
+
+const FIREBASE = { group: ['firebase', 'firebase/*'], message: 'Only src/api talks to Firebase.' };
+const zone = (target, from) => ({ target, from });
+const src = (...folders) => folders.map((folder) => `./mobile/src/${folder}`);
+
+// Node and browsers have these and Hermes does not, so only lint can catch them.
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'crypto', property: 'getRandomValues' },
+  { object: 'crypto', property: 'randomUUID' },
+  ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((entry) => ({ ...entry, message: 'Hermes, the engine on phones, lacks it.' }));
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', '.data/', 'test-results/'] },
+  ...expo,
+  prettier,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-empty': 'error',
+      'no-undef': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/named': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            zone(['./mobile', './backend', './core', './support'], ['./dev', './test']),
+            zone('./core', ['./mobile', './backend', './support']),
+            zone('./backend', ['./mobile', './support']),
+            zone(['./mobile', './support'], './backend'),
+            zone(src('screens', 'components'), src('api')),
+            zone(src('components', 'hooks'), src('screens')),
+            zone(src('store'), src('screens', 'components', 'hooks')),
+            zone(src('api', 'device', 'services', 'utils'), src('screens', 'components', 'hooks', 'store')),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['backend/**', 'dev/**', 'test/**', 'scripts/**', '**/*.config.js'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['mobile/**', 'core/**', 'dev/app/**'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+  },
+  {
+    files: ['mobile/**'],
+    ignores: ['mobile/src/api/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [FIREBASE] }] },
+  },
+  {
+    files: ['mobile/src/screens/**', 'mobile/src/components/**', 'mobile/src/navigation/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Take colours from the theme.',
+        },
+        { selector: 'JSXText[value=/[a-z]{2}/i]', message: 'Take words from the dictionary.' },
+      ],
+    },
+  },
+  {
+    files: ['core/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^(node:|react|expo|firebase)', message: 'Core is pure: no React, Firebase or I/O.' },
+          ],
+        },
+      ],
+    },
+  },
+];
