@@ -1,0 +1,59 @@
+import { isLineal } from '../buildTree.js';
+
+// A route is its last step, which points back along the others, so routes share their beginnings.
+const startAt = (person) => ({ person, move: null, kind: null, previous: null, length: 0, up: 0 });
+
+const extend = (previous, move, { to, kind }) => ({
+  person: to,
+  move,
+  kind,
+  previous,
+  length: previous.length + 1,
+  up: previous.up + (move === 'parents' ? 1 : 0),
+});
+
+/** A route's steps in order, beginning with the person it starts from. */
+export function stepsOf(route) {
+  const steps = [];
+  for (let step = route; step; step = step.previous) steps.push(step);
+  return steps.reverse();
+}
+
+/** The shortest route to each relative that climbs to a common ancestor and then only descends. */
+export function findLinealRoutes(tree, from) {
+  const queue = [startAt(from)];
+  const routes = new Map([[from, queue[0]]]);
+  const climbed = new Set([from]);
+  const take = (route) => {
+    queue.push(route);
+    if (!routes.has(route.person)) routes.set(route.person, route);
+  };
+  for (const route of queue) {
+    if (route.move !== 'children') {
+      for (const link of tree.parents[route.person]) {
+        if (!isLineal(link) || climbed.has(link.to)) continue;
+        climbed.add(link.to);
+        take(extend(route, 'parents', link));
+      }
+    }
+    for (const link of tree.children[route.person]) {
+      if (isLineal(link) && !routes.has(link.to)) take(extend(route, 'children', link));
+    }
+  }
+  return routes;
+}
+
+const MOVES = ['partners', 'parents', 'children'];
+
+/** The shortest route to everyone who is connected at all. */
+export function findShortestRoutes(tree, from) {
+  const routes = new Map([[from, startAt(from)]]);
+  for (const route of routes.values()) {
+    for (const move of MOVES) {
+      for (const link of tree[move][route.person]) {
+        if (!routes.has(link.to)) routes.set(link.to, extend(route, move, link));
+      }
+    }
+  }
+  return routes;
+}
