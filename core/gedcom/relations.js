@@ -1,5 +1,6 @@
 import { coupleKind } from './families.js';
 import { MAX_PARTNERS_IN_FAMILY, refuseIfTooManyLinks } from './limits.js';
+import { pairKey } from './relatives.js';
 
 /** An id that `taken` lacks: the wanted one, or else that one with a number. */
 export function freeId(wanted, taken) {
@@ -82,7 +83,7 @@ export function readRelations(file) {
   }
 
   function addCouple(oneId, otherId, family) {
-    const key = oneId < otherId ? oneId + otherId : otherId + oneId;
+    const key = pairKey(oneId, otherId);
     if (couples.has(key)) couples.get(key).families.push(family);
     else couples.set(key, { relation: add(oneId, otherId, 'spouse', 'married'), families: [family] });
   }
