@@ -8,6 +8,18 @@ const LONGEST_DATE = 120;
 // Nearly every date has this form, and a day that each month has needs no further check.
 const PLAIN_DAY = /^(?:[1-9]|1\d|2[0-8]) [A-Z]{3} [12]\d{3}$/;
 
+const fullYear = (year, ending) => Number(year.slice(0, -ending.length) + ending);
+
+/** 11 FEB 1731/32 dates from when years began in March. The later year is today's. */
+const withModernYear = (whole, month, year, ending) =>
+  fullYear(year, ending) - year === 1 ? month + fullYear(year, ending) : whole;
+
+/** 1462/63 is one year or the other, while 1920/03 is a month. */
+function asYearRange(whole, year, ending) {
+  const last = fullYear(year, ending);
+  return ending > 12 || last - year === 1 ? `between ${year} and ${last}` : whole;
+}
+
 /**
  * A GEDCOM date as a life date, or null. A Julian date stays as written, the way genealogists quote it.
  * Other calendars are not converted.
@@ -23,10 +35,8 @@ export function readGedcomDate(value, dayFirst) {
     .replace(/^(?:CAL|EST)\b/i, 'about')
     .replace(/^FROM\b(?!.* TO )/i, 'after')
     .replace(/^TO\b/i, 'before')
-    // 11 FEB 1731/32 dates from when years began in March. The later year is today's.
-    .replace(/([a-z] +)(\d{3,4})\/(\d{1,4})\b/gi, (whole, lead, year, next) =>
-      String(Number(year) + 1).endsWith(next) ? `${lead}${Number(year) + 1}` : whole,
-    );
+    .replace(/([a-z] +)(\d{3,4})[/-](\d{1,4})\b/gi, withModernYear)
+    .replace(/^(?:ABT +)?(\d{3,4})\/(\d{1,4})$/i, asYearRange);
   // Beside a month, two digits are more often a day or a clipped year than the first century.
   const shortYears = !MONTH_TAGS.some((tag) => words.toUpperCase().includes(tag));
   return parseLifeDate(words, { dayFirst, shortYears }).date ?? null;

@@ -1,32 +1,24 @@
-import { findDayFirst, readGedcomDate } from './dates.js';
 import { readParentKind } from './families.js';
 import { leaveOut } from './leftOut.js';
-import { refuseIfTooLarge } from './limits.js';
 import { childValue, isDenied } from './records.js';
+import { readPhrase } from './text.js';
 
 const NAME_PARTS = new Set(['GIVN', 'SURN', 'SPFX', 'TYPE']);
-const POINTER = /^@[^@\s]+@$/;
-
-// GEDCOM 5 doubles every @, and GEDCOM 7 only one that opens the line.
-const readText = (value, file) =>
-  value
-    .replace(file.version >= 7 ? /^@@/gm : /@@/g, '@')
-    .normalize()
-    .trim();
-
-function readPhrase(value, file) {
-  const isPlain = !/[^ -?A-~]| {2}/.test(value);
-  return isPlain ? value.trim() : readText(value.replace(/[\s\p{Cc}]+/gu, ' '), file);
-}
+const SEXES = { F: 'f', f: 'f', M: 'm', m: 'm' };
 
 /** `Given /Surname/ Suffix`. What follows the surname joins the given name, where `/Yamada/ Taro` puts it. */
 function readName(line, file) {
-  const [before, between, ...after] = line.value.split('/');
-  let given = after.some(Boolean) ? `${before} ${after.join(' ')}` : before;
-  let surname = between ?? '';
-  const [givenPart, surnamePart] = [childValue(line, 'GIVN'), childValue(line, 'SURN')];
+  const { value } = line;
+  const opens = value.indexOf('/');
+  const closes = value.indexOf('/', opens + 1);
+  let given = opens === -1 ? value : value.slice(0, opens);
+  let surname = opens === -1 ? '' : value.slice(opens + 1, closes === -1 ? value.length : closes);
+  if (closes !== -1 && closes < value.length - 1) given += value.slice(closes).replaceAll('/', ' ');
+  const givenPart = childValue(line, 'GIVN');
+  const surnamePart = childValue(line, 'SURN');
+  // Only the parts can hold a name that has a slash in it.
   if (givenPart.includes('/') || !given.trim()) given = givenPart;
-  else if (between === undefined && surnamePart) given = givenPart || given.replace(surnamePart, '');
+  else if (opens === -1 && surnamePart) given = givenPart || given.replace(surnamePart, '');
   if (surnamePart.includes('/') || givenPart.includes('/') || !surname) surname = surnamePart;
   return { givenName: readPhrase(given, file), surname: readPhrase(surname, file) };
 }
@@ -72,14 +64,14 @@ function addParents({ person }, line, kind, file) {
 /** Reads an INDI record. Dates and notes wait for `finishPersons`, as they depend on the rest of the file. */
 export function readIndividual(record, id, file) {
   const person = { id, givenName: '', surname: '', sex: 'u' };
-  const individual = { person, nameLine: null, birthDate: '', deathDate: '', notes: [] };
+  const individual = { person, nameLine: null, birthDate: '', deathDate: '', notes: [], familiesAsChild: 0 };
   for (const line of record.children) {
     switch (line.tag) {
       case 'NAME':
         addName(individual, line, file);
         break;
       case 'SEX':
-        person.sex = /^\s*([fm])/i.exec(line.value)?.[1].toLowerCase() ?? 'u';
+        person.sex = SEXES[line.value.trim()[0]] ?? 'u';
         break;
       case 'BIRT':
         addEvent(individual, line, 'birthDate', 'birthPlace', file);
@@ -119,49 +111,4 @@ export function readIndividual(record, id, file) {
   }
   individual.nameLine = null;
   return individual;
-}
-
-export function finishPersons(file) {
-  const individuals = [...file.individuals.values()];
-  const unusedNotes = new Set(file.sharedNotes.keys());
-  let copiedLength = 0;
-  let dayFirst;
-
-  function readNote(value) {
-    if (!POINTER.test(value)) return readText(value, file);
-    if (!file.sharedNotes.has(value)) file.count('missingNotes');
-    unusedNotes.delete(value);
-    const text = file.sharedNotes.get(value) ?? '';
-    // Each person gets a copy of a shared note, so a small file can stand for a huge one.
-    copiedLength += text.length;
-    refuseIfTooLarge(copiedLength);
-    return readText(text, file);
-  }
-
-  function readDateByFileOrder(value) {
-    if (dayFirst === undefined)
-      dayFirst = findDayFirst(individuals.flatMap((one) => [one.birthDate, one.deathDate]));
-    return readGedcomDate(value, dayFirst);
-  }
-
-  function addDate(individual, field, label, notes) {
-    const value = individual[field];
-    if (!value) return;
-    const date = readGedcomDate(value) ?? readDateByFileOrder(value);
-    if (date) individual.person[field] = date;
-    else {
-      file.count('unreadDates');
-      notes.push(`${label}: ${readPhrase(value, file)}`);
-    }
-  }
-
-  const persons = individuals.map((individual) => {
-    const notes = individual.notes.map(readNote).filter(Boolean);
-    addDate(individual, 'birthDate', 'Born', notes);
-    addDate(individual, 'deathDate', 'Died', notes);
-    if (notes.length) individual.person.notes = notes.join('\n\n');
-    return individual.person;
-  });
-  unusedNotes.forEach(() => file.count('leftOutNotes'));
-  return persons;
 }

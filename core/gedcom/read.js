@@ -1,12 +1,14 @@
 import { refuseUnless } from '../refusal.js';
 import { decodeGedcom } from './decode.js';
 import { readFamily } from './families.js';
-import { finishPersons, readIndividual } from './individuals.js';
+import { readIndividual } from './individuals.js';
 import { leaveOut } from './leftOut.js';
 import { GEDCOM_MAX_PEOPLE, refuseIfTooLarge, refuseIfTooManyLinks } from './limits.js';
 import { isZip, listZip } from './packing.js';
+import { finishPersons } from './persons.js';
 import { childValue, forEachRecord } from './records.js';
 import { freeId, readRelations } from './relations.js';
+import { OUR_SOURCE } from './write.js';
 
 const OPENING = /^[ \t\ufeff]*0[ \t]+(HEAD|@[^@\r\n]+@[ \t]+(INDI|FAM))\b/im;
 
@@ -34,6 +36,7 @@ function addRecord(records, read, record, file) {
 function readRecords(text, count) {
   const file = {
     version: 5.5,
+    isOurs: false,
     individuals: new Map(),
     families: new Map(),
     sharedNotes: new Map(),
@@ -49,6 +52,7 @@ function readRecords(text, count) {
     else if (record.tag === 'NOTE' || record.tag === 'SNOTE') file.sharedNotes.set(record.id, record.value);
     else if (record.tag === 'TRLR') ended = true;
     else if (record.tag === 'HEAD') {
+      file.isOurs = childValue(record, 'SOUR') === OUR_SOURCE;
       const format = record.children.find(({ tag }) => tag === 'GEDC');
       if (format) file.version = parseFloat(childValue(format, 'VERS'));
     } else leaveOut(record, count);

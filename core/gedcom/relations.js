@@ -19,8 +19,7 @@ function follow(records, pointer, file) {
 // One side of a link often says "birth" by default, so any other kind outranks it.
 const strongerKind = (known, stated) => (known && known !== 'birth' ? known : (stated ?? known));
 
-/** A link may be written in the family, in the person, or in both. This gathers them all in the family. */
-function gatherMembers(file) {
+function gatherPartners(file) {
   for (const family of file.families.values()) {
     const listed = family.partners;
     family.partners = [];
@@ -37,14 +36,21 @@ function gatherMembers(file) {
     if (family.partners.length < 2) family.partners.push({ personId, role });
     else file.count('impossibleLinks');
   }
+}
+
+function gatherChildren(file) {
   for (const link of file.childLinks) {
     const family = follow(file.families, link.familyId, file);
-    const known = family?.children.get(link.personId);
+    const individual = family && follow(file.individuals, link.personId, file);
+    if (!individual) continue;
+    const known = family.children.get(individual);
     if (known) {
       known.HUSB = strongerKind(known.HUSB, link.HUSB);
       known.WIFE = strongerKind(known.WIFE, link.WIFE);
-    } else if (family && follow(file.individuals, link.personId, file))
-      family.children.set(link.personId, link);
+    } else {
+      family.children.set(individual, link);
+      individual.familiesAsChild++;
+    }
   }
 }
 
@@ -62,10 +68,12 @@ function couplesIn({ partners, couple }) {
 
 /** The file's relations, and a placeholder parent for each set of siblings whose parents are unknown. */
 export function readRelations(file) {
-  gatherMembers(file);
+  // A link may be written in the family, in the person, or in both.
+  gatherPartners(file);
+  gatherChildren(file);
   const relations = [];
   const placeholders = [];
-  const parentsByChild = new Map();
+  const parentLinks = new Map();
   const couples = new Map();
 
   function add(fromPersonId, toPersonId, type, kind) {
@@ -73,13 +81,13 @@ export function readRelations(file) {
     return relations[relations.length - 1];
   }
 
-  function addParent(parentId, childId, kind) {
-    if (parentId === childId) return file.count('impossibleLinks');
-    let parents = parentsByChild.get(childId);
-    if (!parents) parentsByChild.set(childId, (parents = new Map()));
+  function addParent(parentId, { person, familiesAsChild }, kind) {
+    if (parentId === person.id) return file.count('impossibleLinks');
+    if (familiesAsChild === 1) return add(parentId, person.id, 'parent', kind);
     // A mother is listed again in the family where her new husband adopts, and is still the birth mother.
-    if (!parents.has(parentId)) parents.set(parentId, add(parentId, childId, 'parent', kind));
-    else if (kind === 'birth') parents.get(parentId).kind = kind;
+    const key = parentId + person.id;
+    if (!parentLinks.has(key)) parentLinks.set(key, add(parentId, person.id, 'parent', kind));
+    else if (kind === 'birth') parentLinks.get(key).kind = kind;
   }
 
   function addCouple(oneId, otherId, family) {
@@ -97,10 +105,9 @@ export function readRelations(file) {
       family.partners.push({ personId: id, role: 'HUSB' });
       file.count('unknownParents');
     }
-    for (const child of family.children.values()) {
-      for (const { personId, role } of family.partners)
-        addParent(personId, child.personId, child[role] ?? 'birth');
-    }
+    family.children.forEach((link, child) => {
+      for (const { personId, role } of family.partners) addParent(personId, child, link[role] ?? 'birth');
+    });
   }
   for (const { relation, families } of couples.values()) relation.kind = coupleKind(families);
   return { relations, placeholders };

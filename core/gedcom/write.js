@@ -2,10 +2,13 @@ import { writeGedcomDate } from './dates.js';
 import { groupFamilies } from './groupFamilies.js';
 import { exportId } from './identity.js';
 import { addTo } from './relatives.js';
+import { oneLine, plainLines } from './text.js';
+
+export const OUR_SOURCE = 'PORCHLIGHT';
 
 const HEADER = [
   '0 HEAD',
-  '1 SOUR PORCHLIGHT',
+  `1 SOUR ${OUR_SOURCE}`,
   '2 NAME Porchlight',
   '1 SUBM @SUBMITTER@',
   '1 GEDC',
@@ -24,16 +27,16 @@ const PIECE = /.{1,120}$|.{0,119}\S(?=\S)|.{1,120}/gu;
 
 /** Text goes out only through here, so nothing that a person typed can start a line of its own. */
 function textLines(level, tag, text) {
-  if (!text) return [];
-  return text.split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/).flatMap((row, rowIndex) =>
-    (row.replace(/[^\P{Cc}\t]/gu, '').match(PIECE) ?? ['']).map((piece, index) => {
+  const rows = plainLines(text);
+  if (!rows) return [];
+  return rows.split('\n').flatMap((row, rowIndex) =>
+    (row.match(PIECE) ?? ['']).map((piece, index) => {
       const lead = index || rowIndex ? `${level + 1} ${index ? 'CONC' : 'CONT'}` : `${level} ${tag}`;
       return piece ? `${lead} ${piece.replaceAll('@', '@@')}` : lead;
     }),
   );
 }
 
-const oneLine = (text) => (text ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
 const withoutSlashes = (text) => oneLine(text?.replaceAll('/', ' '));
 
 const nameLines = (givenName, surname) => [
@@ -54,7 +57,7 @@ const personLines = (person) => [
   `1 SEX ${{ f: 'F', m: 'M' }[person.sex] ?? 'U'}`,
   eventLines('BIRT', person.birthDate, person.birthPlace),
   eventLines('DEAT', person.deathDate, person.deathPlace, person.deceased),
-  textLines(1, 'NOTE', person.notes?.trim()),
+  textLines(1, 'NOTE', person.notes),
   person.unknown ? '1 _PLACEHOLDER Y' : [],
 ];
 
