@@ -8,7 +8,10 @@ const LONGEST_DATE = 120;
 // Nearly every date has this form, and a day that each month has needs no further check.
 const PLAIN_DAY = /^(?:[1-9]|1\d|2[0-8]) [A-Z]{3} [12]\d{3}$/;
 
-const fullYear = (year, ending) => Number(year.slice(0, -ending.length) + ending);
+function fullYear(year, ending) {
+  const next = Number(year) + 1;
+  return String(next).endsWith(ending) ? next : Number(year.slice(0, -ending.length) + ending);
+}
 
 /** 11 FEB 1731/32 dates from when years began in March. The later year is today's. */
 const withModernYear = (whole, month, year, ending) =>

@@ -51,6 +51,8 @@ function joinSplitCharacters(units, isSplit) {
 function decodeAs(encoding, bytes) {
   if (encoding === 'ansel') return decodeAnsel(joinSplitCharacters(bytes, isAnselAccent));
   if (encoding === 'utf-8') {
+    const text = new TextDecoder().decode(bytes);
+    if (!text.includes('\ufffd')) return text;
     return new TextDecoder().decode(joinSplitCharacters(bytes, (_, next) => (next & 0xc0) === 0x80));
   }
   if (!encoding.startsWith('utf-16')) return new TextDecoder(encoding).decode(bytes);

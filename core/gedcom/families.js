@@ -1,64 +1,55 @@
 import { lifeDateOrder } from '../lifeDate.js';
+import { individualOf, linkChild } from './childLinks.js';
 import { readGedcomDate } from './dates.js';
 import { leaveOut } from './leftOut.js';
 import { childValue, isDenied } from './records.js';
 
-const PARENT_KINDS = [
-  [/^(birth|natural|biolog)/i, 'birth'],
-  [/^adop/i, 'adoptive'],
-  [/^step/i, 'step'],
-  [/^(foster|guardian)/i, 'foster'],
-];
 const ENDED = /divorce|separat|annul/i;
 const UNMARRIED = /partner|unmarried|(not|never)[ _]married|cohabit|living together|common.law/i;
-
-/** What PEDI, _FREL or _MREL says of a parent, or null. */
-export const readParentKind = (value) =>
-  value ? (PARENT_KINDS.find(([pattern]) => pattern.test(value))?.[1] ?? null) : null;
 
 function addStatus(family, words, date = '') {
   if (ENDED.test(words)) family.endings.push(date);
   else if (UNMARRIED.test(words)) family.unmarried = true;
 }
 
-/** Reads a FAM record. Its pointers are followed later, when everyone is known. */
+/** Reads a FAM record. Its partners are checked later, when everyone is known. */
 export function readFamily(record, id, file) {
   const family = {
     id,
     partners: [],
-    children: new Map(),
+    children: 0,
     weddings: [],
     endings: [],
     unmarried: false,
     couple: true,
   };
-  for (const line of record.children) {
+  for (let line = record.child; line; line = line.next) {
     switch (line.tag) {
       case 'HUSB':
-      case 'WIFE':
-        family.partners.push({ personId: line.value.trim(), role: line.tag });
-        break;
-      case 'CHIL': {
-        const kind = readParentKind(childValue(line, 'PEDI'));
-        file.childLinks.push({
-          familyId: id,
-          personId: line.value.trim(),
-          HUSB: readParentKind(childValue(line, '_FREL')) ?? kind,
-          WIFE: readParentKind(childValue(line, '_MREL')) ?? kind,
+      case 'WIFE': {
+        const personId = line.value.trim();
+        file.namedPartners.push({
+          family,
+          individual: individualOf(personId, file),
+          personId,
+          role: line.tag,
         });
         break;
       }
+      case 'CHIL':
+        linkChild(individualOf(line.value.trim(), file), line, { family }, file);
+        break;
       case 'MARR':
         if (isDenied(line)) family.unmarried = true;
         else family.weddings.push(childValue(line, 'DATE'));
         addStatus(family, childValue(line, 'TYPE'));
-        if (line.children.length) leaveOut(line, file.count);
+        if (line.child) leaveOut(line, file.count);
         break;
       case 'DIV':
       case 'ANUL':
       case '_SEPR':
         if (!isDenied(line)) family.endings.push(childValue(line, 'DATE'));
-        if (line.children.length) leaveOut(line, file.count);
+        if (line.child) leaveOut(line, file.count);
         break;
       case 'EVEN':
         addStatus(family, childValue(line, 'TYPE'), childValue(line, 'DATE'));

@@ -11,8 +11,11 @@ export const exportId = (id) => (/^@[A-Z]{1,3}\d{1,17}@$/.test(id) ? id : `@P${d
 
 const describe = (person) =>
   person && [person.id, fold(person.givenName), fold(person.surname), person.birthDate];
+
+// Shorter first, so that whoever is added to a file later is not its lowest.
+const isLower = (one, other) => (one.length === other.length ? one < other : one.length < other.length);
 const lowestId = (persons) =>
-  persons.reduce((low, person) => (person.id < low.id ? person : low), persons[0]);
+  persons.reduce((low, person) => (isLower(person.id, low.id) ? person : low), persons[0]);
 
 /**
  * A key for each person that `readGedcom` gave, by id, to store with whoever they become. It comes from what

@@ -1,9 +1,14 @@
-import { readParentKind } from './families.js';
+import { individualOf, linkChild } from './childLinks.js';
+import { readGedcomDate } from './dates.js';
 import { leaveOut } from './leftOut.js';
 import { childValue, isDenied } from './records.js';
+import { freeId } from './relations.js';
 import { readPhrase } from './text.js';
 
 const NAME_PARTS = new Set(['GIVN', 'SURN', 'SPFX', 'TYPE']);
+const BIRTH = { date: 'birthDate', place: 'birthPlace', label: 'Born' };
+const DEATH = { date: 'deathDate', place: 'deathPlace', label: 'Died' };
+const NO_DATE = /^(unknown|unk|dead|deceased|\?*)$/i;
 const SEXES = { F: 'f', f: 'f', M: 'm', m: 'm' };
 
 /** `Given /Surname/ Suffix`. What follows the surname joins the given name, where `/Yamada/ Taro` puts it. */
@@ -25,14 +30,12 @@ function readName(line, file) {
 
 const isBirthName = (line) => /^(birth|maiden)$/i.test(childValue(line, 'TYPE'));
 
-function addName(individual, line, file) {
-  const { person, nameLine } = individual;
+function addName(person, line, nameLine, file) {
   const { givenName, surname } = readName(line, file);
   if (!nameLine) {
     person.givenName = givenName;
     person.surname = surname;
-    individual.nameLine = line;
-    for (const part of line.children) {
+    for (let part = line.child; part; part = part.next) {
       if (!NAME_PARTS.has(part.tag) && !line.value.includes(part.value)) leaveOut(part, file.count);
     }
   } else if (surname && !person.birthName && isBirthName(line) && !isBirthName(nameLine)) {
@@ -41,55 +44,62 @@ function addName(individual, line, file) {
 }
 
 /** The first birth or death that says anything is the preferred one. */
-function addEvent(individual, line, dateField, placeField, file) {
-  if (individual[dateField] || individual.person[placeField]) return leaveOut(line, file.count);
-  for (const detail of line.children) {
-    if (detail.tag === 'DATE') individual[dateField] = detail.value.trim() || childValue(detail, 'PHRASE');
-    else if (detail.tag !== 'PLAC') leaveOut(detail, file.count);
-    else if (/[^\s\p{Cc},]/u.test(detail.value))
-      individual.person[placeField] = readPhrase(detail.value, file);
+function addEvent(person, line, fields, file) {
+  if (person[fields.date] || person[fields.place]) return leaveOut(line, file.count);
+  for (let detail = line.child; detail; detail = detail.next) {
+    if (detail.tag === 'DATE') {
+      const value = detail.value.trim() || childValue(detail, 'PHRASE');
+      const date = readGedcomDate(value);
+      if (date && !value.includes(' ')) file.compactDates.push(value);
+      if (date) person[fields.date] = date;
+      else if (!NO_DATE.test(value)) file.unreadDates.push({ person, fields, value });
+    } else if (detail.tag === 'PLAC') {
+      const place = readPhrase(detail.value, file);
+      if (place) person[fields.place] = place;
+    } else leaveOut(detail, file.count);
   }
 }
 
-function addParents({ person }, line, kind, file) {
-  const adopter = childValue(line, 'ADOP').toUpperCase();
-  file.childLinks.push({
-    familyId: line.value.trim(),
-    personId: person.id,
-    HUSB: readParentKind(childValue(line, '_FREL')) ?? (adopter === 'WIFE' ? null : kind),
-    WIFE: readParentKind(childValue(line, '_MREL')) ?? (adopter === 'HUSB' ? null : kind),
-  });
-}
-
-/** Reads an INDI record. Dates and notes wait for `finishPersons`, as they depend on the rest of the file. */
-export function readIndividual(record, id, file) {
+/** Reads an INDI record. Notes and doubtful dates wait for `finishPersons`: they need the rest of the file. */
+export function readIndividual(record, file) {
+  let id = record.id ?? '@INDI@';
+  let individual = individualOf(id, file);
+  if (individual.person) {
+    file.count('repeatedIds');
+    id = freeId(id, file.individuals);
+    individual = individualOf(id, file);
+  }
   const person = { id, givenName: '', surname: '', sex: 'u' };
-  const individual = { person, nameLine: null, birthDate: '', deathDate: '', notes: [], familiesAsChild: 0 };
-  for (const line of record.children) {
+  individual.person = person;
+  file.persons.push(person);
+
+  let nameLine = null;
+  for (let line = record.child; line; line = line.next) {
     switch (line.tag) {
       case 'NAME':
-        addName(individual, line, file);
+        addName(person, line, nameLine, file);
+        nameLine ??= line;
         break;
       case 'SEX':
         person.sex = SEXES[line.value.trim()[0]] ?? 'u';
         break;
       case 'BIRT':
-        addEvent(individual, line, 'birthDate', 'birthPlace', file);
+        addEvent(person, line, BIRTH, file);
         break;
       case 'DEAT':
         if (isDenied(line)) break;
         person.deceased = true;
-        addEvent(individual, line, 'deathDate', 'deathPlace', file);
+        addEvent(person, line, DEATH, file);
         break;
       case 'FAMC':
-        addParents(individual, line, readParentKind(childValue(line, 'PEDI')), file);
+        linkChild(individual, line, {}, file);
         break;
       case 'FAMS':
-        file.partnerLinks.push({ familyId: line.value.trim(), personId: id });
+        file.partnerLinks.push({ familyId: line.value.trim(), individual });
         break;
       case 'NOTE':
       case 'SNOTE':
-        individual.notes.push(line.value.trim());
+        file.notes.push({ person, value: line.value.trim() });
         break;
       case 'BURI':
       case 'CREM':
@@ -97,10 +107,10 @@ export function readIndividual(record, id, file) {
         leaveOut(line, file.count);
         break;
       case 'ADOP':
-        for (const detail of line.children) {
-          if (detail.tag === 'FAMC') addParents(individual, detail, 'adoptive', file);
+        for (let detail = line.child; detail; detail = detail.next) {
+          if (detail.tag === 'FAMC') linkChild(individual, detail, { adopted: true }, file);
         }
-        if (line.children.length !== 1 || !childValue(line, 'FAMC')) leaveOut(line, file.count);
+        if (line.child?.tag !== 'FAMC' || line.child.next) leaveOut(line, file.count);
         break;
       case '_PLACEHOLDER':
         person.unknown = true;
@@ -109,6 +119,4 @@ export function readIndividual(record, id, file) {
         leaveOut(line, file.count);
     }
   }
-  individual.nameLine = null;
-  return individual;
 }

@@ -7,6 +7,7 @@ export const GEDCOM_MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
 // No real tree comes near these. They keep the work on a damaged file in step with its size.
 const MAX_LINKS = GEDCOM_MAX_PEOPLE * 10;
 export const MAX_LINES_IN_RECORD = GEDCOM_MAX_PEOPLE * 4;
+export const MAX_FAMILIES_OF_CHILD = 24;
 export const MAX_PARTNERS_IN_FAMILY = 12;
 
 export const refuseIfTooLarge = (size) =>

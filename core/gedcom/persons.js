@@ -2,51 +2,44 @@ import { findDayFirst, readGedcomDate } from './dates.js';
 import { refuseIfTooLarge } from './limits.js';
 import { readNoteText, readPhrase } from './text.js';
 
-const NO_DATE = /^(unknown|unk|dead|deceased|\?+)$/i;
 const POINTER = /^@[^@\s]+@$/;
 
-/** Gives everyone their notes and dates. A date that cannot be read is kept, as written, in the notes. */
-export function finishPersons(file) {
-  const individuals = [...file.individuals.values()];
-  const unusedNotes = new Set(file.sharedNotes.keys());
-  let copiedLength = 0;
-  let dayFirst;
+function appendNote(person, text) {
+  if (text) person.notes = person.notes ? `${person.notes}\n\n${text}` : text;
+}
 
-  function readNote(value) {
-    if (!POINTER.test(value)) return readNoteText(value, file);
-    if (!file.sharedNotes.has(value)) file.count('missingNotes');
-    unusedNotes.delete(value);
-    const text = file.sharedNotes.get(value) ?? '';
+function addNotes(file) {
+  const unused = new Set(file.sharedNotes.keys());
+  let length = 0;
+  for (const { person, value } of file.notes) {
+    const text = POINTER.test(value) ? file.sharedNotes.get(value) : value;
+    if (text === undefined) {
+      file.count('missingNotes');
+      continue;
+    }
+    unused.delete(value);
     // Each person gets a copy of a shared note, so a small file can stand for a huge one.
-    copiedLength += text.length;
-    refuseIfTooLarge(copiedLength);
-    return readNoteText(text, file);
+    refuseIfTooLarge((length += text.length));
+    appendNote(person, readNoteText(text, file));
   }
+  unused.forEach(() => file.count('leftOutNotes'));
+}
 
-  function readDateByFileOrder(value) {
-    if (dayFirst === undefined)
-      dayFirst = findDayFirst(individuals.flatMap((one) => [one.birthDate, one.deathDate]));
-    return readGedcomDate(value, dayFirst);
-  }
-
-  function addDate(individual, field, label, notes) {
-    const value = individual[field];
-    if (!value) return;
-    const date = readGedcomDate(value) ?? readDateByFileOrder(value);
-    if (date) individual.person[field] = date;
-    else if (!NO_DATE.test(value)) {
+/** The file's other dates may settle 01.02.1950. What still cannot be read is kept, as written, in the notes. */
+function addDoubtfulDates(file) {
+  const dayFirst = file.unreadDates.length ? findDayFirst(file.compactDates) : null;
+  for (const { person, fields, value } of file.unreadDates) {
+    const date = readGedcomDate(value, dayFirst);
+    if (date) person[fields.date] = date;
+    else {
       file.count('unreadDates');
-      notes.push(`${label}: ${readPhrase(value, file)}`);
+      appendNote(person, `${fields.label}: ${readPhrase(value, file)}`);
     }
   }
+}
 
-  const persons = individuals.map((individual) => {
-    const notes = individual.notes.map(readNote).filter(Boolean);
-    addDate(individual, 'birthDate', 'Born', notes);
-    addDate(individual, 'deathDate', 'Died', notes);
-    if (notes.length) individual.person.notes = notes.join('\n\n');
-    return individual.person;
-  });
-  unusedNotes.forEach(() => file.count('leftOutNotes'));
-  return persons;
+export function finishPersons(file) {
+  addNotes(file);
+  addDoubtfulDates(file);
+  return file.persons;
 }

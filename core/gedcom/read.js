@@ -1,4 +1,4 @@
-import { refuseUnless } from '../refusal.js';
+import { Refusal, refuseUnless } from '../refusal.js';
 import { decodeGedcom } from './decode.js';
 import { readFamily } from './families.js';
 import { readIndividual } from './individuals.js';
@@ -6,7 +6,7 @@ import { leaveOut } from './leftOut.js';
 import { GEDCOM_MAX_PEOPLE, refuseIfTooLarge, refuseIfTooManyLinks } from './limits.js';
 import { isZip, listZip } from './packing.js';
 import { finishPersons } from './persons.js';
-import { childValue, forEachRecord } from './records.js';
+import { childValue, findChild, forEachRecord } from './records.js';
 import { freeId, readRelations } from './relations.js';
 import { OUR_SOURCE } from './write.js';
 
@@ -23,14 +23,10 @@ function unpack(bytes) {
   return tree.read();
 }
 
-function addRecord(records, read, record, file) {
-  const id = freeId(record.id ?? `@${record.tag}@`, records);
+function addFamily(record, file) {
+  const id = freeId(record.id ?? '@FAM@', file.families);
   if (id !== record.id) file.count('repeatedIds');
-  records.set(id, read(record, id, file));
-  refuseUnless(file.individuals.size <= GEDCOM_MAX_PEOPLE, 'gedcomTooManyPeople', {
-    limit: GEDCOM_MAX_PEOPLE,
-  });
-  refuseIfTooManyLinks(file.families.size + file.childLinks.length + file.partnerLinks.length);
+  file.families.set(id, readFamily(record, id, file));
 }
 
 function readRecords(text, count) {
@@ -40,22 +36,31 @@ function readRecords(text, count) {
     individuals: new Map(),
     families: new Map(),
     sharedNotes: new Map(),
-    childLinks: [],
+    persons: [],
+    notes: [],
+    compactDates: [],
+    unreadDates: [],
+    namedPartners: [],
     partnerLinks: [],
     count,
   };
   let ended = false;
   forEachRecord(text, count, (record) => {
     if (ended) count('recordsAfterEnd');
-    else if (record.tag === 'INDI') addRecord(file.individuals, readIndividual, record, file);
-    else if (record.tag === 'FAM') addRecord(file.families, readFamily, record, file);
+    else if (record.tag === 'INDI') readIndividual(record, file);
+    else if (record.tag === 'FAM') addFamily(record, file);
     else if (record.tag === 'NOTE' || record.tag === 'SNOTE') file.sharedNotes.set(record.id, record.value);
     else if (record.tag === 'TRLR') ended = true;
     else if (record.tag === 'HEAD') {
       file.isOurs = childValue(record, 'SOUR') === OUR_SOURCE;
-      const format = record.children.find(({ tag }) => tag === 'GEDC');
+      const format = findChild(record, 'GEDC');
       if (format) file.version = parseFloat(childValue(format, 'VERS'));
     } else leaveOut(record, count);
+    if (file.persons.length > GEDCOM_MAX_PEOPLE)
+      throw new Refusal('gedcomTooManyPeople', { limit: GEDCOM_MAX_PEOPLE });
+    refuseIfTooManyLinks(
+      file.individuals.size + file.families.size + file.partnerLinks.length + file.namedPartners.length,
+    );
   });
   refuseUnless(ended, 'gedcomCutShort');
   return file;

@@ -1,3 +1,4 @@
+import { parentKind } from './childLinks.js';
 import { coupleKind } from './families.js';
 import { MAX_PARTNERS_IN_FAMILY, refuseIfTooManyLinks } from './limits.js';
 import { pairKey } from './relatives.js';
@@ -9,52 +10,56 @@ export function freeId(wanted, taken) {
   return id;
 }
 
-function follow(records, pointer, file) {
-  const record = records.get(pointer);
+function countDangling(pointer, file) {
   // GEDCOM 7 points at @VOID@ on purpose, for someone who is not in the file.
-  if (!record && pointer !== '@VOID@') file.count('danglingLinks');
-  return record;
+  if (pointer !== '@VOID@') file.count('danglingLinks');
 }
 
-// One side of a link often says "birth" by default, so any other kind outranks it.
-const strongerKind = (known, stated) => (known && known !== 'birth' ? known : (stated ?? known));
+const hasPartner = (family, individual) =>
+  family.partners.some((partner) => partner.individual === individual);
 
+function addPartner(family, partner, most, file) {
+  if (family.partners.length >= most) return file.count('impossibleLinks');
+  family.partners.push(partner);
+  partner.individual.lastPartnerIn = family;
+}
+
+/** A partner may be named in the family, or only point at it. */
 function gatherPartners(file) {
-  for (const family of file.families.values()) {
-    const listed = family.partners;
-    family.partners = [];
-    for (const partner of listed) {
-      if (!follow(file.individuals, partner.personId, file) || hasPartner(family, partner.personId)) continue;
-      if (family.partners.length < MAX_PARTNERS_IN_FAMILY) family.partners.push(partner);
-      else file.count('impossibleLinks');
-    }
+  for (const partner of file.namedPartners) {
+    const { family, individual, personId } = partner;
+    if (!individual.person) countDangling(personId, file);
+    else if (!hasPartner(family, individual)) addPartner(family, partner, MAX_PARTNERS_IN_FAMILY, file);
   }
-  for (const { familyId, personId } of file.partnerLinks) {
-    const family = follow(file.families, familyId, file);
-    if (!family || hasPartner(family, personId)) continue;
-    const role = file.individuals.get(personId).person.sex === 'f' ? 'WIFE' : 'HUSB';
-    if (family.partners.length < 2) family.partners.push({ personId, role });
-    else file.count('impossibleLinks');
+  for (const { familyId, individual } of file.partnerLinks) {
+    // Most point at the one family that named them, which needs no looking up.
+    if (individual.lastPartnerIn?.id === familyId) continue;
+    const family = file.families.get(familyId);
+    const { id, sex } = individual.person;
+    if (!family) countDangling(familyId, file);
+    else if (!hasPartner(family, individual)) {
+      addPartner(family, { family, individual, personId: id, role: sex === 'f' ? 'WIFE' : 'HUSB' }, 2, file);
+    }
   }
 }
 
+/** Everyone who is a child in some family, with the links that lead nowhere taken out. */
 function gatherChildren(file) {
-  for (const link of file.childLinks) {
-    const family = follow(file.families, link.familyId, file);
-    const individual = family && follow(file.individuals, link.personId, file);
-    if (!individual) continue;
-    const known = family.children.get(individual);
-    if (known) {
-      known.HUSB = strongerKind(known.HUSB, link.HUSB);
-      known.WIFE = strongerKind(known.WIFE, link.WIFE);
-    } else {
-      family.children.set(individual, link);
-      individual.familiesAsChild++;
+  const children = [];
+  file.individuals.forEach((individual, id) => {
+    if (!individual.childOf) return;
+    for (const link of individual.childOf) {
+      link.family ??= file.families.get(link.familyId);
+      if (individual.person && link.family) link.family.children++;
+      else {
+        countDangling(link.family ? id : link.familyId, file);
+        individual.childOf = individual.childOf.filter((other) => other !== link);
+      }
     }
-  }
+    children.push(individual);
+  });
+  return children;
 }
-
-const hasPartner = (family, id) => family.partners.some(({ personId }) => personId === id);
 
 /** Each partner with the first one of the other role, or with the first partner when all share a role. */
 function couplesIn({ partners, couple }) {
@@ -68,12 +73,10 @@ function couplesIn({ partners, couple }) {
 
 /** The file's relations, and a placeholder parent for each set of siblings whose parents are unknown. */
 export function readRelations(file) {
-  // A link may be written in the family, in the person, or in both.
   gatherPartners(file);
-  gatherChildren(file);
+  const children = gatherChildren(file);
   const relations = [];
   const placeholders = [];
-  const parentLinks = new Map();
   const couples = new Map();
 
   function add(fromPersonId, toPersonId, type, kind) {
@@ -81,13 +84,19 @@ export function readRelations(file) {
     return relations[relations.length - 1];
   }
 
-  function addParent(parentId, { person, familiesAsChild }, kind) {
-    if (parentId === person.id) return file.count('impossibleLinks');
-    if (familiesAsChild === 1) return add(parentId, person.id, 'parent', kind);
-    // A mother is listed again in the family where her new husband adopts, and is still the birth mother.
-    const key = parentId + person.id;
-    if (!parentLinks.has(key)) parentLinks.set(key, add(parentId, person.id, 'parent', kind));
-    else if (kind === 'birth') parentLinks.get(key).kind = kind;
+  function addParents(child) {
+    const first = relations.length;
+    for (const link of child.childOf) {
+      const earlier = first < relations.length ? relations.slice(first) : null;
+      for (const { personId, role } of link.family.partners) {
+        const kind = parentKind(link, role, child);
+        const known = earlier?.find(({ fromPersonId }) => fromPersonId === personId);
+        if (personId === child.person.id) file.count('impossibleLinks');
+        else if (!known) add(personId, child.person.id, 'parent', kind);
+        // A mother is listed again in the family where her new husband adopts, and is still the birth mother.
+        else if (kind === 'birth') known.kind = kind;
+      }
+    }
   }
 
   function addCouple(oneId, otherId, family) {
@@ -99,16 +108,14 @@ export function readRelations(file) {
   for (const family of file.families.values()) {
     if (family.partners.length > 2) file.count('extraPartners');
     for (const [one, other] of couplesIn(family)) addCouple(one.personId, other.personId, family);
-    if (!family.partners.length && family.children.size > 1) {
+    if (!family.partners.length && family.children > 1) {
       const id = freeId(family.id, file.individuals);
       placeholders.push({ id, givenName: '', surname: '', sex: 'u', unknown: true });
       family.partners.push({ personId: id, role: 'HUSB' });
       file.count('unknownParents');
     }
-    family.children.forEach((link, child) => {
-      for (const { personId, role } of family.partners) addParent(personId, child, link[role] ?? 'birth');
-    });
   }
+  children.forEach(addParents);
   for (const { relation, families } of couples.values()) relation.kind = coupleKind(families);
   return { relations, placeholders };
 }

@@ -26,14 +26,15 @@ function readCell(cell) {
 function readRun(cells) {
   if (cells.length > 1 && YOU.test(cells.at(-1).name)) return cells.slice(0, -1);
   const firstAddress = cells.findIndex(({ addresses }) => addresses.length);
-  const namesThenNumbers = firstAddress > 1 && cells.slice(firstAddress).every(({ name }) => !name);
+  const namesThenNumbers =
+    firstAddress > 1 && cells.slice(firstAddress, firstAddress + 2).every(({ name }) => !name);
   if (namesThenNumbers) return cells;
   const people = [];
   for (const cell of cells) {
     const last = people.at(-1);
     const fits =
       !cell.name && last?.name && !last.addresses.some((one) => isEmail(one) === isEmail(cell.addresses[0]));
-    if (fits) last.addresses.push(cell.addresses[0]);
+    if (fits) last.addresses.push(...cell.addresses);
     else people.push(cell);
   }
   return people;
@@ -57,6 +58,14 @@ function readLine(line, isOnlyLine) {
 /** Names, numbers and email addresses as people type or paste them: one person a line, or all on one. */
 export function readPasted(text) {
   refuseUnless(text.length <= GROUP_MAX_PEOPLE * LONGEST_NAME * 2, 'groupUnreadable');
+  refuseUnless(!/"\w+": ?[[{"]/.test(text), 'groupUnreadable');
   const lines = text.split(/[\r\n\u2028]+/).filter((line) => line.trim());
-  return { source: 'pasted', people: lines.flatMap((line) => readLine(line, lines.length === 1)) };
+  const people = lines.flatMap((line) => readLine(line, lines.length === 1));
+  // Copied from an address book, each name has its number on the line below.
+  const alternates =
+    people.length === lines.length &&
+    people.every(({ name, addresses }, index) =>
+      name ? !addresses.length && people[index + 1]?.name === '' : index > 0,
+    );
+  return { source: 'pasted', people: alternates ? readRun(people) : people };
 }

@@ -2,7 +2,8 @@ import { refuseIfTooMany } from './limits.js';
 import { tidyName } from './member.js';
 import { readLines } from './whatsappLines.js';
 
-const NOBODY = /^(?:you|du|dich|tú|ti)$|^(?:this|the|a|diese|die) (?:group|gruppe)\b|^\d+ \p{L}/iu;
+const NOBODY =
+  /^(?:you|du|dich|tú|\d+ (?:others?|weitere.*|.*más))$|^(?:this|the|a|diese|die) (?:group|gruppe)\b/i;
 const FILE_NAME =
   /^(?:WhatsApp[ -]Chat (?:with|mit|-)|Chat de WhatsApp con) (.+?)(?: ?\(\d+\))?\.(?:txt|zip)$/i;
 const MOST_PIECES_IN_NAME = 4;
@@ -11,14 +12,13 @@ const MOST_PIECES_IN_NAME = 4;
 function splitList(list, separator, known) {
   if (!list) return [];
   const pieces = list.split(separator);
+  const lastComma = pieces.findLastIndex((piece, index) => index % 2 === 1 && piece[0] === ',');
   const names = [];
   for (let start = 0; start < pieces.length;) {
     const nameTo = (end) => tidyName(pieces.slice(start, end + 1).join(''));
     let end = Math.min(start + 2 * MOST_PIECES_IN_NAME, pieces.length - 1);
     while (end > start && !known.has(nameTo(end))) end -= 2;
-    const continues = () =>
-      pieces[end + 1] !== ', ' && pieces.slice(end + 2).some((piece) => piece[0] === ',');
-    if (!known.has(nameTo(end))) while (continues()) end += 2;
+    if (!known.has(nameTo(end))) while (end < lastComma && pieces[end + 1][0] !== ',') end += 2;
     names.push(nameTo(end));
     start = end + 2;
   }

@@ -8,7 +8,7 @@ const NUMBER = '\\p{Nd}{1,4}';
 const FILLER = '[^\\p{Nd}\\]]';
 const DATE = `${NUMBER}(?:\\p{Cf}?[./年月년월-][\\p{Cf}\\s]?${NUMBER}){2}`;
 const moreNumbers = (range) => `(?:${FILLER}{1,16}${NUMBER}){${range}}?${FILLER}{0,20}?`;
-const STAMP = DATE + moreNumbers('2,3');
+const STAMP = `${DATE}${moreNumbers('2,3')}|${NUMBER}:${NUMBER}${FILLER}{1,8}${DATE}`;
 const STYLES = [
   new RegExp(`^[\\p{Cf} ]*\\[(?<stamp>${FILLER}{0,4}${NUMBER}${moreNumbers('3,5')})\\]\\p{Cf}*\\s`, 'u'),
   new RegExp(`^[\\p{Cf} ]*(?<stamp>${STAMP})\\s\\p{Cf}*[-–]\\s`, 'u'),
