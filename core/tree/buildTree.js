@@ -1,4 +1,5 @@
 import { lifeDateOrder } from '../lifeDate.js';
+import { append, NONE, sortShort } from './lists.js';
 
 // The first kind is the default, and the earlier one wins when a link is recorded twice.
 export const PARENT_KINDS = ['birth', 'adoptive', 'step', 'foster'];
@@ -13,8 +14,12 @@ const compareIds = (a, b) => a.length - b.length || (a < b ? -1 : Number(a > b))
 const compareLinks = (a, b) =>
   a.to - b.to || a.rank - b.rank || compareIds(a.relation.id ?? '', b.relation.id ?? '');
 
-const withoutRepeats = (links) =>
-  links.length < 2 ? links : links.sort(compareLinks).filter((link, i) => !i || link.to !== links[i - 1].to);
+const isNew = (link, i, links) => !i || link.to !== links[i - 1].to;
+
+function withoutRepeats(links) {
+  if (links.length < 2) return links;
+  return sortShort(links, compareLinks).every(isNew) ? links : links.filter(isNew);
+}
 
 /**
  * Indexes a family. People are numbered eldest first, whatever order they came in, and `parents`,
@@ -35,7 +40,7 @@ export function buildTree({ persons, relations }) {
       tree.births.push(birth);
     });
 
-  const [parents, children, partners] = [0, 1, 2].map(() => tree.persons.map(() => []));
+  const [parents, children, partners] = [0, 1, 2].map(() => tree.persons.map(() => NONE));
   relations.forEach((relation) => {
     const from = tree.indexOf.get(relation.fromPersonId);
     const to = tree.indexOf.get(relation.toPersonId);
@@ -44,8 +49,11 @@ export function buildTree({ persons, relations }) {
     if (!isParent && relation.type !== 'spouse') return;
     const kinds = isParent ? PARENT_KINDS : SPOUSE_KINDS;
     const rank = Math.max(0, kinds.indexOf(relation.kind));
-    (isParent ? children : partners)[from].push({ to, kind: kinds[rank], rank, relation });
-    (isParent ? parents : partners)[to].push({ to: from, kind: kinds[rank], rank, relation });
+    const kind = kinds[rank];
+    const forwards = isParent ? children : partners;
+    const backwards = isParent ? parents : partners;
+    forwards[from] = append(forwards[from], { to, kind, rank, relation });
+    backwards[to] = append(backwards[to], { to: from, kind, rank, relation });
   });
 
   return {

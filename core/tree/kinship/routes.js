@@ -12,6 +12,8 @@ const extend = (previous, move, { to, kind }) => ({
   up: previous.up + (move === 'parents' ? 1 : 0),
 });
 
+const isDirect = ({ length, up }) => up === 0 || up === length;
+
 /** A route's steps in order, beginning with the person it starts from. */
 export function stepsOf(route) {
   const steps = [];
@@ -24,9 +26,14 @@ export function findLinealRoutes(tree, from) {
   const queue = [startAt(from)];
   const routes = new Map([[from, queue[0]]]);
   const climbed = new Set([from]);
+  // Of two routes as short, a direct line wins: a grandfather rather than an uncle.
+  const isBest = (route) => {
+    const known = routes.get(route.person);
+    return !known || (route.length === known.length && isDirect(route) && !isDirect(known));
+  };
   const take = (route) => {
     queue.push(route);
-    if (!routes.has(route.person)) routes.set(route.person, route);
+    if (isBest(route)) routes.set(route.person, route);
   };
   for (const route of queue) {
     if (route.move !== 'children') {
@@ -37,7 +44,8 @@ export function findLinealRoutes(tree, from) {
       }
     }
     for (const link of tree.children[route.person]) {
-      if (isLineal(link) && !routes.has(link.to)) take(extend(route, 'children', link));
+      const descent = extend(route, 'children', link);
+      if (isLineal(link) && isBest(descent)) take(descent);
     }
   }
   return routes;

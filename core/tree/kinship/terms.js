@@ -2,7 +2,8 @@ import { isLineal } from '../buildTree.js';
 import { siblingKind } from '../relatives.js';
 import { stepsOf } from './routes.js';
 
-const LONGEST_CHAIN = 3;
+// A longer chain, or a long one through distant kin, is more than anyone would say.
+const isSayable = (parts) => parts.length <= (parts.every(({ up, down }) => Math.max(up, down) <= 2) ? 3 : 2);
 
 // Runs of close ties that have a name of their own, longest first.
 const COMPOUNDS = [
@@ -85,7 +86,7 @@ export function termOfRoute(tree, route) {
     start = end;
   }
   const parts = joinCompounds(legs);
-  if (parts.length && parts.length <= LONGEST_CHAIN) return parts;
+  if (parts.length && isSayable(parts)) return parts;
   const kind = legs.some(({ role }) => role === 'partner') ? 'byMarriage' : null;
   const sex = tree.persons[route.person].sex ?? 'u';
   return [{ role: parts.length ? 'relative' : 'self', kind, sex, up: 0, down: 0 }];

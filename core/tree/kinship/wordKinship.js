@@ -26,7 +26,7 @@ function wordCousin({ up, down }) {
   const removes = Math.abs(up - down);
   const cousin = `${ORDINALS[degree - 1] ?? numbered(degree)} cousin`;
   if (removes) return `${cousin} ${TIMES[removes - 1] ?? `${removes} times`} removed`;
-  return degree === 1 ? 'cousin' : cousin;
+  return cousin;
 }
 
 function wordNoun({ role, sex, up, down }) {
@@ -62,5 +62,14 @@ function wordPart(part) {
   }
 }
 
+/** A term that ends in "removed" or "by marriage" cannot take a possessive. */
+function wordOwner(part) {
+  if (part.role === 'cousin' && part.up !== part.down) return "distant cousin's";
+  return `${part.kind === 'byMarriage' ? wordNoun(part) : wordPart(part)}'s`;
+}
+
 /** A kinship's term in lower-case English: "great-aunt", "wife's cousin". */
-export const wordKinship = (term) => term.map(wordPart).join("'s ");
+export function wordKinship(term) {
+  const words = [...term.slice(0, -1).map(wordOwner), wordPart(term[term.length - 1])].join(' ');
+  return term.length > 1 ? words.replace(/first cousin(?='s|$)/g, 'cousin') : words;
+}

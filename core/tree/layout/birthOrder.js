@@ -1,16 +1,16 @@
-import { moveTo, swapCost, turnCost } from './crossings.js';
+import { sortShort } from '../lists.js';
+import { moveTo, placeOf, swapCost, turnCost } from './crossings.js';
 
 // Bounds on the work for one pair of siblings and for one brood, which keep the whole near-linear.
 const MOST_SWAPS = 300;
 const MOST_PASSES = 16;
 
-const placeOf = ({ node, port }) => node.place + node.facing * port;
-const datedEnds = ({ ends }) => ends.filter(({ birth }) => birth !== Infinity);
+const isDated = ({ birth }) => birth !== Infinity;
 
 /** How many children stand to the left of their next elder sibling. */
-export function countOutOfOrder(fans) {
+export function countOutOfOrder(groups) {
   let count = 0;
-  for (const ends of fans) {
+  for (const ends of groups) {
     for (let i = 1; i < ends.length; i++) {
       if (ends[i].birth > ends[i - 1].birth && placeOf(ends[i]) < placeOf(ends[i - 1])) count++;
     }
@@ -21,9 +21,14 @@ export function countOutOfOrder(fans) {
 /** The groups of siblings whose order is known, from the top row down, each eldest first. */
 export function listSiblings(rows) {
   const groups = [];
-  for (const row of rows) {
-    for (const { fans } of row) for (const fan of fans) if (fan.ends.length > 1) groups.push(datedEnds(fan));
+  function addGroups({ fans, downs }) {
+    if (downs.length < 2) return;
+    // Fans from one port are the same parents' children, by birth or otherwise.
+    const byPort = new Map();
+    for (const { port, ends } of fans) byPort.set(port, byPort.get(port)?.concat(ends) ?? ends);
+    byPort.forEach((ends) => groups.push(sortShort(ends.filter(isDated), (a, b) => a.birth - b.birth)));
   }
+  for (const row of rows) row.forEach(addGroups);
   return groups;
 }
 
@@ -35,7 +40,7 @@ function nodesBelow(nodes, mark) {
       node.mark = mark;
     }
   }
-  return below.sort((a, b) => a.place - b.place);
+  return sortShort(below, (a, b) => a.place - b.place);
 }
 
 /** Exchanges two siblings, and their descendants as far down as it takes to add no crossing, or else nobody. */
@@ -67,7 +72,10 @@ function tryExchange(rows, leftNode, rightNode) {
   let right = [rightNode];
   while (left.length && right.length) {
     const nodes = [...right, ...left];
-    const places = nodes.map(({ place }) => place).sort((a, b) => a - b);
+    const places = sortShort(
+      nodes.map(({ place }) => place),
+      (a, b) => a - b,
+    );
     for (let i = 0; i < right.length; i++) slide(nodes[i], places[i]);
     for (let i = nodes.length - 1; i >= right.length; i--) slide(nodes[i], places[i]);
     if (swaps > MOST_SWAPS) break;
@@ -92,7 +100,7 @@ function tryTurn(node) {
 export function restoreBirthOrder(rows, groups) {
   for (const group of groups) {
     if (group.every((end, i) => !i || placeOf(group[i - 1]) < placeOf(end))) continue;
-    const ends = [...group].sort((a, b) => placeOf(a) - placeOf(b));
+    const ends = sortShort([...group], (a, b) => placeOf(a) - placeOf(b));
     const refused = new Map();
     for (let pass = 0, changed = true; changed && pass < MOST_PASSES; pass++) {
       changed = false;

@@ -1,21 +1,32 @@
+import { append } from '../lists.js';
 import { seatPartners } from './seating.js';
 
-/** Groups everyone joined by a chain of unions. `waiting` counts the group's parents still unplaced. */
+/** Everyone joined to `first` by a chain of unions. `claim` says whether a person is still free to join. */
+function gather(mates, first, claim) {
+  let members = [first];
+  claim(first);
+  for (let i = 0; i < members.length; i++) {
+    const others = mates[members[i]];
+    for (let j = 0; j < others.length; j++) if (claim(others[j])) members = append(members, others[j]);
+  }
+  return members;
+}
+
+/** A circle is the people who would share a block. `waiting` counts their parents still unplaced. */
 function findCircles(tree, mates) {
   const circleOf = tree.persons.map(() => null);
-  tree.persons.forEach((_, first) => {
-    if (circleOf[first]) return;
-    const circle = { members: [first], waiting: 0 };
-    circleOf[first] = circle;
-    for (const person of circle.members) {
-      circle.waiting += tree.parents[person].length;
-      for (const mate of mates[person]) {
-        if (circleOf[mate]) continue;
-        circleOf[mate] = circle;
-        circle.members.push(mate);
-      }
-    }
-  });
+  let circle = null;
+  const claim = (person) => {
+    if (circleOf[person]) return false;
+    circleOf[person] = circle;
+    circle.waiting += tree.parents[person].length;
+    return true;
+  };
+  for (let first = 0; first < circleOf.length; first++) {
+    if (circleOf[first]) continue;
+    circle = { members: null, waiting: 0 };
+    circle.members = gather(mates, first, claim);
+  }
   return circleOf;
 }
 
@@ -38,20 +49,19 @@ export function formBlocks(tree, mates) {
     if (!circle.waiting) circle.members.forEach((member) => ready.push(member));
   }
 
+  function claim(person) {
+    if (waiting[person] || isPlaced[person]) return false;
+    isPlaced[person] = 1;
+    return true;
+  }
+
+  const release = ({ to }) => waiting[to] && stopWaiting(to, 1);
+  const releaseChildren = (person) => tree.children[person].forEach(release);
+
   function place(first) {
-    const members = [first];
-    isPlaced[first] = 1;
-    for (const person of members) {
-      for (const mate of mates[person]) {
-        if (isPlaced[mate] || waiting[mate]) continue;
-        isPlaced[mate] = 1;
-        members.push(mate);
-      }
-    }
+    const members = gather(mates, first, claim);
     blocks.push(seatPartners(tree, mates, members));
-    for (const person of members) {
-      for (const { to } of tree.children[person]) if (waiting[to]) stopWaiting(to, 1);
-    }
+    members.forEach(releaseChildren);
   }
 
   const awaitedBy = (person) =>

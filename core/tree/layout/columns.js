@@ -1,12 +1,12 @@
-import { firstWhere } from './firstWhere.js';
-import { offsetOf } from './graph.js';
+import { append, firstAtLeast, NONE } from '../lists.js';
+import { offsetOf } from './node.js';
 
-/** The longest run of pairs whose `rank` rises: the most upright lines that do not cross. */
+/** The longest run of pairs whose `key` rises: the most upright lines that do not cross. */
 function longestRise(pairs) {
   const tails = [];
   for (const pair of pairs) {
-    const length = firstWhere(tails, (tail) => tail.rank >= pair.rank);
-    if (length < tails.length && tails[length].rank === pair.rank) continue;
+    const length = firstAtLeast(tails, pair.key);
+    if (length < tails.length && tails[length].key === pair.key) continue;
     pair.previous = length ? tails[length - 1] : null;
     tails[length] = pair;
   }
@@ -21,15 +21,15 @@ function stackColumns(rows, direction) {
   rows.forEach((row, r) => {
     const pairs = [];
     for (const node of row) {
-      cells[r][node.place] ??= { column: { x: 0, waiting: 0, followers: [] }, offset: 0 };
+      cells[r][node.place] ??= { column: { x: 0, waiting: 0, followers: NONE }, offset: 0 };
       if (!node.downs.length) continue;
       const edge = node.downs.reduce((a, b) => (direction * (b.node.place - a.node.place) < 0 ? b : a));
-      pairs.push({ node, edge, rank: direction * (edge.node.place + 1), previous: null });
+      pairs.push({ node, edge, key: direction * (edge.node.place + 1), previous: null });
     }
     for (const { node, edge } of longestRise(direction > 0 ? pairs : pairs.reverse())) {
       const { column, offset } = cells[r][node.place];
       const shift = offsetOf(node, edge.near) - offsetOf(edge.node, edge.far);
-      cells[r + 1][edge.node.place] = { column, offset: offset + direction * shift };
+      cells[r + 1][edge.node.place] = { column, offset: direction > 0 ? offset + shift : offset - shift };
     }
   });
   return cells;
@@ -46,7 +46,7 @@ export function packColumns(rows, packed, direction) {
       const leader = row[direction > 0 ? i - 1 : i];
       const { column, offset } = row[direction > 0 ? i : i - 1];
       const distance = packed[r][i] - packed[r][i - 1] + leader.offset - offset;
-      leader.column.followers.push({ column, distance });
+      leader.column.followers = append(leader.column.followers, { column, distance });
       column.waiting++;
     }
   });
@@ -59,5 +59,5 @@ export function packColumns(rows, packed, direction) {
       if (!--column.waiting) queue.push(column);
     }
   }
-  return cells.map((row) => row.map(({ column, offset }) => direction * (column.x + offset)));
+  return cells.map((row) => row.map(({ column, offset }) => (direction * (column.x + offset)) | 0));
 }

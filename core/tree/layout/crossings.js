@@ -1,16 +1,25 @@
 // These run in the layout's innermost loops, where an engine without a JIT pays for every iterator.
 
-/** Where an edge's far end lies along its row. */
-export const farPlace = (edge) => edge.node.place + edge.node.facing * edge.far;
+// Far more than a port's offset, so that offsets only order the ports of one node.
+const PLACE = 16384;
 
-function pairChange(left, right) {
+/** Where a port lies along its row, for comparing with others. */
+export const placeOf = ({ node, port }) => node.place * PLACE + (node.facing > 0 ? port : 0 - port);
+
+/** The same for an edge's far end. */
+export const farPlace = ({ node, far }) => node.place * PLACE + (node.facing > 0 ? far : 0 - far);
+
+/** The crossings gained if the `left` edges' node passed the `right` ones', apart from edges to `ignored`. */
+export function passingCost(left, right, ignored) {
   let change = 0;
-  for (let i = 0; i < left.length; i++) {
-    const place = farPlace(left[i]);
-    for (let j = 0; j < right.length; j++) {
-      const other = farPlace(right[j]);
-      if (place < other) change++;
-      else if (place > other) change--;
+  for (let j = 0; j < right.length; j++) {
+    const { node, far } = right[j];
+    if (node === ignored) continue;
+    for (let i = 0; i < left.length; i++) {
+      const edge = left[i];
+      if (edge.node === ignored) continue;
+      if (edge.node !== node) change += edge.node.place < node.place ? 1 : -1;
+      else if (edge.far !== far) change += edge.far < far ? node.facing : -node.facing;
     }
   }
   return change;
@@ -18,7 +27,7 @@ function pairChange(left, right) {
 
 /** The crossings gained if two neighbours in a row changed places. */
 export const swapCost = (left, right) =>
-  pairChange(left.ups, right.ups) + pairChange(left.downs, right.downs);
+  passingCost(left.ups, right.ups, null) + passingCost(left.downs, right.downs, null);
 
 /** Crossings among one node's own edges, were it facing that way. */
 export function ownCrossings(edges, facing) {

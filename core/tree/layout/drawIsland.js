@@ -1,5 +1,6 @@
+import { sortShort } from '../lists.js';
 import { drawUnions } from './drawUnions.js';
-import { portAt, xOf } from './graph.js';
+import { portAt, xOf } from './node.js';
 import { assignLanes } from './lanes.js';
 import { createLine } from './lines.js';
 import { CARD_HEIGHT, CARD_WIDTH, LANE_GAP, LANE_MARGIN } from './sizes.js';
@@ -7,17 +8,31 @@ import { CARD_HEIGHT, CARD_WIDTH, LANE_GAP, LANE_MARGIN } from './sizes.js';
 // Upright lines keep to tracks this wide, and step aside by these amounts when theirs is taken.
 const TRACK = 3;
 const SIDESTEPS = [0, 10, -10, 20, -20, 30, -30];
+// The same parents may have broods of several kinds, and each needs a stem of its own.
+const STEM_OFFSETS = [0, 6, -6, 10, -10];
 // A lone line this near to upright is drawn upright, with no kink.
 const SNAP = 12;
+
+const copyPoint = ({ x, y }) => ({ x, y });
+
+function stemOf(node, fan) {
+  const middle = xOf(node, fan.port);
+  if (node.fans[0] === fan) return middle;
+  const sharing = node.fans.filter(({ port }) => port === fan.port);
+  // The second stem stands on the side of its own children.
+  const [end] = (sharing[1] ?? fan).ends;
+  const offset = STEM_OFFSETS[sharing.indexOf(fan)] ?? 0;
+  return xOf(end.node, end.port) < middle ? middle - offset : middle + offset;
+}
 
 /** The horizontal run of each fan under a row, in the order that keeps their lines from crossing. */
 function listRuns(row, trails, startOf) {
   const runs = [];
   for (const node of row) {
     for (const fan of node.fans) {
-      const trail = trails.get(node) ?? [{ x: xOf(node, fan.port), y: startOf(fan.brood.parents) }];
-      const { x } = trail[trail.length - 1];
       const targets = fan.ends.map((end) => xOf(end.node, end.port));
+      const trail = trails.get(node) ?? [{ x: stemOf(node, fan), y: startOf(fan.brood.parents) }];
+      const { x } = trail[trail.length - 1];
       if (targets.length === 1 && Math.abs(targets[0] - x) <= SNAP) targets[0] = x;
       const left = targets.reduce((a, b) => Math.min(a, b), x);
       const right = targets.reduce((a, b) => Math.max(a, b), x);
@@ -25,7 +40,12 @@ function listRuns(row, trails, startOf) {
     }
   }
   // Of two runs heading the same way, the one that starts further along goes above.
-  return runs.sort((a, b) => a.heading - b.heading || a.heading * (b.x - a.x));
+  const heading = (way) =>
+    sortShort(
+      runs.filter((run) => run.heading === way),
+      (a, b) => a.x - b.x,
+    );
+  return heading(-1).concat(heading(1).reverse());
 }
 
 /** Gives a function that finds a run an x to drop at, where it merges with no other family's line. */
@@ -34,14 +54,14 @@ function reserveTracks(runs) {
   // The deepest lane that a line in each track reaches.
   const depths = new Map();
   for (const { x, lane } of runs) depths.set(trackOf(x), lane);
+  const isFree = (track, lane) => !(depths.get(track) > lane);
   return (run, target) => {
-    const isTaken = (track) => (depths.get(track) ?? 0) > run.lane;
-    const towards = run.x < target ? -1 : 1;
-    const sidestep = SIDESTEPS.find((step) => {
-      const track = trackOf(target + towards * step);
-      return !isTaken(track - 1) && !isTaken(track) && !isTaken(track + 1);
-    });
-    const x = target + towards * (sidestep ?? 0);
+    let x = target;
+    for (let i = 0; i < SIDESTEPS.length; i++) {
+      x = run.x < target ? target - SIDESTEPS[i] : target + SIDESTEPS[i];
+      const track = trackOf(x);
+      if (isFree(track - 1, run.lane) && isFree(track, run.lane) && isFree(track + 1, run.lane)) break;
+    }
     depths.set(trackOf(x), runs.length);
     return x;
   };
@@ -50,19 +70,25 @@ function reserveTracks(runs) {
 /** Draws the lines from one row down to the next, and gives the y of that row's top. */
 function drawFans({ tree, lines, trails }, row, { bottom, startOf }) {
   const runs = listRuns(row, trails, startOf);
-  const nextTop = bottom + 2 * LANE_MARGIN + (assignLanes(runs) - 1) * LANE_GAP;
+  const nextTop = bottom + 2 * LANE_MARGIN + Math.max(0, assignLanes(runs) - 1) * LANE_GAP;
   const findTrack = reserveTracks(runs);
   for (const run of runs) {
     const { brood, ends } = run.fan;
     const y = bottom + LANE_MARGIN + run.lane * LANE_GAP;
     ends.forEach(({ node, person }, i) => {
       const x = findTrack(run, run.targets[i]);
-      const points = run.trail.map((point) => ({ x: point.x, y: point.y }));
-      if (x !== run.x) points.push({ x: run.x, y }, { x, y });
+      const turns =
+        x === run.x
+          ? []
+          : [
+              { x: run.x, y },
+              { x, y },
+            ];
       if (node.members.length) {
-        points.push({ x, y: nextTop });
+        // Packing moves each line's points, so no two lines may share one.
+        const points = run.trail.map(copyPoint).concat(turns, [{ x, y: nextTop }]);
         lines.push(createLine(tree, brood, brood.parents, person, points));
-      } else trails.set(node, points);
+      } else trails.set(node, run.trail.concat(turns));
     });
   }
   return nextTop;

@@ -1,11 +1,18 @@
+import { sortShort } from '../lists.js';
 import { countOutOfOrder, listSiblings, restoreBirthOrder } from './birthOrder.js';
 import { countCrossings } from './crossings.js';
-import { sift, sweep } from './sweeps.js';
+import { reroute } from './reroute.js';
+import { noteTies, sweep } from './sweeps.js';
 
 // A small island gets many fresh starts and a large one few, so the work stays bounded.
 const NODES_TO_TRY = 4000;
 const MOST_STARTS = 32;
-const ROUNDS = 4;
+const SWEEPS = 6;
+const MOST_REROUTES = 6;
+// Every second pass takes only long strands, which have the most left to gain.
+const LONG_STRAND = 6;
+// Rerouting goes on while each pass leaves less than this share of the crossings.
+const WORTHWHILE = 0.97;
 
 /** The same sequence in every run (Park and Miller's), since the same family must draw the same. */
 function createRandom() {
@@ -22,7 +29,7 @@ function walkIntoRows(island, first, random) {
   const rows = Array.from({ length: rowCount }, () => []);
   const stack = [first];
   const pushAll = (edges, facing, isMixed) => {
-    const ordered = isMixed ? [...edges].sort((a, b) => facing * (a.near - b.near)) : edges;
+    const ordered = isMixed ? sortShort([...edges], (a, b) => facing * (a.near - b.near)) : edges;
     for (let i = ordered.length - 1; i >= 0; i--) stack.push(ordered[i].node);
   };
   while (stack.length) {
@@ -37,11 +44,14 @@ function walkIntoRows(island, first, random) {
   return rows;
 }
 
-const save = (island, crossings) => ({
-  crossings,
-  places: island.map(({ place }) => place),
-  facings: island.map(({ facing }) => facing),
-});
+function save(island, crossings) {
+  const order = { crossings, places: new Int32Array(island.length), facings: new Int8Array(island.length) };
+  for (let i = 0; i < island.length; i++) {
+    order.places[i] = island[i].place;
+    order.facings[i] = island[i].facing;
+  }
+  return order;
+}
 
 function restore(island, rows, { places, facings }) {
   island.forEach((node, i) => {
@@ -51,18 +61,24 @@ function restore(island, rows, { places, facings }) {
   });
 }
 
-/** Leaves the rows in the best order that a few rounds pass through, and gives its crossings. */
-function untangle(island, rows) {
+/** Takes the best order that a few sweeps pass through, reroutes it, and gives the crossings left. */
+function untangle(island, rows, random) {
   let best = save(island, countCrossings(rows));
-  for (let round = 0; round < ROUNDS && best.crossings; round++) {
-    sweep(rows, false);
-    sweep(rows, true);
-    sift(rows, false);
+  for (let pass = 0; pass < SWEEPS && best.crossings; pass++) {
+    sweep(rows, pass % 2 === 1);
     const crossings = countCrossings(rows);
     if (crossings < best.crossings) best = save(island, crossings);
   }
   restore(island, rows, best);
-  return best.crossings;
+
+  let { crossings } = best;
+  for (let pass = 0; pass < MOST_REROUTES && crossings; pass++) {
+    const before = crossings;
+    reroute(rows, { downwards: pass % 2 === 0, shortest: pass % 2 ? LONG_STRAND : 1, random });
+    crossings = countCrossings(rows);
+    if (crossings > before * WORTHWHILE) break;
+  }
+  return crossings;
 }
 
 /** Orders an island's rows for the fewest crossings and then for birth order, and returns them. */
@@ -70,12 +86,14 @@ export function orderRows(island) {
   const starts = Math.min(MOST_STARTS, island.length, Math.max(1, Math.floor(NODES_TO_TRY / island.length)));
   const random = createRandom();
   let rows = walkIntoRows(island, island[0], null);
+  if (island.length === 1) return rows;
+  noteTies(rows);
   const siblings = listSiblings(rows);
   let best = { crossings: Infinity };
 
   for (let start = 0; start < starts && (best.crossings || best.outOfOrder); start++) {
     if (start) rows = walkIntoRows(island, island[random(island.length)], random);
-    if (untangle(island, rows) > best.crossings) continue;
+    if (untangle(island, rows, random) > best.crossings) continue;
     restoreBirthOrder(rows, siblings);
     const crossings = countCrossings(rows);
     const outOfOrder = countOutOfOrder(siblings);

@@ -36,23 +36,37 @@ function chainThrough(person, neighbours) {
   return [...before.reverse(), person, ...after];
 }
 
-/** Puts people joined by unions in a line, with as many couples side by side as it can. */
-export function seatPartners(tree, mates, members) {
-  if (members.length < 3) return tree.persons[members[0]].sex === 'f' ? members.reverse() : members;
+function seatMany(tree, mates, members) {
+  const busiest = members.reduce((a, b) => (mates[b].length > mates[a].length ? b : a));
+  if (
+    members.length === 3 &&
+    members.every((person) => mates[person].length === (person === busiest ? 2 : 1))
+  ) {
+    return [mates[busiest][0], busiest, mates[busiest][1]];
+  }
 
   const neighbours = chooseNeighbours(tree, mates, members);
-  const busiest = members.reduce((a, b) => (mates[b].length > mates[a].length ? b : a));
   const seats = new Map(chainThrough(busiest, neighbours).map((person, seat) => [person, seat]));
   let [first, last] = [0, seats.size - 1];
-  // Further partners join at whichever end is nearer.
+  // Further partners join at the end nearer to a sibling of theirs, or else to their partner.
   for (const [person, seat] of seats) {
     for (const mate of mates[person]) {
       if (seats.has(mate) || !neighbours.has(mate)) continue;
       const chain = chainThrough(mate, neighbours);
       if (chain.indexOf(mate) >= chain.length / 2) chain.reverse();
-      const goesLeft = seat - first < last - seat;
+      const sibling = tree.parents[mate]
+        .flatMap(({ to }) => tree.children[to])
+        .find(({ to }) => seats.has(to));
+      const near = sibling ? seats.get(sibling.to) : seat;
+      const goesLeft = near - first < last - near;
       for (const member of chain) seats.set(member, goesLeft ? --first : ++last);
     }
   }
   return members.sort((a, b) => seats.get(a) - seats.get(b));
+}
+
+/** Puts people joined by unions in a line, with as many couples side by side as it can. */
+export function seatPartners(tree, mates, members) {
+  if (members.length > 2) return seatMany(tree, mates, members);
+  return tree.persons[members[0]].sex === 'f' ? members.reverse() : members;
 }
