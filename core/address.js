@@ -1,19 +1,17 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import * as z from 'zod';
 import { Refusal } from './refusal.js';
+import { emailField } from './signIn.js';
+import { visibleText } from './text.js';
 
 /**
  * Reads an email address or phone number as people type or paste it. `region` is the country (such as "GB")
  * that a number without a calling code belongs to.
  */
 export function readAddress(typed, region) {
-  const text = typed
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .trim();
+  const text = visibleText(typed);
   if (text.includes('@')) {
-    const email = text.replace(/^mailto:|^.*<|>$|\s/gi, '').toLowerCase();
-    if (z.email().max(254).safeParse(email).success) return { kind: 'email', value: email };
+    const email = emailField.safeParse(text);
+    if (email.success) return { kind: 'email', value: email.data };
     throw new Refusal('badEmail');
   }
   const phone = parsePhoneNumberFromString(text.replace(/^\(\+/, '+('), region ?? undefined);

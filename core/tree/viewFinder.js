@@ -1,5 +1,7 @@
+import { append, NONE, sortShort } from './lists.js';
+
 const CELL = 512;
-const GROWTH = 4;
+const GROWTH = 8;
 
 const meets = (a, b) => a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
 
@@ -26,7 +28,7 @@ export function viewFinder({ cards, lines, bounds }) {
     while (cellWidth < right - left) cellWidth *= GROWTH;
     if (!grids.has(cellWidth)) grids.set(cellWidth, new Map());
     const grid = grids.get(cellWidth);
-    eachCell(entry, cellWidth, (key) => (grid.has(key) ? grid.get(key).push(entry) : grid.set(key, [entry])));
+    eachCell(entry, cellWidth, (key) => grid.set(key, append(grid.get(key) ?? NONE, entry)));
   }
 
   cards.forEach(({ x, y, width, height }, index) =>
@@ -50,11 +52,11 @@ export function viewFinder({ cards, lines, bounds }) {
     const found = { cards: new Set(), lines: new Set() };
     grids.forEach((grid, cellWidth) =>
       eachCell(view, cellWidth, (key) => {
-        for (const entry of grid.get(key) ?? [])
+        for (const entry of grid.get(key) ?? NONE)
           if (meets(entry, rectangle)) found[entry.group].add(entry.index);
       }),
     );
-    const pick = (items, indexes) => [...indexes].sort((a, b) => a - b).map((index) => items[index]);
+    const pick = (items, indexes) => sortShort([...indexes], (a, b) => a - b).map((index) => items[index]);
     return { cards: pick(cards, found.cards), lines: pick(lines, found.lines) };
   };
 }

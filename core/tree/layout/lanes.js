@@ -1,13 +1,11 @@
 import { firstAtLeast } from '../lists.js';
 
 const CLEARANCE = 6;
+const MOST_ORDERED_LANES = 24;
 const FAR_LEFT = -1e9;
 
-/**
- * Gives each run `{left, right}` a `lane` below every earlier run that it overlaps, and returns the
- * number of lanes.
- */
-export function assignLanes(runs) {
+/** Puts each run below every earlier one that it overlaps. */
+function stackInOrder(runs) {
   // Each step holds the lanes taken from its `key`, an x, to the next step's.
   const steps = [{ key: FAR_LEFT, taken: 0 }];
   let laneCount = 0;
@@ -29,4 +27,24 @@ export function assignLanes(runs) {
     laneCount = Math.max(laneCount, run.lane + 1);
   }
   return laneCount;
+}
+
+/** Uses the fewest lanes: from left to right, each run takes a lane that another has left. */
+function packTightly(runs) {
+  const byEnd = [...runs].sort((a, b) => a.right - b.right);
+  let ended = 0;
+  let laneCount = 0;
+  for (const run of [...runs].sort((a, b) => a.left - b.left)) {
+    run.lane = byEnd[ended].right + 2 * CLEARANCE < run.left ? byEnd[ended++].lane : laneCount++;
+  }
+  return laneCount;
+}
+
+/**
+ * Gives each run `{left, right}` a `lane` that no overlapping run has, and returns the number of lanes.
+ * Earlier runs stay above later ones, unless that would push the rows too far apart.
+ */
+export function assignLanes(runs) {
+  const laneCount = stackInOrder(runs);
+  return laneCount > MOST_ORDERED_LANES ? packTightly(runs) : laneCount;
 }
