@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { describeIssue, idField } from '@porchlight/core/fields';
+import { acceptsSignIn, can, isActive, isAdmin } from '@porchlight/core/permissions';
+import { Refusal, refuseUnless } from '@porchlight/core/refusal';
+import { inFamily } from './context.js';
+import { checkPace, withinRate } from './rates.js';
+
+const envelope = z.object({
+  action: z.string().max(100),
+  familyId: idField.nullish(),
+  input: z.unknown().optional(),
+});
+
+function parse(schema, value) {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const { reason, values } = describeIssue(result.error.issues[0]);
+  throw new Refusal(reason, values);
+}
+
+// Only the server makes an account record, once an address is proven; a bare Firebase sign-up has none.
+async function admitAccount(ctx) {
+  const account = await ctx.root.get(`accounts/${ctx.uid}`);
+  refuseUnless(isActive(account) && acceptsSignIn(account, ctx.authTime), 'signInAgain');
+  return { ...ctx, account };
+}
+
+// A token can be an hour stale, so membership is read afresh.
+async function admitMember(ctx, { access, permission }) {
+  const member = await ctx.family?.get(`members/${ctx.uid}`);
+  refuseUnless(isActive(member), 'notMember');
+  refuseUnless(acceptsSignIn(member, ctx.authTime), 'signInAgain');
+  refuseUnless(access === 'member' || isAdmin(member), 'adminOnly');
+  refuseUnless(!permission || can(member, permission), 'withheld', { permission });
+  return { ...ctx, member };
+}
+
+function admit(ctx, action, token, familyId) {
+  if (action.access === 'anyone') return ctx;
+  refuseUnless(token, 'signInAgain');
+  const signedIn = { ...ctx, uid: token.uid, authTime: token.auth_time };
+  if (action.access === 'account') return admitAccount(signedIn);
+  return admitMember(inFamily(signedIn, familyId ?? token.familyId), action);
+}
+
+/**
+ * Runs one action, after checking what it declares: `access` (anyone, account, member or admin), a `permission`,
+ * its `input` schema and a `rate`.
+ */
+export async function route(actions, base, { data, token, ip }) {
+  checkPace(token?.uid ?? ip, base.now);
+  const request = parse(envelope, data);
+  refuseUnless(Object.hasOwn(actions, request.action), 'unknownAction');
+  const action = actions[request.action];
+  const ctx = await admit(base, action, token, request.familyId);
+  const input = parse(action.input, request.input ?? {});
+  const run = async () => (await action.run(ctx, input)) ?? null;
+  if (!action.rate) return run();
+  return withinRate(ctx, `${action.rate.name ?? request.action} ${ctx.uid ?? ip}`, action.rate, run);
+}

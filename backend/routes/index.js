@@ -1,0 +1,42 @@
+import account from './account.js';
+import admin from './admin.js';
+import albums from './albums.js';
+import alerts from './alerts.js';
+import ask from './ask.js';
+import calls from './calls.js';
+import chat from './chat.js';
+import digests from './digests.js';
+import help from './help.js';
+import imports from './imports.js';
+import joining from './joining.js';
+import location from './location.js';
+import media from './media.js';
+import plan from './plan.js';
+import signIn from './signIn.js';
+import stories from './stories.js';
+import subscription from './subscription.js';
+import tree from './tree.js';
+import wall from './wall.js';
+
+/** Every action, by name; lib/router.js says what one declares. */
+export default {
+  ...account,
+  ...admin,
+  ...albums,
+  ...alerts,
+  ...ask,
+  ...calls,
+  ...chat,
+  ...digests,
+  ...help,
+  ...imports,
+  ...joining,
+  ...location,
+  ...media,
+  ...plan,
+  ...signIn,
+  ...stories,
+  ...subscription,
+  ...tree,
+  ...wall,
+};

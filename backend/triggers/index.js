@@ -1,0 +1,25 @@
+import alerts from './alerts.js';
+import calls from './calls.js';
+import chat from './chat.js';
+import location from './location.js';
+import media from './media.js';
+import plan from './plan.js';
+import subscription from './subscription.js';
+import tree from './tree.js';
+import wall from './wall.js';
+
+/**
+ * Each is `{document, run(ctx, {before, after, params, eventId})}`, for a path inside a family. A trigger runs at
+ * least once and in any order.
+ */
+export default [
+  ...alerts,
+  ...calls,
+  ...chat,
+  ...location,
+  ...media,
+  ...plan,
+  ...subscription,
+  ...tree,
+  ...wall,
+];

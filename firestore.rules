@@ -1,0 +1,176 @@
+// Made from rules/ by `npm run generate`.
+rules_version = '2';
+
+service cloud.firestore {
+  match /databases/{database}/documents {
+    match /accounts/{accountId} {
+      allow get: if request.auth != null && accountId == uid();
+    }
+
+    match /codes/{codeId} {
+      allow read, write: if false;
+    }
+
+    match /rates/{rateId} {
+      allow read, write: if false;
+    }
+
+    function uid() {
+      return request.auth.uid;
+    }
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    function hasExactly(fields) {
+      return incoming().keys().hasAll(fields) && incoming().keys().hasOnly(fields);
+    }
+
+    function changesOnly(fields) {
+      return incoming().diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, min, max) {
+      return value is string && value.size() >= min && value.size() <= max;
+    }
+
+    function ownIdPattern() {
+      return uid() + '_[A-Za-z0-9-]{1,64}';
+    }
+
+    function isOwnId(id) {
+      return id is string && id.matches(ownIdPattern());
+    }
+
+    // `types` is a choice of media types, such as 'image|video'.
+    function isOwnMedia(id, types) {
+      return id is string && id.matches(ownIdPattern() + '[.](' + types + ')');
+    }
+
+    function areOwnMedia(ids, types) {
+      return ids is list && (ids.size() == 0 || (ids.join(' ').split(' ') == ids
+        && (ids.join(' ') + ' ').matches('(' + ownIdPattern() + '[.](' + types + ') )+')));
+    }
+
+    match /families/{familyId} {
+      function here(rest) {
+        return path('/databases/' + database + '/documents/families/' + familyId + '/' + rest);
+      }
+
+      function me() {
+        return get(here('members/' + uid())).data;
+      }
+
+      // A token can be an hour stale, so membership is read afresh.
+      function isMember() {
+        return request.auth != null && me().status == 'active' && request.auth.token.auth_time >= me().validSince;
+      }
+
+      function isSelf(memberId) {
+        return isMember() && memberId == uid();
+      }
+
+      function isAdmin() {
+        return isMember() && me().role == 'admin';
+      }
+
+      function may(permission) {
+        return isMember() && me().permissions[permission] == true;
+      }
+
+      function householdKey() {
+        return me().get('householdId', null) == null ? 'none' : 'household:' + me().householdId;
+      }
+
+      function canSee(item) {
+        return item.authorId == uid() || item.audienceKey in ['family', householdKey(), 'member:' + uid()];
+      }
+
+      function hasOwnAudience(item) {
+        return item.authorId == uid() && item.audienceKey != 'none' && item.audienceKey == {
+          'everyone': 'family', 'extended': 'family', 'household': householdKey(), 'self': 'member:' + uid()
+        }[item.audience];
+      }
+
+      match /media/{mediaId} {
+        allow read, write: if false;
+      }
+
+      match /usage/{usageId} {
+        allow get: if isMember();
+      }
+
+      allow get: if isMember();
+
+      match /members/{memberId} {
+        // People always read their own record, which is how their app learns of a removal.
+        allow get: if request.auth != null && memberId == uid();
+        allow read: if isMember();
+        allow update: if isSelf(memberId) && changesOnly(['displayName', 'photoId'])
+          && isText(incoming().displayName, 1, 60)
+          && (incoming().photoId == null || isOwnMedia(incoming().photoId, 'image'));
+      }
+
+      // Written with each queued write. It can never change, so a replay of the write fails as a whole.
+      match /members/{memberId}/receipts/{receiptId} {
+        allow get: if isSelf(memberId);
+        allow create: if isSelf(memberId) && isOwnId(receiptId) && hasExactly(['at']) && incoming().at == request.time;
+      }
+
+      match /households/{householdId} {
+        allow read: if isMember();
+      }
+
+      match /invites/{inviteId} {
+        allow read: if isAdmin();
+      }
+
+      function isPostText(post) {
+        return isText(post.text, post.mediaIds.size() > 0 ? 0 : 1, 5000);
+      }
+
+      function hasPostMedia(post) {
+        return post.kind == 'post'
+          ? areOwnMedia(post.mediaIds, 'image|video') && post.mediaIds.size() <= 20
+          : post.kind == 'spark' && areOwnMedia(post.mediaIds, 'video') && post.mediaIds.size() == 1;
+      }
+
+      function seesPost(postId) {
+        return isMember() && canSee(get(here('posts/' + postId)).data);
+      }
+
+      // A post's receipt outlives it, so its id cannot return with a wider audience over the old comments.
+      function isSpent(postId) {
+        return exists(here('members/' + uid() + '/receipts/' + postId));
+      }
+
+      match /posts/{postId} {
+        allow read: if isMember() && canSee(resource.data);
+        allow create: if may('post') && isOwnId(postId) && !isSpent(postId)
+          && hasExactly(['authorId', 'kind', 'text', 'mediaIds', 'audience', 'audienceKey', 'createdAt'])
+          && hasOwnAudience(incoming()) && hasPostMedia(incoming()) && isPostText(incoming())
+          && incoming().createdAt == request.time;
+        allow update: if may('post') && resource.data.authorId == uid() && changesOnly(['text', 'editedAt', 'editedBy'])
+          && isPostText(incoming()) && incoming().editedAt == request.time && incoming().editedBy == uid();
+        allow delete: if isSelf(resource.data.authorId) && isSpent(postId);
+      }
+
+      match /posts/{postId}/comments/{commentId} {
+        allow read: if seesPost(postId);
+        allow create: if may('comment') && seesPost(postId) && isOwnId(commentId)
+          && hasExactly(['postId', 'authorId', 'text', 'createdAt'])
+          && incoming().postId == postId && incoming().authorId == uid() && incoming().createdAt == request.time
+          && isText(incoming().text, 1, 2000);
+        allow delete: if isSelf(resource.data.authorId);
+      }
+
+      match /posts/{postId}/reactions/{memberId} {
+        allow read: if seesPost(postId);
+        allow create, update: if isSelf(memberId) && seesPost(postId) && hasExactly(['postId', 'memberId', 'emoji'])
+          && incoming().postId == postId && incoming().memberId == uid() && incoming().emoji in ["❤️","😂","😮","😢","🙏","👍"];
+        allow delete: if isSelf(memberId);
+      }
+    }
+  }
+}

@@ -1,0 +1,7 @@
+match /media/{mediaId} {
+  allow read, write: if false;
+}
+
+match /usage/{usageId} {
+  allow get: if isMember();
+}
