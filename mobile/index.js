@@ -1,0 +1,4 @@
+import startApp from './startApp';
+import createServices from './src/services';
+
+startApp(createServices());

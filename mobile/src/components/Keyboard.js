@@ -1,0 +1,5 @@
+export {
+  KeyboardProvider as KeyboardRoot,
+  KeyboardAvoidingView as AboveKeyboard,
+  KeyboardAwareScrollView as FormScroll,
+} from 'react-native-keyboard-controller';

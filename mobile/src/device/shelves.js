@@ -1,0 +1,20 @@
+import openShelf from './openShelf';
+
+/** Files of drafts and unsent items. Their names begin with their owner's uid. */
+export const queuedFiles = openShelf('queued', { durable: true });
+
+/** Copies of what the server holds: pictures, and anything too large for the cache. Wiped with the cache. */
+export const seenFiles = openShelf('seen', { durable: false });
+
+export async function clearShelf(shelf, prefix = '') {
+  const files = (await shelf.list()).filter(({ name }) => name.startsWith(prefix));
+  await Promise.all(files.map(({ name }) => shelf.remove(name)));
+}
+
+/** Drops the oldest files until the rest fit. */
+export async function trimShelf(shelf, maxBytes) {
+  let total = 0;
+  const newestFirst = (await shelf.list()).sort((a, b) => b.savedAt - a.savedAt);
+  const beyond = newestFirst.filter(({ bytes }) => (total += bytes) > maxBytes);
+  await Promise.all(beyond.map(({ name }) => shelf.remove(name)));
+}

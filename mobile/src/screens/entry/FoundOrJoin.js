@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import IconTile from '../../components/IconTile';
+import { Down } from '../../components/Layout';
+import Logo from '../../components/Logo';
+import Row from '../../components/Row';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import useRuntime from '../../hooks/useRuntime';
+import { useAccount, useHeldInvite } from '../../hooks/useSession';
+import useTask from '../../hooks/useTask';
+import { t } from '../../i18n';
+import { PILL, themed, tint } from '../../theme';
+import DoorNotice from './DoorNotice';
+import Invitation from './Invitation';
+import StepTitle from './StepTitle';
+
+function Choices({ navigation }) {
+  const option = (icon, color, route, title, detail) => (
+    <RowGroup>
+      <Row
+        leading={<IconTile icon={icon} color={color} size={48} />}
+        title={title}
+        detail={detail}
+        onPress={() => navigation.navigate(route)}
+        style={{ paddingVertical: 18 }}
+      />
+    </RowGroup>
+  );
+  return (
+    <>
+      <Down center>
+        <Logo size={64} />
+        <StepTitle center title={t('begin.title')} text={t('begin.text')} />
+      </Down>
+      <DoorNotice />
+      {option('key', 'amber', 'Join', t('begin.join'), t('begin.joinText'))}
+      {option('home', 'violet', 'Found', t('begin.found'), t('begin.foundText'))}
+    </>
+  );
+}
+
+export default function FoundOrJoin({ navigation }) {
+  const styles = useStyles();
+  const invite = useHeldInvite();
+  const account = useAccount();
+  const signOut = useTask(useRuntime().session.signOut);
+  return (
+    <Screen glow header={null}>
+      <View style={[styles.disc, styles.upper]} />
+      <View style={[styles.disc, styles.lower]} />
+      <Down gap={16} style={styles.middle}>
+        {invite ? <Invitation invite={invite} /> : <Choices navigation={navigation} />}
+      </Down>
+      <Down center gap={0}>
+        <Txt kind="caption" center>
+          {t('begin.signedInAs', { address: account?.address })}
+        </Txt>
+        <Button look="quiet" title={t('common.signOut')} busy={signOut.busy} onPress={signOut.run} />
+      </Down>
+    </Screen>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  middle: { flexGrow: 1, justifyContent: 'center', paddingTop: 56 },
+  disc: { position: 'absolute', borderRadius: PILL },
+  upper: { width: 300, height: 300, top: -60, left: -80, backgroundColor: tint(colors.fill, 0.12) },
+  lower: { width: 250, height: 250, bottom: 110, right: 0, backgroundColor: tint(colors.link, 0.07) },
+}));

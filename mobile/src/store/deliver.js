@@ -1,0 +1,33 @@
+import { can } from '@porchlight/core/permissions';
+import { memberWithId } from '@porchlight/core/queries/family';
+import { Refusal, refuseUnless } from '@porchlight/core/refusal';
+
+async function uploadFiles({ files = [], familyId }, { mediaStore, signal, onProgress }) {
+  for (const [index, { holder, ...file }] of files.entries()) {
+    const report = (fraction) => onProgress((index + fraction) / files.length);
+    report(0);
+    await mediaStore.upload(file, { familyId, holder, signal, onProgress: report });
+    refuseUnless(!signal.aborted, 'uploadInterrupted');
+  }
+}
+
+// The rules give no reason for a denial, so the likely one is looked up.
+async function explainDenial({ uid, familyId, permission, deniedReason = 'notAllowed' }, api) {
+  const [member] = await api.read(memberWithId(uid), familyId);
+  return permission && !can(member, permission)
+    ? new Refusal('withheld', { permission })
+    : new Refusal(deniedReason);
+}
+
+/** One try at sending a parcel: its files first, then its action or its writes. */
+export default async function deliver(parcel, { api, ...transfer }) {
+  const { action, writes, slot, familyId } = parcel;
+  await uploadFiles(parcel, transfer);
+  if (action) await api.act(action.name, action.input, { familyId });
+  if (!writes) return;
+  try {
+    await (slot ? api.write(writes, familyId) : api.commitOnce(parcel));
+  } catch (error) {
+    throw error.reason === 'notAllowed' ? await explainDenial(parcel, api) : error;
+  }
+}

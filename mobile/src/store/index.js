@@ -1,0 +1,29 @@
+import { configureStore } from '@reduxjs/toolkit';
+import createCache from './cache';
+import createCourier from './courier';
+import createFeeds from './feeds';
+import createPictures from './pictures';
+import createSession from './session';
+import appearance from './slices/appearance';
+import live from './slices/live';
+import outbox from './slices/outbox';
+import session from './slices/session';
+import toasts from './slices/toasts';
+
+/** The services that an entry handed in, with the Redux store and the parts that keep it filled. */
+export default function createRuntime(services) {
+  const runtime = { ...services };
+  runtime.store = configureStore({
+    reducer: { appearance, live, outbox, session, toasts },
+    // Both checks walk the whole state on every action, which a large family would feel.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: runtime }, immutableCheck: false, serializableCheck: false }),
+    devTools: false,
+  });
+  runtime.cache = createCache();
+  runtime.pictures = createPictures(runtime);
+  runtime.feeds = createFeeds(runtime);
+  runtime.courier = createCourier(runtime);
+  runtime.session = createSession(runtime);
+  return runtime;
+}

@@ -1,0 +1,113 @@
+import { URLS_MAX, mediaTypeOf, thumbOf } from '@porchlight/core/media';
+import { refuseUnless } from '@porchlight/core/refusal';
+import { MINUTE, SECOND } from '@porchlight/core/time';
+import { clearShelf, queuedFiles, seenFiles, trimShelf } from '../device/shelves';
+import { logFailure } from '../utils/log';
+import { selectFamilyId } from './slices/session';
+
+const GATHER_FOR = 15;
+const LINKS_MAX = 400;
+const SHELF_BYTES_MAX = 300e6;
+const TRIM_EVERY = 200;
+
+/** Finds a stored file, `{holder, name}`: on this device if it is here, else through a signed URL. */
+export default function createPictures({ mediaStore, store }) {
+  const urls = new Map();
+  let links = new Map();
+  let batch = null;
+  let downloads = 0;
+
+  function joinBatch(file) {
+    if (!batch || batch.files.length === URLS_MAX) {
+      const files = [];
+      const gathered = new Promise((resolve) => setTimeout(resolve, GATHER_FOR));
+      const answer = gathered.then(() => {
+        if (batch?.files === files) batch = null;
+        urls.forEach(({ until }, key) => until < Date.now() && urls.delete(key));
+        return mediaStore.urls(files, selectFamilyId(store.getState()));
+      });
+      batch = { files, answer };
+    }
+    const index = batch.files.push(file) - 1;
+    return batch.answer.then((answer) => ({ url: answer.urls[index], seconds: answer.seconds }));
+  }
+
+  /** A signed URL. Requests made together travel as one, and a URL is reused until shortly before it expires. */
+  function urlOf(file) {
+    const key = `${file.name} ${file.saveAs}`;
+    if (urls.get(key)?.until > Date.now()) return urls.get(key).url;
+    const known = { until: Infinity };
+    known.url = joinBatch(file)
+      .finally(() => (known.until = 0))
+      .then(({ url, seconds }) => {
+        refuseUnless(url, 'notFound');
+        known.until = Date.now() + seconds * SECOND - MINUTE;
+        return url;
+      });
+    urls.set(key, known);
+    return known.url;
+  }
+
+  async function fetchLink(file) {
+    const { name } = file;
+    const local = (await seenFiles.link(name)) ?? (await queuedFiles.link(name));
+    if (local) return local;
+    const asked = links;
+    await seenFiles.download(name, await urlOf(file));
+    // A wipe during the download covers this file too.
+    if (links !== asked) await seenFiles.remove(name);
+    if (downloads++ % TRIM_EVERY === 0)
+      trimShelf(seenFiles, SHELF_BYTES_MAX).catch(logFailure('Trimming pictures'));
+    return seenFiles.link(name);
+  }
+
+  function forget(name) {
+    links.get(name)?.link?.release();
+    links.delete(name);
+  }
+
+  return {
+    urlOf,
+
+    /** A picture's local address if it is at hand this instant. */
+    peek: (name) => links.get(name)?.link?.uri,
+
+    /** A local address for a picture, which is downloaded once and then kept. */
+    async uriOf(file) {
+      const known = links.get(file.name) ?? { pending: fetchLink(file) };
+      links.delete(file.name);
+      links.set(file.name, known);
+      if (links.size > LINKS_MAX) forget(links.keys().next().value);
+      try {
+        known.link = await known.pending;
+        refuseUnless(known.link, 'notFound');
+        return known.link.uri;
+      } catch (error) {
+        links.delete(file.name);
+        throw error;
+      }
+    },
+
+    /** Gets the URLs of a whole page of pictures in one request. Each picture reports its own failure when shown. */
+    prime: (files) =>
+      Promise.allSettled(
+        files.map(async (file) => links.has(file.name) || (await seenFiles.open(file.name))),
+      ).then((found) => Promise.allSettled(files.filter((_, index) => !found[index].value).map(urlOf))),
+
+    /** Keeps a picture that this device has just sent, so that it is never downloaded. */
+    async adopt({ id }) {
+      for (const name of mediaTypeOf(id) === 'image' ? [id, thumbOf(id)] : [thumbOf(id)]) {
+        const link = await queuedFiles.link(name);
+        if (link) await seenFiles.copy(name, link.uri).finally(link.release);
+        links.delete(name);
+      }
+    },
+
+    wipe() {
+      [...links.keys()].forEach(forget);
+      links = new Map();
+      urls.clear();
+      return clearShelf(seenFiles);
+    },
+  };
+}

@@ -1,0 +1,132 @@
+import { PERMISSIONS, acceptsSignIn, can, isActive } from '@porchlight/core/permissions';
+import { accountOf, memberWithId } from '@porchlight/core/queries/family';
+import { SECOND } from '@porchlight/core/time';
+import { watchOnline } from '../device/network';
+import { clearShelf, queuedFiles } from '../device/shelves';
+import { DIRECTORY } from './directory';
+import openDrawer from './drawer';
+import { loadAppearance } from './slices/appearance';
+import { sessionChanged } from './slices/session';
+import { showError } from './slices/toasts';
+
+const FAREWELL_WITHIN = 5 * SECOND;
+
+const losesAccess = (before, after) =>
+  Boolean(before) &&
+  (before.familyId !== after?.familyId ||
+    (Boolean(before.householdId) && before.householdId !== after.householdId) ||
+    (before.role === 'admin' && after.role !== 'admin') ||
+    PERMISSIONS.some((permission) => can(before, permission) && !can(after, permission)));
+
+/** Follows who is signed in, their account and their Member document, and keeps the device in step with them. */
+export default function createSession({
+  api,
+  cache,
+  courier,
+  feeds,
+  pictures,
+  store: { dispatch, getState },
+}) {
+  const watches = { account: null, member: null };
+  const farewells = new Set();
+  let turn = Promise.resolve();
+
+  const current = () => getState().session;
+  const report = (error) => dispatch(showError(error));
+  const inTurn = (work) => (turn = turn.then(work).catch(report));
+  const drawerOf = (uid) => openDrawer(uid, 'session', (saved) => 'me' in saved);
+
+  function follow(name, entry, familyId, onDoc) {
+    watches[name]?.stop();
+    const onData = ({ docs: [doc] }) => inTurn(() => watches[name] === watch && onDoc(doc));
+    const watch = entry && { familyId, ...api.watch(entry, { familyId, onData, onError: report }) };
+    watches[name] = watch;
+  }
+
+  async function change(fields) {
+    const before = current();
+    const after = { ...before, ...fields };
+    const purging = losesAccess(before.me, after.me) && Promise.all([cache.wipe(), pictures.wipe()]);
+    dispatch(sessionChanged(fields));
+    if (purging) feeds.restartAll(before.me.familyId === after.me?.familyId ? Object.values(DIRECTORY) : []);
+    await purging;
+    const { uid, account, me, stage } = after;
+    if (uid && 'me' in fields) await drawerOf(uid).keep('last', { account, me, stage });
+  }
+
+  async function endBecause(notice) {
+    dispatch(sessionChanged({ notice }));
+    await api.auth.signOut();
+  }
+
+  async function onMember(member) {
+    if (!isActive(member))
+      return change({ me: null, stage: 'noFamily', notice: current().me ? 'notMember' : current().notice });
+    if (!acceptsSignIn(member, await api.auth.time())) return endBecause('signInAgain');
+    return change({ me: member, stage: 'member', notice: null, invite: null });
+  }
+
+  async function onAccount(account) {
+    if (!account) return endBecause(current().account ? 'signInAgain' : 'addressUnproven');
+    if (!isActive(account) || !acceptsSignIn(account, await api.auth.time()))
+      return endBecause('signInAgain');
+    await change({ account });
+    const { id, familyId } = account;
+    if (watches.member?.familyId !== familyId)
+      follow('member', familyId && memberWithId(id), familyId, onMember);
+    if (!familyId) await onMember(null);
+  }
+
+  async function onUid(uid) {
+    const previous = current().uid;
+    follow('account', null);
+    follow('member', null);
+    if (previous && previous !== uid) {
+      await change({ uid: null, account: null, me: null, stage: 'signedOut' });
+      await Promise.all([cache.wipe(), drawerOf(previous).clear()]);
+    }
+    cache.open(uid);
+    const saved = uid && (await drawerOf(uid).read('last'));
+    dispatch(sessionChanged(uid ? { uid, notice: null, ...saved } : { stage: 'signedOut' }));
+    follow('account', uid && accountOf(uid), null, onAccount);
+    await courier.open(uid);
+  }
+
+  async function onOnline(online) {
+    const returned = online && !current().online;
+    dispatch(sessionChanged({ online }));
+    if (returned) await Promise.all([api.reconnect(), courier.drainAll()]);
+  }
+
+  return {
+    start() {
+      dispatch(loadAppearance()).catch(report);
+      const stops = [
+        watchOnline((online) => onOnline(online).catch(report)),
+        api.auth.watch((uid) => inTurn(() => onUid(uid))),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+
+    /** Registers work that needs the account one last time. Gives the function that takes it back. */
+    beforeSignOut(work) {
+      farewells.add(work);
+      return () => farewells.delete(work);
+    },
+
+    /** A chosen sign-out also wipes drafts and unsent items. One that is forced keeps them for the next sign-in. */
+    async signOut() {
+      const { uid } = current();
+      const done = Promise.all([...farewells].map((work) => work().catch(report)));
+      await Promise.race([done, new Promise((resolve) => setTimeout(resolve, FAREWELL_WITHIN))]);
+      await endBecause(null);
+      await inTurn(() =>
+        Promise.all([
+          openDrawer(uid, 'outbox').clear(),
+          openDrawer(uid, 'drafts').clear(),
+          clearShelf(queuedFiles, uid),
+        ]),
+      );
+    },
+  };
+}
