@@ -1,0 +1,1 @@
+export { default } from '@porchlight/mobile/src/services/mediaStore';

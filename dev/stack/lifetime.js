@@ -1,0 +1,51 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { execa } from 'execa';
+import { SetupProblem } from './prerequisites.js';
+
+const STOP_WITHIN = 40_000;
+const cleanups = [];
+let leaving;
+
+export const onExit = (cleanup) => cleanups.unshift(cleanup);
+
+async function cleanUp(code) {
+  for (const cleanup of cleanups) await cleanup();
+  process.exit(code);
+}
+
+const leave = (code) => (leaving ??= cleanUp(code));
+
+/** Runs a command's work, which gives the exit code, and leaves nothing running however it ends. */
+export async function main(work) {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => leave(130));
+  try {
+    await leave(await work());
+  } catch (error) {
+    if (!leaving) console.error(error instanceof SetupProblem ? error.message : error);
+    await leave(1);
+  }
+}
+
+/** Starts a program that runs until we exit. `ended` rejects if it stops sooner. */
+export function launch(title, command, args, { logFile, ...options }) {
+  // In a group of its own, so that Ctrl-C reaches it once, from us. A second would cut its saving short.
+  const detached = process.platform !== 'win32';
+  const output = logFile ? { file: logFile, append: true } : 'inherit';
+  const child = execa(command, args, {
+    stdin: 'ignore',
+    stdout: output,
+    stderr: output,
+    buffer: false,
+    reject: false,
+    detached,
+    ...options,
+  });
+  onExit(async () => {
+    if (detached) child.kill('SIGINT');
+    await Promise.race([child, sleep(STOP_WITHIN)]);
+    child.kill('SIGKILL');
+  });
+  const failure = () =>
+    Promise.reject(new SetupProblem(`${title} stopped.${logFile ? ` See ${logFile}` : ''}`));
+  return { ended: child.then(() => leaving ?? failure()) };
+}
