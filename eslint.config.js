@@ -51,6 +51,8 @@ export default [
   {
     files: ['backend/**', 'dev/**', 'test/**', 'scripts/**', '**/*.config.js'],
     languageOptions: { globals: globals.node },
+    // Expo inlines process.env only in app bundles; these files run in Node.
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
   {

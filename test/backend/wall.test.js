@@ -1,6 +1,6 @@
 import { deepEqual, equal, partialDeepStrictEqual } from 'node:assert/strict';
 import { test } from 'node:test';
-import { eventually, makeFamily, postAs, refused, scene } from '../support/world.js';
+import { waitUntil, makeFamily, postAs, refused, scene } from '../support/world.js';
 
 const { ann, ben, cat, family } = await makeFamily({ Ann: 'north', Ben: 'south', Cat: 'south' });
 
@@ -18,13 +18,13 @@ test('counts follow comments and reactions, and deleting a post clears all of it
   await family
     .ref(`${post.path}/reactions/${cat.uid}`)
     .set({ postId: post.id, memberId: cat.uid, emoji: '👍' });
-  await eventually(async () =>
+  await waitUntil(async () =>
     partialDeepStrictEqual(await family.get(post.path), { commentCount: 2, reactions: { [cat.uid]: '👍' } }),
   );
 
   await refused(cat.act('post.removeAsAdmin', { postId: post.id }), 'adminOnly');
   await ann.act('post.removeAsAdmin', { postId: post.id });
-  await eventually(async () => equal((await fetch(url)).status, 404));
+  await waitUntil(async () => equal((await fetch(url)).status, 404));
   deepEqual(await family.list({ from: `${post.path}/comments` }), []);
   deepEqual(await family.list({ from: `${post.path}/reactions` }), []);
   equal((await family.get('usage/storage')).usedBytes, 0);

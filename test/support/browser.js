@@ -21,7 +21,11 @@ export const PHONE = {
   timezoneId: 'UTC',
 };
 
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+/** Matches an accessible name that equals `name`, or starts with `name` and a comma, as a Row's does. */
+export const matchName = (name) =>
+  name instanceof RegExp ? name : new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}(,|$)`);
+
+export const button = (scope, name) => scope.getByRole('button', { name: matchName(name) });
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 export const tab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
 

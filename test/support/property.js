@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Checks a property on the same generated cases in every run. PORCHLIGHT_SEED tries others. */
 export const holds = (property, options) =>

@@ -2,6 +2,8 @@ import './testStack.js';
 import { rejects } from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { FieldValue } from 'firebase-admin/firestore';
+import { DAY } from '@porchlight/core/time';
 import jobs from '../../backend/jobs/index.js';
 import { route } from '../../backend/lib/router.js';
 import { runJob } from '../../backend/lib/sweep.js';
@@ -58,15 +60,30 @@ export function sweep(name, family, options) {
 
 export const refused = (promise, reason) => rejects(promise, { reason });
 
-/** Repeats an assertion until it holds, for what a trigger does a moment later. */
-export async function eventually(check, within = 60_000) {
-  const deadline = Date.now() + within;
+/** Retries `assertion` until it passes and returns its result. Rethrows its last error after `timeoutMs`. */
+export async function waitUntil(assertion, timeoutMs = 60_000) {
+  const deadline = Date.now() + timeoutMs;
   for (;;) {
     try {
-      return await check();
+      return await assertion();
     } catch (error) {
       if (Date.now() > deadline) throw error;
       await sleep(150);
     }
   }
+}
+
+/** Adds a 30-day plan of `tier` to the payer's family without going through billing. */
+export async function addPlan(payer, tier) {
+  const { family, now } = serverContext({ familyId: payer.familyId });
+  const { householdId } = await family.get(`members/${payer.uid}`);
+  const plan = { payerId: payer.uid, householdId, tier, expiresAt: now + 30 * DAY };
+  await family.ref().update({ plans: FieldValue.arrayUnion(plan) });
+}
+
+/** Returns the alerts in the person's inbox that have the given `kind`. */
+export async function listAlerts(person, kind) {
+  const { family } = serverContext({ familyId: person.familyId });
+  const alerts = await family.list({ from: `members/${person.uid}/alerts` });
+  return alerts.filter((alert) => alert.kind === kind);
 }

@@ -42,12 +42,7 @@ export default function Row({
   );
   if (!tap.onPress) return <View style={[styles.row, style]}>{content}</View>;
   return (
-    <Tap
-      label={label}
-      accessibilityHint={[value, detail].filter(Boolean).join('. ')}
-      style={[styles.row, style]}
-      {...tap}
-    >
+    <Tap label={[label, detail, value].filter(Boolean).join(', ')} style={[styles.row, style]} {...tap}>
       {content}
     </Tap>
   );

@@ -6,6 +6,7 @@ import Logo from '../../components/Logo';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import Txt from '../../components/Txt';
 import useRuntime from '../../hooks/useRuntime';
 import { useAccount, useHeldInvite } from '../../hooks/useSession';
 import useTask from '../../hooks/useTask';

@@ -1,0 +1,1 @@
+export const queryBlocksByMember = (memberId) => ({ from: `members/${memberId}/blocks` });

@@ -1,0 +1,3 @@
+match /members/{memberId}/alerts/{alertId} {
+  allow read: if isSelf(memberId);
+}
