@@ -1,1 +1,4 @@
-export default {};
+export default {
+  'picker.chooseDate': 'Choose a date',
+  'picker.chooseTime': 'Choose a time',
+};
