@@ -22,7 +22,8 @@ function findCloseRelativeIds(tree, personId) {
     const adjacentIds = [...relativeIds].flatMap((id) => listAdjacentIds(tree, id));
     adjacentIds.forEach((id) => relativeIds.add(id));
     // A former partner is still reachable through a shared child.
-    for (const { person } of partnersOf(tree, personId).filter(isFormerPartner)) relativeIds.delete(person.id);
+    for (const { person } of partnersOf(tree, personId).filter(isFormerPartner))
+      relativeIds.delete(person.id);
   }
   return relativeIds;
 }

@@ -1,6 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { intlFormat } from 'date-fns/intlFormat';
-import { getCalendars } from 'expo-localization';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { formatDateKey, formatTimeKey, parseWallTime } from '@porchlight/core/dateKeys';
@@ -56,7 +55,6 @@ export default function DateTimeInput({ label, mode, value, onChange, minimumDat
     DateTimePickerAndroid.open({
       ...pickerProps,
       value: value ? parseValue(value) : new Date(),
-      is24Hour: getCalendars()[0].uses24hourClock ?? undefined,
       onError: (error) => dispatch(showError(error)),
     });
   }
