@@ -53,6 +53,10 @@ service cloud.firestore {
         && (ids.join(' ') + ' ').matches('(' + ownIdPattern() + '[.](' + types + ') )+')));
     }
 
+    match /purchases/{purchaseId} {
+      allow read, write: if false;
+    }
+
     match /families/{familyId} {
       function here(rest) {
         return path('/databases/' + database + '/documents/families/' + familyId + '/' + rest);
@@ -140,6 +144,19 @@ service cloud.firestore {
 
       match /invites/{inviteId} {
         allow read: if isAdmin();
+      }
+
+      match /householdRequests/{memberId} {
+        allow read: if isMember();
+      }
+
+      match /adminLog/{entryId} {
+        allow read: if isMember();
+      }
+
+      match /members/{memberId}/settings/firstSteps {
+        allow get: if isSelf(memberId);
+        allow create, update: if isSelf(memberId) && hasExactly(['isDismissed']) && incoming().isDismissed is bool;
       }
 
       // Evaluation fails, and so denies the request, unless `dateKey` is an existing date in 'YYYY-MM-DD' format.

@@ -7,11 +7,13 @@ import calls from './calls.js';
 import chat from './chat.js';
 import digests from './digests.js';
 import help from './help.js';
+import households from './households.js';
 import imports from './imports.js';
 import joining from './joining.js';
 import location from './location.js';
 import media from './media.js';
 import plan from './plan.js';
+import sessions from './sessions.js';
 import signIn from './signIn.js';
 import stories from './stories.js';
 import subscription from './subscription.js';
@@ -29,11 +31,13 @@ export default {
   ...chat,
   ...digests,
   ...help,
+  ...households,
   ...imports,
   ...joining,
   ...location,
   ...media,
   ...plan,
+  ...sessions,
   ...signIn,
   ...stories,
   ...subscription,

@@ -22,3 +22,16 @@ match /households/{householdId} {
 match /invites/{inviteId} {
   allow read: if isAdmin();
 }
+
+match /householdRequests/{memberId} {
+  allow read: if isMember();
+}
+
+match /adminLog/{entryId} {
+  allow read: if isMember();
+}
+
+match /members/{memberId}/settings/firstSteps {
+  allow get: if isSelf(memberId);
+  allow create, update: if isSelf(memberId) && hasExactly(['isDismissed']) && incoming().isDismissed is bool;
+}

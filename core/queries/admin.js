@@ -1,0 +1,38 @@
+import { timeAt } from '../stored.js';
+
+export const queryActiveAdmins = () => ({
+  from: 'members',
+  where: [
+    ['status', '==', 'active'],
+    ['role', '==', 'admin'],
+  ],
+});
+
+export const queryInviteById = (inviteId) => ({ doc: `invites/${inviteId}` });
+
+export const queryOpenInvites = (now) => ({
+  from: 'invites',
+  where: [
+    ['status', '==', 'open'],
+    ['expiresAt', '>', timeAt(now)],
+  ],
+  orderBy: [['expiresAt', 'desc']],
+});
+
+export const queryHouseholdRequests = () => ({ from: 'householdRequests' });
+
+export const queryAdminLog = () => ({ from: 'adminLog', orderBy: [['createdAt', 'desc']] });
+
+export const queryAnyPostByAudience = (audienceKey) => ({
+  from: 'posts',
+  where: [['audienceKey', '==', audienceKey]],
+  limit: 1,
+});
+
+export const queryAnyAlbumByAudience = (audienceKey) => ({
+  from: 'albums',
+  where: [['audienceKey', '==', audienceKey]],
+  limit: 1,
+});
+
+export const queryAnyMessageByChannel = (channelId) => ({ from: `channels/${channelId}/messages`, limit: 1 });

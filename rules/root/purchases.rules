@@ -1,0 +1,3 @@
+match /purchases/{purchaseId} {
+  allow read, write: if false;
+}
