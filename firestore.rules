@@ -57,6 +57,25 @@ service cloud.firestore {
       allow read, write: if false;
     }
 
+    function isAgent() {
+      let account = get(/databases/$(database)/documents/accounts/$(uid())).data;
+      return exists(/databases/$(database)/documents/agents/$(uid()))
+        && account.status == 'active' && request.auth.token.auth_time >= account.validSince;
+    }
+
+    match /agents/{agentId} {
+      allow get: if request.auth != null && agentId == uid();
+    }
+
+    // Collection group queries let the support desk list these across families.
+    match /{parentPath=**}/helpTickets/{ticketId} {
+      allow read: if request.auth != null && isAgent();
+    }
+
+    match /{parentPath=**}/reports/{reportId} {
+      allow read: if request.auth != null && resource.data.recipient == 'support' && isAgent();
+    }
+
     match /families/{familyId} {
       function here(rest) {
         return path('/databases/' + database + '/documents/families/' + familyId + '/' + rest);
@@ -111,6 +130,16 @@ service cloud.firestore {
         allow read, delete: if isSelf(memberId);
         allow create, update: if isSelf(memberId) && blockedId != uid() && hasExactly(['blockedId', 'createdAt'])
           && incoming().blockedId == blockedId && incoming().createdAt == request.time;
+      }
+
+      match /helpTickets/{ticketId} {
+        // The owner may listen to a ticket that is still in the outbox and does not exist yet.
+        allow get: if isMember() && isOwnId(ticketId);
+        allow list: if isSelf(resource.data.memberId);
+      }
+
+      match /reports/{reportId} {
+        allow read: if isAdmin() && uid() in resource.data.reviewerIds;
       }
 
       match /media/{mediaId} {

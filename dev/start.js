@@ -1,4 +1,5 @@
 import { MINUTE } from '@porchlight/core/time';
+import { AGENT_EMAIL } from './agents.js';
 import { describeLogins, seedSample } from './sample/index.js';
 import { stack } from './stack/current.js';
 import { serveApp } from './stack/expo.js';
@@ -34,6 +35,7 @@ Porchlight is ready.
 
   App            ${stack.urls.web}
   Mailbox        ${stack.urls.server}/mailbox   (sign-in codes and invites arrive here)
+  Support desk   ${stack.urls.server}/support/   (sign in as ${AGENT_EMAIL})
   Backend log    ${backend.logFile}
 
 ${describeLogins()}

@@ -35,16 +35,25 @@ async function admitMember(ctx, { access, permission }) {
   return { ...ctx, member };
 }
 
+// An agent is not a member. `ctx.family` is the family that owns the ticket or report.
+async function authorizeAgent(ctx) {
+  const agent = await ctx.root.get(`agents/${ctx.uid}`);
+  refuseUnless(agent, 'agentOnly');
+  refuseUnless(ctx.family, 'badInput', { field: 'familyId' });
+  return { ...(await admitAccount(ctx)), agent };
+}
+
 function admit(ctx, action, token, familyId) {
   if (action.access === 'anyone') return ctx;
   refuseUnless(token, 'signInAgain');
   const signedIn = { ...ctx, uid: token.uid, authTime: token.auth_time };
   if (action.access === 'account') return admitAccount(signedIn);
+  if (action.access === 'agent') return authorizeAgent(inFamily(signedIn, familyId));
   return admitMember(inFamily(signedIn, familyId ?? token.familyId), action);
 }
 
 /**
- * Runs one action, after checking what it declares: `access` (anyone, account, member or admin), a `permission`,
+ * Runs one action, after checking what it declares: `access` (anyone, account, agent, member or admin), a `permission`,
  * its `input` schema and a `rate`.
  */
 export async function route(actions, base, { data, token, ip }) {

@@ -14,9 +14,11 @@ import location from './location.js';
 import media from './media.js';
 import plan from './plan.js';
 import sessions from './sessions.js';
+import reports from './reports.js';
 import signIn from './signIn.js';
 import stories from './stories.js';
 import subscription from './subscription.js';
+import support from './support.js';
 import tree from './tree.js';
 import wall from './wall.js';
 
@@ -38,9 +40,11 @@ export default {
   ...media,
   ...plan,
   ...sessions,
+  ...reports,
   ...signIn,
   ...stories,
   ...subscription,
+  ...support,
   ...tree,
   ...wall,
 };

@@ -92,7 +92,7 @@ async function storedPaths() {
 
 test('every collection that is ruled, queried or stored is in the table', async () => {
   const rules = await readFile(inProject('firestore.rules'), 'utf8');
-  const ruled = [...rules.matchAll(/match \/(?!databases)(\S+)/g)].map(([, path]) => path);
+  const ruled = [...rules.matchAll(/match \/(?!databases)(?:\{\w+=\*\*\}\/)?(\S+)/g)].map(([, path]) => path);
   const queried = (await readCatalogue())
     .filter(({ scope }) => scope !== 'group')
     .map((entry) => entry.from ?? entry.doc);

@@ -10,6 +10,7 @@ import { runJob } from '../../backend/lib/sweep.js';
 import actions from '../../backend/routes/index.js';
 import { createPerson, joinFamily, serverContext } from '../../dev/driver.js';
 
+export { createAgent } from '../../dev/agents.js';
 export { lettersTo } from '../../dev/backend/mailbox.js';
 export * from '../../dev/driver.js';
 export { scene } from '../../dev/sample/pictures.js';

@@ -19,9 +19,11 @@ export const writesFor = (entry, { writes = [], shows = [] }) =>
     entry.from ? collectionOf(path) === entry.from : path === entry.doc,
   );
 
-function applyWrite(docs, { path, set, merge, update, remove }, parcel) {
+// `create` is valid only in `shows`: it acts as `set` until the server's document exists, then has no effect.
+function applyWrite(docs, { path, create, set = create, merge, update, remove }, parcel) {
   const id = idOf(path);
   const known = docs.find((doc) => doc.id === id);
+  if (create && known) return docs;
   // A refused change rolls back, but a refused new item stays, to say why.
   if (parcel.status === 'refused' && (known || !set)) return docs;
   if (remove) return docs.filter((doc) => doc !== known);

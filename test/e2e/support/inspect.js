@@ -76,3 +76,18 @@ export async function inspect(page, name) {
   expect.soft(await faultsOn(page), name).toEqual([]);
   if (process.env.SHOTS) await saveContactSheet(page, name);
 }
+
+/** Like `inspect`, for a page outside the app. With SHOTS=1 it saves a wide dark and a narrow light screenshot. */
+export async function inspectWebPage(page, name) {
+  const viewport = page.viewportSize();
+  for (const [colorScheme, width] of [
+    ['light', 320],
+    ['dark', viewport.width],
+  ]) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ ...viewport, width });
+    expect.soft(await faultsOn(page), `${name}, ${colorScheme}`).toEqual([]);
+    if (process.env.SHOTS)
+      await page.screenshot({ path: inProject('test-results/screens', `${name}-${colorScheme}.png`) });
+  }
+}

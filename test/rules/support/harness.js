@@ -5,6 +5,7 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import {
   and,
   collection,
+  collectionGroup,
   deleteDoc,
   doc,
   getDocFromServer,
@@ -102,7 +103,9 @@ export async function familyWith(documents = {}) {
       list: ({ where: filters = [], orderBy: orders = [], ...entry }) =>
         getDocsFromServer(
           query(
-            collection(db, fullPath(entry, familyId)),
+            entry.scope === 'group'
+              ? collectionGroup(db, entry.from)
+              : collection(db, fullPath(entry, familyId)),
             and(...filters.map(toFilter)),
             ...orders.map((order) => orderBy(...order)),
           ),

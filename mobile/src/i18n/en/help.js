@@ -1,1 +1,112 @@
-export default {};
+export default {
+  'help.title': 'Help',
+  'help.contactTitle': 'Talk to a person',
+  'help.contactText': 'Ask anything. We will alert you when someone answers.',
+  'help.ask': 'Ask a question',
+  'help.yourQuestions': 'Your questions',
+  'help.showOlder': 'Show older questions',
+  'help.commonQuestions': 'Common questions',
+  'help.about': 'About Porchlight',
+  'help.questionLabel': 'Your question',
+  'help.questionPlaceholder': 'Tell us what you were trying to do, and what happened.',
+  'help.disclosure': 'Support sees your name and what you write here. They see nothing else of your family.',
+  'help.send': 'Send question',
+  'help.unsentQuestion': 'A question for support',
+  'help.replyLabel': 'Write a reply',
+  'help.sendReply': 'Send reply',
+  'help.markSolved': 'This is solved',
+  'help.agentName': '{{name}} from support',
+  'help.status.open': 'Open',
+  'help.status.answered': 'Answered',
+  'help.status.closed': 'Closed',
+  'help.statusHint.open': 'Support has your question. We will alert you when someone answers.',
+  'help.statusHint.answered': 'Did that help? Reply below if you need more.',
+  'help.statusHint.closed': 'This question is closed. A reply opens it again.',
+
+  'faq.invite.question': 'How do I invite a relative?',
+  'faq.invite.answer':
+    'A family admin opens More, then Members, and makes an invite. Send the link, read out the code or show the QR picture. Nobody can join without one.',
+  'faq.audience.question': 'Who can see what I post?',
+  'faq.audience.answer':
+    'You choose each time: the whole family, only your household, or only you. An admin sees no more than anyone else, and nothing is ever public.',
+  'faq.signIn.question': 'I forgot my password',
+  'faq.signIn.answer':
+    'You do not need one. Sign in with your email address or phone number, and we send you a six-digit code. You can choose a new password in Settings.',
+  'faq.textSize.question': 'Can I make the text larger?',
+  'faq.textSize.answer':
+    'Yes. Open More, then Settings, and pick a text size. You can switch to a light page there too.',
+  'faq.offline.question': 'What happens when I have no signal?',
+  'faq.offline.answer':
+    'You can still read what this device has already seen. New posts and messages show “Sending” and go out by themselves when you are back online. Calls and location need a connection.',
+  'faq.location.question': 'Can anyone see where I am?',
+  'faq.location.answer':
+    'Only if you turn sharing on, and only the people you pick. A strip at the top of every screen shows while you share, and Stop ends it at once.',
+  'faq.alerts.question': 'I get too many alerts',
+  'faq.alerts.answer':
+    'In Settings you can move each kind of alert to your digest, turn it off, or set quiet hours. You can also mute a single chat.',
+  'faq.safety.question': 'Someone is upsetting me',
+  'faq.safety.answer':
+    'Open their page under Members to block or report them. You can also report a post, comment or message from its menu. If anyone is in danger, call your local emergency number first.',
+  'faq.leave.question': 'How do I take my things and leave?',
+  'faq.leave.answer':
+    'In Settings you can download your posts, messages, photos and the tree, leave the family, or delete your account.',
+
+  'report.title.post': 'Report a post',
+  'report.title.comment': 'Report a comment',
+  'report.title.message': 'Report a message',
+  'report.title.member': 'Report a member',
+  'report.reportMember': 'Report {{name}}',
+  'report.reasonLabel': 'What is wrong',
+  'report.reason.harassment': 'Bullying or threats',
+  'report.reason.inappropriate': 'Not fit to be here',
+  'report.reason.childSafety': 'A child may be at risk',
+  'report.reason.spam': 'A scam or spam',
+  'report.reason.other': 'Something else',
+  'report.noteLabel': 'Anything to add (optional)',
+  'report.recipientLabel': 'Send it to',
+  'report.recipient.admins': 'Your family’s admins',
+  'report.recipient.support': 'Porchlight support',
+  'report.recipientDetail.admins': 'Never to the person you report',
+  'report.recipientDetail.support': 'Nobody in your family is told',
+  'report.disclosure.post':
+    'They will see your name, your note, and this post with its photos and author, even if it was not shared with them.',
+  'report.disclosure.comment':
+    'They will see your name, your note, and this comment with its author, even if it was not shared with them.',
+  'report.disclosure.message':
+    'They will see your name, your note, and this one message with its attachment and sender. They will not see the rest of the chat.',
+  'report.disclosure.member': 'They will see your name, your note and this member’s name.',
+  'report.send': 'Send report',
+  'report.sent': 'Your report was sent',
+  'report.listTitle': 'Reports',
+  'report.none': 'No reports',
+  'report.noneText': 'When a member reports something to the family’s admins, it appears here.',
+  'report.subject.post': 'A post by {{name}}',
+  'report.subject.comment': 'A comment by {{name}}',
+  'report.subject.message': 'A message from {{name}}',
+  'report.subject.member': 'About {{name}}',
+  'report.reportedBy': 'Reported by {{name}}',
+  'report.showFiles_one': 'Show the attached file',
+  'report.showFiles_other': 'Show {{count}} attached files',
+  'report.openFile': 'Open file {{number}}',
+  'report.markReviewed': 'Mark as reviewed',
+  'report.reviewed': 'Reviewed',
+
+  'block.blockMember': 'Block {{name}}',
+  'block.unblockMember': 'Unblock {{name}}',
+  'block.unblock': 'Unblock',
+  'block.confirm': 'Block',
+  'block.confirmTitle': 'Block {{name}}?',
+  'block.effect':
+    'You and a blocked member cannot message each other directly, call each other or see each other’s location. You both stay on the Wall and in group chats. We do not tell them.',
+  'block.unsent': 'A change to who is blocked',
+  'block.listTitle': 'Blocked members',
+  'block.none': 'Nobody is blocked',
+  'block.noneText': 'To block someone, open their page in the list of members.',
+  'block.openMembers': 'See members',
+
+  'refusal.agentOnly': 'Only a support agent can do that.',
+  'refusal.noReviewer':
+    'Your family has no other admin who could look at this. Send it to Porchlight support instead.',
+  'refusal.reportReasonMissing': 'Choose what is wrong.',
+  'refusal.ticketFull': 'This conversation has reached {{limit}} replies. Please ask a new question.',
+};

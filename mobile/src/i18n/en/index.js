@@ -10,6 +10,7 @@ import digests from './digests';
 import entry from './entry';
 import help from './help';
 import imports from './imports';
+import legal from './legal';
 import location from './location';
 import more from './more';
 import plan from './plan';
@@ -32,6 +33,7 @@ export default {
   ...entry,
   ...help,
   ...imports,
+  ...legal,
   ...location,
   ...more,
   ...plan,

@@ -8,6 +8,7 @@ import Notice from '../../components/Notice';
 import PhotoChooser from '../../components/PhotoChooser';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { t } from '../../i18n';
+import TermsNotice from './TermsNotice';
 
 /** The name and photo of someone entering a family, and with `founding` the family's name too. */
 export default function NewcomerForm({ founding, suggestedName, submit, onSubmit }) {
@@ -39,6 +40,7 @@ export default function NewcomerForm({ founding, suggestedName, submit, onSubmit
         autoComplete="name"
       />
       <PhotoChooser name={displayName} photoId={photo?.id} onChange={setPhoto} />
+      <TermsNotice submitTitle={submit} />
       <Notice text={form.error} />
       <Button title={submit} busy={form.busy} onPress={form.submit} />
     </>

@@ -1,0 +1,54 @@
+import { canSee } from '@porchlight/core/audience';
+import { getReportTargetKind } from '@porchlight/core/help';
+import { mediaTypeOf } from '@porchlight/core/media';
+import { refuseUnless } from '@porchlight/core/refusal';
+import { notifyMembers } from './alerts.js';
+import { objectKey } from './media.js';
+
+const MEDIA_URL_SECONDS = 900;
+
+/**
+ * Returns `{reportedMemberId, text, mediaIds}` for the document at `targetPath`.
+ * Refuses with 'notFound' if the document does not exist or the caller cannot read it.
+ */
+export async function readReportTarget({ family, member }, targetPath) {
+  const topLevelPath = targetPath.split('/').slice(0, 2).join('/');
+  const [target, topLevelDocument] = await family.getAll([targetPath, topLevelPath]);
+  refuseUnless(target && topLevelDocument, 'notFound');
+
+  const targetKind = getReportTargetKind(targetPath);
+  if (targetKind === 'member') return { reportedMemberId: target.id, text: '', mediaIds: [] };
+  if (targetKind === 'message') {
+    refuseUnless(topLevelDocument.memberIds.includes(member.id), 'notFound');
+    const mediaIds = target.mediaId ? [target.mediaId] : [];
+    return { reportedMemberId: target.senderId, text: target.text ?? '', mediaIds };
+  }
+  refuseUnless(canSee(topLevelDocument, member), 'notFound');
+  return { reportedMemberId: target.authorId, text: target.text, mediaIds: target.mediaIds ?? [] };
+}
+
+/** Returns `[{type, url}]` with a short-lived URL for each file of the reported item. */
+export function signReportMedia({ family, services }, report) {
+  const signMedia = async (mediaId) => ({
+    type: mediaTypeOf(mediaId),
+    url: await services.objects.signRead(objectKey(family, report.targetPath, mediaId), {
+      seconds: MEDIA_URL_SECONDS,
+    }),
+  });
+  return Promise.all(report.mediaIds.map(signMedia));
+}
+
+/** Marks `report` closed and notifies its reporter. */
+export async function closeReport(ctx, report) {
+  const path = `reports/${report.id}`;
+  await ctx.family.ref(path).update({ status: 'closed' });
+  await notifyMembers(ctx, {
+    id: `report-closed-${report.id}`,
+    kind: 'help',
+    recipientIds: [report.reporterId],
+    title: 'Your report was reviewed',
+    body: 'Thank you for telling us. If it happens again, please report it again.',
+    link: '/help',
+    sourcePath: path,
+  });
+}
