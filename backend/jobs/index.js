@@ -8,6 +8,7 @@ import media from './media.js';
 import plan from './plan.js';
 import signIn from './signIn.js';
 import subscription from './subscription.js';
+import tree from './tree.js';
 
 /** Every timed job, by name; lib/sweep.js says what one declares. */
 export default {
@@ -21,4 +22,5 @@ export default {
   ...plan,
   ...signIn,
   ...subscription,
+  ...tree,
 };

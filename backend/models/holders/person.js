@@ -1,8 +1,8 @@
-import { can } from '@porchlight/core/permissions';
+import { canEditProfile } from '@porchlight/core/tree/access';
 
 export default {
   pattern: /^(persons\/[\w@-]+)$/,
   canRead: (person) => Boolean(person),
-  canAdd: (person, member) => Boolean(person) && (person.memberId === member.id || can(member, 'editTree')),
+  canAdd: (person, member) => Boolean(person) && canEditProfile(member, person),
   uses: async ({ family }, media) => (await family.get(media.holder))?.photoId === media.id,
 };

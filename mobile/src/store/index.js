@@ -9,12 +9,14 @@ import live from './slices/live';
 import outbox from './slices/outbox';
 import session from './slices/session';
 import toasts from './slices/toasts';
+import treeEdits from './slices/treeEdits';
+import createTreeStore from './treeStore';
 
 /** The services that an entry handed in, with the Redux store and the parts that keep it filled. */
 export default function createRuntime(services) {
   const runtime = { ...services };
   runtime.store = configureStore({
-    reducer: { appearance, live, outbox, session, toasts },
+    reducer: { appearance, live, outbox, session, toasts, treeEdits },
     // Both checks walk the whole state on every action, which a large family would feel.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: runtime }, immutableCheck: false, serializableCheck: false }),
@@ -23,6 +25,7 @@ export default function createRuntime(services) {
   runtime.cache = createCache();
   runtime.pictures = createPictures(runtime);
   runtime.feeds = createFeeds(runtime);
+  runtime.treeStore = createTreeStore(runtime);
   runtime.courier = createCourier(runtime);
   runtime.session = createSession(runtime);
   return runtime;

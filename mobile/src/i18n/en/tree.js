@@ -1,1 +1,29 @@
-export default {};
+export default {
+  'refusal.alreadyRelated': 'Those two are already linked that way.',
+  'refusal.claimGone': 'That request has been answered or withdrawn.',
+  'refusal.claimIsRelative':
+    'The tree has this person as your parent, partner or child, so they cannot be you.',
+  'refusal.lifeDateAmbiguous': 'That could be read two ways. Write the month as a word, like 3 April 1950.',
+  'refusal.lifeDateBackwards': 'Put the earlier date first.',
+  'refusal.lifeDateImpossible': 'There is no such day in the calendar.',
+  'refusal.lifeDateShortYear': 'Write the year in full, like 1950.',
+  'refusal.lifeDateUnreadable': 'Try a date like 3 April 1950, April 1950 or about 1950.',
+  'refusal.memberDeathAdminOnly': 'Only a family admin can record the death of a present or former member.',
+  'refusal.memberPersonKept': 'Someone who is or was a member stays in the tree.',
+  'refusal.nameRequired': 'Give a first name or a surname.',
+  'refusal.ownAncestor': 'That would make {{name}} their own ancestor.',
+  'refusal.parentRequired': 'Fill in at least one parent.',
+  'refusal.personGone': 'That person is no longer in the tree.',
+  'refusal.personNotClaimable': 'That person is linked to another member, or has died.',
+  'refusal.profileConflict': 'Someone changed this profile while you were editing. Choose what to keep.',
+  'refusal.profileLocked': 'You cannot change this profile. Ask its owner or a family admin.',
+  'refusal.relationGone': 'That link is no longer in the tree.',
+  'refusal.samePerson': 'Choose two different people.',
+  'refusal.sharedParentRequired': 'Choose at least one parent that they share.',
+  'refusal.tooManyBirthParents':
+    '{{name}} can have only two birth parents. Choose adoptive, step or foster, or unlink one first.',
+  'refusal.treeFull': 'The tree is full. It holds up to {{limit, number}} people.',
+  'refusal.treeTooManyLinks': 'The tree is full. It holds up to {{limit, number}} links between people.',
+  'refusal.undoConflict': 'This cannot be undone, because it has been changed or added to since.',
+  'refusal.undoExpired': 'It is too late to undo that.',
+};

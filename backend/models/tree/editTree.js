@@ -1,0 +1,50 @@
+import { refuseUnless } from '@porchlight/core/refusal';
+import { buildTree, personOf, wouldBeOwnAncestor } from '@porchlight/core/tree';
+import { getFullName } from '@porchlight/core/tree/person';
+import { addDocumentWrites, listDocumentWrites } from './documents.js';
+import { publishTreeChanges } from './storage.js';
+import TreeDraft from './TreeDraft.js';
+
+function validateRelations(draft) {
+  const changedRelations = [...draft.relationChanges.values()].filter(Boolean);
+  if (changedRelations.length === 0) return;
+  const tree = buildTree({ persons: draft.listPersons(), relations: draft.listRelations() });
+  for (const { type, fromPersonId, toPersonId } of changedRelations) {
+    refuseUnless(draft.hasPerson(fromPersonId) && draft.hasPerson(toPersonId), 'personGone');
+    const hasCycle = type === 'parent' && wouldBeOwnAncestor(tree, fromPersonId, toPersonId);
+    refuseUnless(!hasCycle, 'ownAncestor', { name: getFullName(personOf(tree, toPersonId)) });
+    refuseUnless(fromPersonId !== toPersonId, 'samePerson');
+  }
+}
+
+function collectChanges({ uid = null, now }, { personChanges, relationChanges }) {
+  const listUpserts = (changes) =>
+    [...changes.values()]
+      .filter(Boolean)
+      .map((record) => ({ ...record, editedBy: uid, editedAt: new Date(now) }));
+  const listDeletedIds = (changes) => [...changes.keys()].filter((id) => changes.get(id) === null);
+  return {
+    persons: listUpserts(personChanges),
+    relations: listUpserts(relationChanges),
+    deletedPersonIds: listDeletedIds(personChanges),
+    deletedRelationIds: listDeletedIds(relationChanges),
+  };
+}
+
+/**
+ * Runs `applyEdit(draft)` on a `TreeDraft`, then commits the documents and chunks in one transaction and returns the
+ * callback's result. Edits of one family are serialized, so the ancestor check holds under races. The caller checks
+ * permissions.
+ */
+export async function editTree(ctx, applyEdit) {
+  let result;
+  await publishTreeChanges(ctx, async (snapshot, tx) => {
+    const draft = new TreeDraft(ctx.family, tx, snapshot);
+    result = await applyEdit(draft);
+    validateRelations(draft);
+    const changes = collectChanges(ctx, draft);
+    addDocumentWrites(ctx, tx, listDocumentWrites(changes));
+    return changes;
+  });
+  return result;
+}

@@ -1,0 +1,5 @@
+export { writeTreeDocuments } from './documents.js';
+export { editTree } from './editTree.js';
+export { syncMemberPerson } from './memberLinks.js';
+export { mergePersons } from './profiles.js';
+export { loadTree, publishTreeChanges } from './storage.js';
