@@ -1,17 +1,141 @@
+import { hash } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
+import {
+  ALERT_BODY_MAX,
+  ALERT_KINDS,
+  ALERT_RETENTION_MS,
+  ALERT_TITLE_MAX,
+  getQuietHoursEnd,
+} from '@porchlight/core/alerts';
+import { isActive } from '@porchlight/core/permissions';
+import { queryAlertsBySource } from '@porchlight/core/queries/alerts';
+import { excerpt } from '@porchlight/core/text';
+import { deleteDocuments } from '../lib/batches.js';
 import { runAll } from '../lib/runAll.js';
+import { isBlockedBetween } from './blocks.js';
+import { loadRecipients } from './memberSettings.js';
+import { pushToMembers } from './pushTokens.js';
+
+// A digest reads Wall and chat activity from the source documents, so only these kinds are stored for it.
+const KINDS_HELD_FOR_DIGEST = ['call', 'place', 'request', 'plan', 'help'];
+
+const hashKey = (key) => hash('sha256', key).slice(0, 32);
+
+export const getAlertPath = (memberId, alertId) => `members/${memberId}/alerts/${alertId}`;
+
+/** Returns the paths of the document at `path` and its ancestors: 'a/1/b/2' gives ['a/1', 'a/1/b/2']. */
+function listPathPrefixes(path) {
+  const segments = path.split('/');
+  return Array.from({ length: segments.length / 2 }, (_, index) =>
+    segments.slice(0, 2 * index + 2).join('/'),
+  );
+}
+
+function acceptsKind(notifications, kind) {
+  const mode = notifications[kind];
+  return mode === 'instant' || (mode === 'digest' && KINDS_HELD_FOR_DIGEST.includes(kind));
+}
+
+/** Returns `{member, delivery, quietUntil}` for each recipient who should receive the alert. */
+async function selectRecipients(ctx, { recipientIds, actorId, kind }) {
+  const memberIds = [...new Set(recipientIds)].filter((memberId) => memberId !== actorId);
+  const candidates = (await loadRecipients(ctx, memberIds)).filter(
+    ({ member, notifications }) => isActive(member) && acceptsKind(notifications, kind),
+  );
+  const blockedFlags = await runAll(
+    candidates,
+    ({ member }) => actorId !== null && isBlockedBetween(ctx, member.id, actorId),
+  );
+  return candidates
+    .filter((_, index) => !blockedFlags[index])
+    .map(({ member, notifications, timeZone }) => ({
+      member,
+      delivery: notifications[kind],
+      quietUntil: getQuietHoursEnd(notifications, timeZone, ctx.now),
+    }));
+}
+
+function buildRecipientFields({ member, delivery, quietUntil }) {
+  const isInstant = delivery === 'instant';
+  return {
+    memberId: member.id,
+    delivery,
+    unreadCount: isInstant ? FieldValue.increment(1) : 0,
+    pushAt: isInstant && quietUntil ? new Date(quietUntil) : FieldValue.delete(),
+  };
+}
 
 /**
- * Stores an alert in the inbox of each of `recipientIds` except `actorId`. Idempotent per `id`.
- * `link` is the app URL path that the alert opens, and `sourcePath` is the document that it describes.
+ * Writes `alert` for the recipients who have not had its event yet, and returns them. The transaction reads only
+ * the event's record, so concurrent events that share an inbox row do not conflict.
  */
-export function notifyMembers({ db, family, now }, { id, recipientIds, actorId = null, ...alert }) {
-  return runAll(
-    recipientIds.filter((memberId) => memberId !== actorId),
-    (memberId) =>
-      db.runTransaction(async (tx) => {
-        const path = `members/${memberId}/alerts/${id}`;
-        if (await family.get(path, tx)) return;
-        tx.create(family.ref(path), { ...alert, actorId, createdAt: new Date(now) });
-      }),
-  );
+function storeAlert({ db, family }, alertId, alert, recipients) {
+  const eventPath = `alertEvents/${hashKey(alert.eventId)}`;
+  return db.runTransaction(async (tx) => {
+    const notifiedIds = (await family.get(eventPath, tx))?.recipientIds ?? [];
+    const newRecipients = recipients.filter(({ member }) => !notifiedIds.includes(member.id));
+    for (const recipient of newRecipients) {
+      const alertRef = family.ref(getAlertPath(recipient.member.id, alertId));
+      tx.set(alertRef, { ...alert, ...buildRecipientFields(recipient) }, { merge: true });
+    }
+    tx.set(family.ref(eventPath), {
+      recipientIds: [...notifiedIds, ...newRecipients.map(({ member }) => member.id)],
+      expiresAt: alert.expiresAt,
+    });
+    return newRecipients;
+  });
+}
+
+/**
+ * Alerts `recipientIds` to one event, at most once per `id` and recipient, and returns the ids newly alerted.
+ * The caller passes only members who may see the event. `actorId`, inactive members, blocks, notification
+ * settings and quiet hours are applied here.
+ *
+ * `link` is the app path that the alert opens, and `sourcePath` is the document that it describes. Events with
+ * the same `groupKey` share one inbox row; chat events are grouped by `link` by default.
+ */
+export async function notifyMembers(ctx, event) {
+  const { id, kind, recipientIds, link, actorId = null, sourcePath = null } = event;
+  if (!ALERT_KINDS.includes(kind)) throw new Error(`Unknown alert kind "${kind}".`);
+  const recipients = await selectRecipients(ctx, { recipientIds, actorId, kind });
+  if (recipients.length === 0) return [];
+
+  const alertId = hashKey(event.groupKey ?? (kind === 'chat' ? link : id));
+  const content = {
+    kind,
+    link,
+    title: excerpt(event.title, ALERT_TITLE_MAX),
+    body: excerpt(event.body ?? '', ALERT_BODY_MAX),
+  };
+  const alert = {
+    ...content,
+    eventId: id,
+    familyId: ctx.family.id,
+    actorId,
+    sourcePath,
+    sourcePaths: sourcePath ? listPathPrefixes(sourcePath) : [],
+    createdAt: new Date(ctx.now),
+    expiresAt: new Date(ctx.now + ALERT_RETENTION_MS),
+  };
+  const newRecipients = await storeAlert(ctx, alertId, alert, recipients);
+  const membersToPush = newRecipients
+    .filter(({ delivery, quietUntil }) => delivery === 'instant' && !quietUntil)
+    .map(({ member }) => member);
+  await pushToMembers(ctx, membersToPush, { ...content, collapseKey: alertId });
+  return newRecipients.map(({ member }) => member.id);
+}
+
+export function deleteAlerts({ db, family }, alerts) {
+  const refs = alerts.map(({ memberId, id }) => family.ref(getAlertPath(memberId, id)));
+  return deleteDocuments(db, refs);
+}
+
+/** Returns the alerts, in every inbox, about the document at `sourcePath` or any document below it. */
+export const listAlertsBySource = ({ family }, sourcePath) =>
+  family.list(queryAlertsBySource(family.id, sourcePath));
+
+/** Deletes the alerts that `listAlertsBySource` returns; with `memberIds`, only from those members' inboxes. */
+export async function deleteAlertsBySource(ctx, sourcePath, memberIds) {
+  const alerts = await listAlertsBySource(ctx, sourcePath);
+  await deleteAlerts(ctx, memberIds ? alerts.filter(({ memberId }) => memberIds.includes(memberId)) : alerts);
 }

@@ -7,6 +7,7 @@ import plan from './plan.js';
 import subscription from './subscription.js';
 import tree from './tree.js';
 import wall from './wall.js';
+import wallAlerts from './wallAlerts.js';
 
 /**
  * Each is `{document, run(ctx, {before, after, params, eventId})}`, for a path inside a family. A trigger runs at
@@ -22,4 +23,5 @@ export default [
   ...subscription,
   ...tree,
   ...wall,
+  ...wallAlerts,
 ];

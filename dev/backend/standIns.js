@@ -1,17 +1,17 @@
 import { createServices } from '../../backend/services/index.js';
 import { stack } from '../stack/current.js';
-import { aiStandIn } from './ai.js';
+import { createAiStandIn } from './ai.js';
 import { mailboxStandIn } from './mailbox.js';
 import { objectsStandIn } from './objects.js';
-import { pushStandIn } from './push.js';
+import { createPushStandIn } from './push.js';
 import { receiptsStandIn } from './receipts.js';
 
 export const createStandIns = () => ({
   ...createServices({ ...process.env, WEB_URL: stack.urls.web }),
-  ai: aiStandIn(),
+  ai: createAiStandIn(),
   mail: mailboxStandIn('mail'),
   objects: objectsStandIn(),
-  push: pushStandIn(),
+  push: createPushStandIn(),
   receipts: receiptsStandIn(),
   sms: mailboxStandIn('sms'),
 });

@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import { ALL_PERMISSIONS } from '@porchlight/core/permissions';
 import createRuntime from '../../../mobile/src/store';
 import memoryApi from './memoryApi';
@@ -18,6 +19,7 @@ const FAMILY = {
   'accounts/ann': { address: 'ann@example.com', status: 'active', familyId: 'f' },
   '': { name: 'The Lamplighters', plans: [] },
   'members/ann': member('Ann', { role: 'admin' }),
+  'members/ann/settings/timeZone': { timeZone: getCalendars()[0].timeZone },
   'members/ben': member('Ben'),
   'households/home': { name: 'Home', memberIds: ['ann', 'ben'] },
   'usage/storage': { usedBytes: 0 },
@@ -32,7 +34,13 @@ export function makeRuntime({ documents, uid = 'ann', services } = {}) {
       usage: async () => ({ usedBytes: 0, quotaBytes: 5e9 }),
       urls: async (files) => ({ urls: files.map(({ name }) => `http://127.0.0.1/${name}`), seconds: 900 }),
     },
-    notifier: { register: jest.fn(async () => null), send: jest.fn(), onReceive: () => () => {} },
+    notifier: {
+      register: jest.fn(async () => 'granted'),
+      unregister: jest.fn(async () => {}),
+      send: jest.fn(async () => {}),
+      onReceive: () => () => {},
+      suppressLink: () => () => {},
+    },
     billing: { getOffers: async () => [], currentEntitlement: async () => null },
     settings: { webUrl: 'https://porchlight.example', operatorContact: 'help@porchlight.example' },
     ...services,
