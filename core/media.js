@@ -16,3 +16,8 @@ export const mediaId = (id, type) => `${id}.${type}`;
 export const mediaTypeOf = (id) => id.slice(id.lastIndexOf('.') + 1);
 
 export const thumbOf = (id) => `${id}.thumb`;
+
+/** Returns the media id for an object `name`, which is either that id or the name of its thumbnail. */
+export const getMediaIdFromName = (name) => name.replace(/\.thumb$/, '');
+
+export const isVideoId = (id) => mediaTypeOf(id) === 'video';

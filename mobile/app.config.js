@@ -5,6 +5,7 @@ const CAMERA = 'Porchlight uses the camera for the photos, Sparks and video call
 const MICROPHONE =
   'Porchlight uses the microphone for the calls, voice notes, videos and spoken questions that you start.';
 const PHOTOS = 'Porchlight opens the photos and videos that you choose to share with your family.';
+const SAVE_PHOTOS = 'Porchlight adds the photos and videos that you save to your library.';
 const LOCATION = 'Porchlight shows where you are to the relatives you choose, only while you share it.';
 const LOCATION_ALWAYS =
   'With Always sharing on, Porchlight updates the relatives you chose about hourly, even while it is closed.';
@@ -37,6 +38,10 @@ module.exports = {
       { photosPermission: PHOTOS, cameraPermission: CAMERA, microphonePermission: MICROPHONE },
     ],
     ['expo-camera', { cameraPermission: CAMERA, microphonePermission: MICROPHONE }],
+    [
+      'expo-media-library',
+      { photosPermission: PHOTOS, savePhotosPermission: SAVE_PHOTOS, granularPermissions: [] },
+    ],
     ['expo-audio', { microphonePermission: MICROPHONE, enableBackgroundPlayback: false }],
     ['@config-plugins/react-native-webrtc', { cameraPermission: CAMERA, microphonePermission: MICROPHONE }],
     [

@@ -1,62 +1,83 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { t } from '../i18n';
 import IconButton from './IconButton';
 
-/** Items side by side, one in view, reached by a swipe or an arrow. */
-export default function Pager({ items, index, onIndex, renderItem, style }) {
-  const list = useRef(null);
+/** Shows one of `items` at a time, changed by a swipe or an arrow button. `index` is controlled by the parent. */
+export default function Pager({ items, index, onIndex, renderItem, vertical, scrollEnabled = true, style }) {
+  const listRef = useRef(null);
+  const scrolledIndex = useRef(index);
   const [size, setSize] = useState(null);
+  const pageLength = vertical ? size?.height : size?.width;
 
-  const follow = ({ nativeEvent }) => {
-    const nearest = Math.round(nativeEvent.contentOffset.x / size.width);
-    if (nearest !== index && items[nearest]) onIndex(nearest);
-  };
-  const arrow = (step, icon, label, side) =>
+  // `index` changes without a scroll when items are inserted or reordered.
+  useEffect(() => {
+    if (index === scrolledIndex.current) return;
+    scrolledIndex.current = index;
+    listRef.current?.scrollToIndex({ index, animated: false });
+  }, [index]);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  }
+
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    const nearestIndex = Math.round((vertical ? contentOffset.y : contentOffset.x) / pageLength);
+    if (nearestIndex === scrolledIndex.current || !items[nearestIndex]) return;
+    scrolledIndex.current = nearestIndex;
+    onIndex(nearestIndex);
+  }
+
+  const renderArrow = (step, direction, label) =>
     items[index + step] && (
       <IconButton
-        icon={icon}
+        icon={`chevron-${direction}`}
         label={label}
         color="onFill"
         fill="scrim"
         size={32}
-        style={[styles.arrow, side]}
-        onPress={() => list.current.scrollToIndex({ index: index + step })}
+        style={[styles.arrow, styles[direction]]}
+        onPress={() => listRef.current.scrollToIndex({ index: index + step })}
       />
     );
 
   return (
-    <View
-      style={style}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setSize({ width: layout.width, height: layout.height })
-      }
-    >
+    <View testID="pager" style={style} onLayout={handleLayout}>
       {size && (
-        <FlatList
-          key={size.width}
-          ref={list}
-          horizontal
-          pagingEnabled
-          tabIndex={0}
-          showsHorizontalScrollIndicator={false}
-          data={items}
-          initialScrollIndex={index}
-          initialNumToRender={1}
-          windowSize={3}
-          getItemLayout={(_, at) => ({ length: size.width, offset: size.width * at, index: at })}
-          onScroll={follow}
-          renderItem={(cell) => <View style={size}>{renderItem(cell.item, cell.index)}</View>}
-        />
+        <>
+          <FlatList
+            key={pageLength}
+            ref={listRef}
+            horizontal={!vertical}
+            pagingEnabled
+            scrollEnabled={scrollEnabled}
+            tabIndex={0}
+            showsHorizontalScrollIndicator={false}
+            showsVerticalScrollIndicator={false}
+            data={items}
+            initialScrollIndex={index}
+            initialNumToRender={1}
+            windowSize={3}
+            getItemLayout={(_, itemIndex) => ({
+              length: pageLength,
+              offset: pageLength * itemIndex,
+              index: itemIndex,
+            })}
+            onScroll={handleScroll}
+            renderItem={(cell) => <View style={size}>{renderItem(cell.item, cell.index)}</View>}
+          />
+          {renderArrow(-1, vertical ? 'up' : 'back', t('common.previous'))}
+          {renderArrow(1, vertical ? 'down' : 'forward', t('common.next'))}
+        </>
       )}
-      {arrow(-1, 'chevron-back', t('common.previous'), styles.left)}
-      {arrow(1, 'chevron-forward', t('common.next'), styles.right)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   arrow: { position: 'absolute', top: '50%', marginTop: -22 },
-  left: { left: 4 },
-  right: { right: 4 },
+  back: { left: 4 },
+  forward: { right: 4 },
+  up: { right: 12, top: '35%', marginTop: -44 },
+  down: { right: 12, top: '35%', marginTop: 0 },
 });

@@ -1,7 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 import { refuseUnless } from '@porchlight/core/refusal';
 
-/** Opens the library or the camera, and gives what was chosen: nothing when the person backs out. */
+/** Opens the library or the camera and returns the selected assets, or an empty array if the user cancels. */
 export async function pickAssets({ camera = false, limit = 1, mediaTypes = ['images'] } = {}) {
   if (camera) refuseUnless((await ImagePicker.requestCameraPermissionsAsync()).granted, 'cameraDenied');
   const launch = camera ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
@@ -10,6 +10,7 @@ export async function pickAssets({ camera = false, limit = 1, mediaTypes = ['ima
     exif: true,
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
+    shouldDownloadFromNetwork: true,
   });
   return assets ?? [];
 }

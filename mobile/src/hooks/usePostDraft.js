@@ -16,6 +16,7 @@ export default function usePostDraft() {
   const attach = useAttach((file) => change(({ attachments }) => ({ attachments: [...attachments, file] })), {
     room: POST_MEDIA_MAX - draft.attachments.length,
     limit: POST_MEDIA_MAX,
+    mediaTypes: ['images', 'videos'],
   });
   const detach = useTask(async (file) => {
     await change(({ attachments }) => ({ attachments: attachments.filter(({ id }) => id !== file.id) }));

@@ -16,6 +16,7 @@ export default function createPictures({ mediaStore, store }) {
   let links = new Map();
   let batch = null;
   let downloads = 0;
+  let pendingLookup = null;
 
   function joinBatch(file) {
     if (!batch || batch.files.length === URLS_MAX) {
@@ -52,10 +53,13 @@ export default function createPictures({ mediaStore, store }) {
     const { name } = file;
     const local = (await seenFiles.link(name)) ?? (await queuedFiles.link(name));
     if (local) return local;
-    const asked = links;
-    await seenFiles.download(name, await urlOf(file));
-    // A wipe during the download covers this file too.
-    if (links !== asked) await seenFiles.remove(name);
+    const linksAtStart = links;
+    // Waiting for `prime` puts this file in the same URL request as the rest of its page.
+    await pendingLookup;
+    const url = await urlOf(file);
+    await (url.startsWith('file:') ? seenFiles.copy(name, url) : seenFiles.download(name, url));
+    // `wipe` replaces `links`, and must also remove a file that was downloading at the time.
+    if (links !== linksAtStart) await seenFiles.remove(name);
     if (downloads++ % TRIM_EVERY === 0)
       trimShelf(seenFiles, SHELF_BYTES_MAX).catch(logFailure('Trimming pictures'));
     return seenFiles.link(name);
@@ -88,11 +92,22 @@ export default function createPictures({ mediaStore, store }) {
       }
     },
 
-    /** Gets the URLs of a whole page of pictures in one request. Each picture reports its own failure when shown. */
-    prime: (files) =>
-      Promise.allSettled(
-        files.map(async (file) => links.has(file.name) || (await seenFiles.open(file.name))),
-      ).then((found) => Promise.allSettled(files.filter((_, index) => !found[index].value).map(urlOf))),
+    /** Requests the URLs of all uncached `files` in one batch. Each picture reports its own failure when shown. */
+    async prime(files) {
+      pendingLookup = Promise.allSettled(
+        files.map(async ({ name }) => links.get(name)?.link ?? (await seenFiles.open(name))),
+      );
+      const lookups = await pendingLookup;
+      await Promise.allSettled(files.filter((_, index) => !lookups[index].value).map(urlOf));
+    },
+
+    /** Returns `{uri, sourceKey, release}` for a video: its queued file if it is unsent, else a signed URL. */
+    async openVideo(file) {
+      const link = await queuedFiles.link(file.name);
+      if (link) return { ...link, sourceKey: file.name };
+      const url = await urlOf(file);
+      return { uri: url, sourceKey: url, release() {} };
+    },
 
     /** Keeps a picture that this device has just sent, so that it is never downloaded. */
     async adopt({ id }) {

@@ -12,6 +12,7 @@ import help from './help';
 import imports from './imports';
 import legal from './legal';
 import location from './location';
+import media from './media';
 import more from './more';
 import plan from './plan';
 import sparks from './sparks';
@@ -35,6 +36,7 @@ export default {
   ...imports,
   ...legal,
   ...location,
+  ...media,
   ...more,
   ...plan,
   ...sparks,

@@ -13,7 +13,6 @@ export default {
   'compose.library': 'Choose from library',
   'compose.addMore': 'Add more',
   'compose.removeFile': 'Remove {{name}}',
-  'compose.preparing': 'Getting your pictures ready…',
   'compose.restored': 'We kept your draft.',
   'compose.discard': 'Discard draft',
 

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { POST_MEDIA_MAX } from '@porchlight/core/wall';
+import AttachProgress from '../../components/AttachProgress';
 import Gradient from '../../components/Gradient';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import { Across, Down } from '../../components/Layout';
-import Notice from '../../components/Notice';
-import Picture from '../../components/Picture';
+import MediaThumbnail from '../../components/MediaThumbnail';
 import Tap from '../../components/Tap';
 import Txt from '../../components/Txt';
 import { t } from '../../i18n';
@@ -50,7 +50,12 @@ export default function ComposeMedia({ attachments, attach, onRemove }) {
         <Across wrap>
           {attachments.map((file) => (
             <View key={file.id}>
-              <Picture id={file.id} label={file.name} style={styles.tile} />
+              <MediaThumbnail
+                mediaId={file.id}
+                durationMs={file.durationMs}
+                label={file.name}
+                style={styles.tile}
+              />
               <IconButton
                 icon="close"
                 size={26}
@@ -74,7 +79,7 @@ export default function ComposeMedia({ attachments, attach, onRemove }) {
           )}
         </Across>
       )}
-      <Notice tone="info" icon="hourglass" text={attach.busy && t('compose.preparing')} />
+      <AttachProgress attach={attach} />
     </Down>
   );
 }

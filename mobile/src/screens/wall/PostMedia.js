@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { isVideoId } from '@porchlight/core/media';
 import { Across, Down } from '../../components/Layout';
 import Lightbox from '../../components/Lightbox';
+import MediaThumbnail from '../../components/MediaThumbnail';
 import Pager from '../../components/Pager';
-import Picture from '../../components/Picture';
 import Tap from '../../components/Tap';
 import { t } from '../../i18n';
 import { themed } from '../../theme';
@@ -15,13 +16,13 @@ export default function PostMedia({ post }) {
   const [viewing, setViewing] = useState(false);
   const items = post.mediaIds.map((id) => ({ id, holder: `posts/${post.id}` }));
 
-  const renderItem = (item, at) => (
+  const renderItem = ({ id, holder }, itemIndex) => (
     <Tap
-      label={t('picture.open', { number: at + 1, count: items.length })}
+      label={t(isVideoId(id) ? 'video.open' : 'picture.open', { number: itemIndex + 1, count: items.length })}
       onPress={() => setViewing(true)}
       style={styles.fill}
     >
-      <Picture full {...item} style={styles.fill} />
+      <MediaThumbnail large holder={holder} mediaId={id} style={styles.fill} />
     </Tap>
   );
 
@@ -30,8 +31,8 @@ export default function PostMedia({ post }) {
       <Pager items={items} index={index} onIndex={setIndex} renderItem={renderItem} style={styles.square} />
       {items.length > 1 && (
         <Across gap={5} style={styles.dots}>
-          {items.map(({ id }, at) => (
-            <View key={id} style={[styles.dot, at === index && styles.current]} />
+          {items.map(({ id }, itemIndex) => (
+            <View key={id} style={[styles.dot, itemIndex === index && styles.current]} />
           ))}
         </Across>
       )}
