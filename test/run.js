@@ -25,6 +25,7 @@ const playwright = (args) => ['playwright', 'test', '--config', 'test/e2e/playwr
 const SUITES = {
   core: { needs: [], command: nodeTests('core') },
   native: { needs: [], command: (args) => ['jest', '--config', 'test/native/jest.config.js', ...args] },
+  integration: { needs: [], command: nodeTests('integration') },
   rules: { needs: ['backend'], command: nodeTests('rules') },
   backend: { needs: ['backend'], command: nodeTests('backend') },
   checks: { needs: ['backend', 'web'], command: (args) => playwright(['--grep', '@check-', ...args]) },

@@ -9,7 +9,7 @@ import { loadAppearance } from './slices/appearance';
 import { sessionChanged } from './slices/session';
 import { showError } from './slices/toasts';
 
-const FAREWELL_WITHIN = 5 * SECOND;
+const SIGN_OUT_CALLBACK_TIMEOUT_MS = 5 * SECOND;
 
 const losesAccess = (before, after) =>
   Boolean(before) &&
@@ -28,7 +28,7 @@ export default function createSession({
   store: { dispatch, getState },
 }) {
   const watches = { account: null, member: null };
-  const farewells = new Set();
+  const signOutCallbacks = new Set();
   let turn = Promise.resolve();
 
   const current = () => getState().session;
@@ -54,7 +54,10 @@ export default function createSession({
     if (uid && 'me' in fields) await drawerOf(uid).keep('last', { account, me, stage });
   }
 
-  async function endBecause(notice) {
+  async function endSession(notice) {
+    // Stopping the listeners first discards queued snapshots, whose handlers need a signed-in user.
+    follow('account', null);
+    follow('member', null);
     dispatch(sessionChanged({ notice }));
     await api.auth.signOut();
   }
@@ -62,14 +65,14 @@ export default function createSession({
   async function onMember(member) {
     if (!isActive(member))
       return change({ me: null, stage: 'noFamily', notice: current().me ? 'notMember' : current().notice });
-    if (!acceptsSignIn(member, await api.auth.time())) return endBecause('signInAgain');
+    if (!acceptsSignIn(member, await api.auth.time())) return endSession('signInAgain');
     return change({ me: member, stage: 'member', notice: null, invite: null });
   }
 
   async function onAccount(account) {
-    if (!account) return endBecause(current().account ? 'signInAgain' : 'addressUnproven');
+    if (!account) return endSession(current().account ? 'signInAgain' : 'addressUnproven');
     if (!isActive(account) || !acceptsSignIn(account, await api.auth.time()))
-      return endBecause('signInAgain');
+      return endSession('signInAgain');
     await change({ account });
     const { id, familyId } = account;
     if (watches.member?.familyId !== familyId)
@@ -110,16 +113,23 @@ export default function createSession({
 
     /** Registers work that needs the account one last time. Gives the function that takes it back. */
     beforeSignOut(work) {
-      farewells.add(work);
-      return () => farewells.delete(work);
+      signOutCallbacks.add(work);
+      return () => signOutCallbacks.delete(work);
     },
 
-    /** A chosen sign-out also wipes drafts and unsent items. One that is forced keeps them for the next sign-in. */
-    async signOut() {
+    /**
+     * Signs out at the user's request and deletes their drafts and outbox, which a forced sign-out keeps.
+     * `revokeSessions` runs after the `beforeSignOut` callbacks; if it rejects, the user stays signed in.
+     */
+    async signOut({ revokeSessions } = {}) {
       const { uid } = current();
-      const done = Promise.all([...farewells].map((work) => work().catch(report)));
-      await Promise.race([done, new Promise((resolve) => setTimeout(resolve, FAREWELL_WITHIN))]);
-      await endBecause(null);
+      const callbacksDone = Promise.all([...signOutCallbacks].map((callback) => callback().catch(report)));
+      await Promise.race([
+        callbacksDone,
+        new Promise((resolve) => setTimeout(resolve, SIGN_OUT_CALLBACK_TIMEOUT_MS)),
+      ]);
+      await revokeSessions?.();
+      await endSession(null);
       await inTurn(() =>
         Promise.all([
           openDrawer(uid, 'outbox').clear(),
