@@ -1,6 +1,6 @@
 import createApi from '../api';
 import billing from './billing';
-import MapView from './map/YandexMap';
+import createMapView from './map';
 import createMediaStore from './mediaStore';
 import createNotifier from './notifier';
 
@@ -26,7 +26,10 @@ export default function createServices() {
     mediaStore: createMediaStore(api),
     notifier: createNotifier(api),
     billing,
-    MapView,
+    MapView: createMapView({
+      apiKey: process.env.EXPO_PUBLIC_YANDEX_MAPS_API_KEY,
+      pageUrl: process.env.EXPO_PUBLIC_MAP_PAGE_URL,
+    }),
     settings: {
       webUrl: REQUIRED.EXPO_PUBLIC_WEB_URL,
       operatorContact: REQUIRED.EXPO_PUBLIC_OPERATOR_CONTACT,

@@ -2,10 +2,12 @@ import { configureStore } from '@reduxjs/toolkit';
 import createCache from './cache';
 import createCourier from './courier';
 import createFeeds from './feeds';
+import createLocationTracker from './location/tracker';
 import createPictures from './pictures';
 import createSession from './session';
 import appearance from './slices/appearance';
 import live from './slices/live';
+import location from './slices/location';
 import outbox from './slices/outbox';
 import session from './slices/session';
 import toasts from './slices/toasts';
@@ -16,7 +18,7 @@ import createTreeStore from './treeStore';
 export default function createRuntime(services) {
   const runtime = { ...services };
   runtime.store = configureStore({
-    reducer: { appearance, live, outbox, session, toasts, treeEdits },
+    reducer: { appearance, live, location, outbox, session, toasts, treeEdits },
     // Both checks walk the whole state on every action, which a large family would feel.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: runtime }, immutableCheck: false, serializableCheck: false }),
@@ -28,5 +30,6 @@ export default function createRuntime(services) {
   runtime.treeStore = createTreeStore(runtime);
   runtime.courier = createCourier(runtime);
   runtime.session = createSession(runtime);
+  runtime.locationTracker = createLocationTracker(runtime);
   return runtime;
 }

@@ -1,0 +1,100 @@
+import NetInfo from '@react-native-community/netinfo';
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
+import {
+  FOREGROUND_INTERVAL_MS,
+  POSITION_ACCURACY_MAX_M,
+  SIGNIFICANT_CHANGE_M,
+} from '@porchlight/core/location';
+import { Refusal, refuseUnless } from '@porchlight/core/refusal';
+import { HOUR, MINUTE } from '@porchlight/core/time';
+import { t } from '../i18n';
+import { logFailure } from '../utils/log';
+
+const TASK_NAME = 'porchlight-location';
+
+const TASK_OPTIONS_BY_PROFILE = {
+  timed: Platform.select({
+    ios: { distanceInterval: SIGNIFICANT_CHANGE_M },
+    // Android pauses JavaScript timers in the background. Without a distance filter the task also runs on a
+    // stationary phone, which lets it unregister itself when the share expires.
+    android: { timeInterval: MINUTE, distanceInterval: 0 },
+  }),
+  hourly: Platform.select({
+    ios: { deferredUpdatesInterval: HOUR },
+    android: { timeInterval: HOUR, distanceInterval: 0 },
+  }),
+};
+
+export const SUPPORTS_BACKGROUND_LOCATION = true;
+
+const convertToFix = ({ coords, timestamp }) => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  // Android reports an unknown accuracy as 0, and iOS as a negative number.
+  accuracyM: coords.accuracy > 0 ? coords.accuracy : POSITION_ACCURACY_MAX_M,
+  capturedAt: timestamp,
+});
+
+function throwUnavailable(error) {
+  throw new Refusal('locationUnavailable', { cause: error.message });
+}
+
+/** Works in a headless launch, where the session does not track connectivity. */
+export const isNetworkConnected = async () => (await NetInfo.fetch()).isConnected !== false;
+
+/** Prompts for the permissions if necessary. Throws a Refusal if one is denied or location services are off. */
+export async function requestLocationPermission({ includeBackground = false } = {}) {
+  refuseUnless(await Location.hasServicesEnabledAsync(), 'locationServicesOff');
+  const foreground = await Location.requestForegroundPermissionsAsync();
+  refuseUnless(foreground.granted, 'locationDenied');
+  if (!includeBackground) return;
+  const background = await Location.requestBackgroundPermissionsAsync();
+  refuseUnless(background.granted, 'backgroundLocationDenied');
+}
+
+export const getCurrentFix = () =>
+  Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(convertToFix, throwUnavailable);
+
+/** Starts the foreground watcher and resolves to its subscription. Rejects if the permission was revoked. */
+export function watchFixes({ onFix }) {
+  return Location.watchPositionAsync(
+    { accuracy: Location.Accuracy.High, timeInterval: FOREGROUND_INTERVAL_MS, distanceInterval: 0 },
+    (location) => onFix(convertToFix(location)),
+    logFailure('Reading a location fix'),
+  ).catch(throwUnavailable);
+}
+
+/** Registers the background task, or updates its options. `profile` is 'timed' or 'hourly'. */
+export function startBackgroundUpdates({ profile, isForeground }) {
+  const foregroundService = {
+    notificationTitle: t('location.banner'),
+    notificationBody: t('location.notificationBody'),
+  };
+  return Location.startLocationUpdatesAsync(TASK_NAME, {
+    ...TASK_OPTIONS_BY_PROFILE[profile],
+    // The lowest accuracy that can still resolve a saved place.
+    accuracy: Location.Accuracy.Balanced,
+    showsBackgroundLocationIndicator: true,
+    // Android rejects this option in the background. A service that is already running continues without it.
+    ...(isForeground && { foregroundService }),
+  }).catch(throwUnavailable);
+}
+
+export async function stopBackgroundUpdates() {
+  if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))
+    await Location.stopLocationUpdatesAsync(TASK_NAME);
+}
+
+/** Defines the task, which passes the newest fix of each batch to `onFix`. Must be called while the bundle loads. */
+export function defineBackgroundTask(onFix) {
+  TaskManager.defineTask(TASK_NAME, async ({ data, error }) => {
+    if (error) {
+      logFailure('Reading a background location fix')(error);
+      return;
+    }
+    const [newestFix] = data.locations.map(convertToFix).sort((a, b) => b.capturedAt - a.capturedAt);
+    if (newestFix) await onFix(newestFix);
+  });
+}
