@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import createCache from './cache';
+import createCallStore from './calls';
 import createCourier from './courier';
 import createFeeds from './feeds';
 import createLocationTracker from './location/tracker';
@@ -25,6 +26,7 @@ export default function createRuntime(services) {
     devTools: false,
   });
   runtime.cache = createCache();
+  runtime.calls = createCallStore(runtime);
   runtime.pictures = createPictures(runtime);
   runtime.feeds = createFeeds(runtime);
   runtime.treeStore = createTreeStore(runtime);
