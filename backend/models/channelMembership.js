@@ -1,0 +1,49 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { FAMILY_CHANNEL_ID, getHouseholdChannelId, getReadMarkPath } from '@porchlight/core/chat';
+import { isActive } from '@porchlight/core/permissions';
+import { queryChannelsByMember } from '@porchlight/core/queries/chat';
+import { runAll } from '../lib/runAll.js';
+import { deleteAlertsBySource } from './alerts.js';
+
+/** Adds the removal of `memberId` from the channel to `tx`. */
+export function removeChannelMember({ family }, tx, channelId, memberId) {
+  tx.update(family.ref(`channels/${channelId}`), {
+    memberIds: FieldValue.arrayRemove(memberId),
+    [`historyStartAt.${memberId}`]: FieldValue.delete(),
+  });
+  tx.delete(family.ref(getReadMarkPath(memberId, channelId)));
+}
+
+export const deleteChannelAlerts = (ctx, channelId, memberId) =>
+  deleteAlertsBySource(ctx, `channels/${channelId}`, [memberId]);
+
+// Merges without reading the channel, so that members who join at the same time do not contend for it.
+function joinManagedChannel({ family }, tx, memberId, householdId) {
+  const channelId = householdId ? getHouseholdChannelId(householdId) : FAMILY_CHANNEL_ID;
+  const fields = { type: 'group', name: null, householdId, memberIds: FieldValue.arrayUnion(memberId) };
+  tx.set(family.ref(`channels/${channelId}`), fields, { merge: true });
+}
+
+// A direct channel keeps both ids, so that the remaining member keeps the conversation and its title.
+function shouldLeaveChannel(channel, member) {
+  if (channel.type === 'direct') return false;
+  if (!isActive(member)) return true;
+  return Boolean(channel.householdId) && channel.householdId !== member.householdId;
+}
+
+/** Updates the family, household and group channels to match the current member document. Idempotent. */
+export async function syncMemberChannels(ctx, memberId) {
+  const leftChannels = await ctx.db.runTransaction(async (tx) => {
+    const member = await ctx.family.get(`members/${memberId}`, tx);
+    if (!member) return [];
+    const channels = await ctx.family.list(queryChannelsByMember(memberId));
+    const channelsToLeave = channels.filter((channel) => shouldLeaveChannel(channel, member));
+    for (const channel of channelsToLeave) removeChannelMember(ctx, tx, channel.id, memberId);
+    if (isActive(member)) {
+      joinManagedChannel(ctx, tx, memberId, null);
+      if (member.householdId) joinManagedChannel(ctx, tx, memberId, member.householdId);
+    }
+    return channelsToLeave;
+  });
+  await runAll(leftChannels, (channel) => deleteChannelAlerts(ctx, channel.id, memberId));
+}

@@ -1,0 +1,79 @@
+import { MESSAGE_TEXT_MAX, getMessagePath } from '@porchlight/core/chat';
+import { mediaTypeOf } from '@porchlight/core/media';
+import { SERVER_TIME } from '@porchlight/core/stored';
+import { checkedText } from '@porchlight/core/text';
+import { t } from '../i18n';
+import { newId } from '../utils/ids';
+import { asMe, send } from './act';
+
+/** Returns the outbox lane of a channel. Writes keep their order within it, and other channels do not wait for it. */
+export const getChannelLane = (channelId) => `channels/${channelId}`;
+
+const enqueueInChannel = (channelId, outboxEntry) =>
+  send({ lane: getChannelLane(channelId), permission: 'chat', deniedReason: 'chatClosed', ...outboxEntry });
+
+function buildMediaFields({ id, bytes, name, durationMs, waveform }) {
+  const media = { bytes };
+  if (mediaTypeOf(id) === 'file') media.name = name;
+  if (durationMs) media.durationMs = durationMs;
+  if (waveform) media.waveform = waveform;
+  return { mediaId: id, media };
+}
+
+const enqueueMessage = asMe((me, channelId, { text = '', attachment, replyToId, locationShareId }) => {
+  // A message takes its attachment's id, so a draft that is submitted again cannot send the file twice.
+  const id = attachment ? attachment.id.split('.')[0] : newId(me.id);
+  const path = getMessagePath({ channelId, id });
+  const message = { channelId, senderId: me.id, text, sentAt: SERVER_TIME };
+  if (attachment) Object.assign(message, buildMediaFields(attachment));
+  if (replyToId) message.replyToId = replyToId;
+  if (locationShareId) message.locationShareId = locationShareId;
+  return enqueueInChannel(channelId, {
+    id,
+    about: { what: t('chat.unsentMessage'), text },
+    files: attachment ? [{ ...attachment, holder: path }] : [],
+    writes: [{ path, set: message }],
+  });
+});
+
+/** Sends one message per attachment. The text is the caption of a single attachment, and otherwise its own message. */
+export const sendDraft = (channelId, draft) => async (dispatch) => {
+  const text = checkedText(draft.text, MESSAGE_TEXT_MAX, draft.attachments.length > 0);
+  const contents = draft.attachments.map((attachment) => ({ attachment }));
+  if (contents.length === 1) contents[0].text = text;
+  else if (text) contents.push({ text });
+  contents[0].replyToId = draft.replyToId;
+  for (const content of contents) await dispatch(enqueueMessage(channelId, content));
+};
+
+export const sendLocationShare = (channelId, locationShareId) =>
+  enqueueMessage(channelId, { locationShareId });
+
+export const editMessage = (message, typedText) => async (dispatch) => {
+  const text = checkedText(typedText, MESSAGE_TEXT_MAX, Boolean(message.mediaId));
+  if (text === message.text) return;
+  const writes = [{ path: getMessagePath(message), update: { text, editedAt: SERVER_TIME } }];
+  await dispatch(
+    enqueueInChannel(message.channelId, { about: { what: t('chat.unsentEdit'), text }, writes }),
+  );
+};
+
+export function deleteMessage(message) {
+  const tombstone = { text: '', mediaId: null, media: null, deletedAt: SERVER_TIME };
+  return send({
+    lane: getChannelLane(message.channelId),
+    about: { what: t('unsent.removal') },
+    writes: [{ path: getMessagePath(message), update: tombstone }],
+  });
+}
+
+/** Sets the member's reaction to `emoji`, or removes it if `emoji` is null. */
+export const reactToMessage = asMe((me, message, emoji) => {
+  const messagePath = getMessagePath(message);
+  const change = emoji ? { set: { memberId: me.id, emoji } } : { remove: true };
+  return enqueueInChannel(message.channelId, {
+    deniedReason: 'notFound',
+    writes: [{ path: `${messagePath}/reactions/${me.id}`, ...change }],
+    shows: [{ path: messagePath, update: { reactions: { [me.id]: emoji } } }],
+  });
+});
