@@ -27,7 +27,7 @@ export default function Chip({ text, label = text, icon, checked, ...props }) {
 }
 
 const useStyles = themed((colors) => ({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: 3 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
