@@ -8,8 +8,8 @@ import { inFamily } from '../lib/context.js';
 // A purchase (`purchases/{id}`) belongs to an account and is private to the server. A plan is its copy, without the
 // receipt, in the `plans` array of the payer's current family.
 
-function buildPlan({ id, payerId, source, tier, expiresAt, isTrial, willRenew }, payer) {
-  return { id, payerId, source, tier, expiresAt, isTrial, willRenew, householdId: payer.householdId };
+function buildPlan({ id, payerId, source, tier, period, expiresAt, isTrial, willRenew }, payer) {
+  return { id, payerId, source, tier, period, expiresAt, isTrial, willRenew, householdId: payer.householdId };
 }
 
 export function writePlans({ family, now }, tx, plans) {
@@ -52,6 +52,7 @@ export async function applyReceipt(ctx, payerId, receipt) {
     source: 'store',
     receipt,
     tier: verified.tier,
+    period: verified.period,
     expiresAt,
     isTrial: verified.isTrial,
     willRenew: verified.willRenew,
@@ -70,6 +71,7 @@ export function saveGrant(ctx, payerId, { tier, expiresAt }) {
     payerId,
     source: 'operator',
     tier,
+    period: null,
     expiresAt,
     isTrial: false,
     willRenew: false,

@@ -5,6 +5,7 @@ import { Refusal } from '@porchlight/core/refusal';
  * `receipt`, however old the receipt is, and resolves to:
  * - `purchaseId`: identifies the subscription, and is stable across renewals.
  * - `tier`: 'plus' or 'ultra'.
+ * - `period`: 'monthly' or 'yearly'.
  * - `expiresAt`: the end of the paid period, any grace period included, in milliseconds.
  * - `revokedAt`: the time of a refund or revocation in milliseconds, or null.
  * - `isTrial`, `willRenew`: booleans.

@@ -6,7 +6,7 @@ export default {
   'members.noMatch': 'Nobody by that name',
   'members.noMatchText': 'Check the spelling, or try part of the name.',
   'members.renameFamily': 'Rename the family',
-  'members.familyRenamed': 'The family has its new name',
+  'members.restricted': 'Limited',
 
   'memberRole.title': 'Role',
   'memberRole.member': 'Member',
@@ -95,6 +95,8 @@ export default {
   'households.new': 'New household',
   'households.name': 'Household name',
   'households.create': 'Create household',
+  'households.addFirst': 'Add a household',
+  'households.manage': 'Create or edit households',
   'households.empty': 'No households yet',
   'households.emptyText': 'Group the people who live together, so they can share just among themselves.',
   'households.emptyMemberText': 'A family admin can group the people who live together.',

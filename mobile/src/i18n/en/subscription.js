@@ -47,7 +47,7 @@ export default {
   'paywall.trial': '{{count}}-day free trial',
   'paywall.current': 'Your plan',
   'paywall.includes': '{{tier}} includes',
-  'paywall.covered': '{{name}}’s {{tier}} plan already covers your household.',
+  'paywall.covered': 'Someone in your household has {{tier}}, so it already covers you.',
   'paywall.subscribe': 'Subscribe to {{tier}}',
   'paywall.startTrial': 'Try {{tier}} free',
   'paywall.trialTerms': 'Free for {{count}} days, then {{price}}.',
@@ -57,7 +57,8 @@ export default {
   'paywall.restore': 'Restore purchase',
   'paywall.purchased': 'Thank you! Your plan is active.',
   'paywall.restored': 'Your plan is restored',
-  'paywall.unavailable': 'The store is unavailable',
+  'paywall.terms': 'Terms',
+  'paywall.contact': 'For help with a plan, write to {{contact}}.',
 
   'refusal.nothingToRestore': 'The store has no active Porchlight plan for this store account.',
   'refusal.purchaseCancelled': 'The purchase was cancelled. Your plan has not changed.',
@@ -68,6 +69,6 @@ export default {
     'The store took your order, but we could not confirm it yet. It is safe: choose Restore purchase in a moment.',
   'refusal.receiptInvalid': 'The store does not recognise that purchase. Your plan has not changed.',
   'refusal.storeUnavailable':
-    'Plans cannot be bought in this version of Porchlight. Your plan has not changed.',
+    'The store is unavailable in this version of Porchlight. Your plan has not changed.',
   'refusal.storeUnreachable': 'The store could not be reached. Your plan has not changed.',
 };

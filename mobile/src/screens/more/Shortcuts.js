@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import IconTile from '../../components/IconTile';
+import { Across } from '../../components/Layout';
+import Tap from '../../components/Tap';
+import Txt from '../../components/Txt';
+import { t } from '../../i18n';
+import { useTextScale } from '../../theme';
+
+const SHORTCUTS = [
+  { routeName: 'Members', icon: 'people', color: 'violet' },
+  { routeName: 'Albums', icon: 'images', color: 'link' },
+  { routeName: 'Sparks', icon: 'flash', color: 'amber' },
+  { routeName: 'Location', icon: 'location', color: 'positive' },
+  { routeName: 'Digests', icon: 'newspaper', color: 'aqua' },
+  { routeName: 'Alerts', icon: 'notifications', color: 'pink' },
+];
+const THREE_COLUMN_MAX_SCALE = 1.3;
+
+export default function Shortcuts() {
+  const navigation = useNavigation();
+  const textScale = useTextScale() * useWindowDimensions().fontScale;
+  const width = textScale > THREE_COLUMN_MAX_SCALE ? '50%' : '33.3%';
+  return (
+    <Across wrap gap={0} style={styles.grid}>
+      {SHORTCUTS.map(({ routeName, icon, color }) => (
+        <Tap
+          key={routeName}
+          label={t(`more.shortcut.${routeName}`)}
+          onPress={() => navigation.navigate(routeName)}
+          style={[styles.shortcut, { width }]}
+        >
+          <IconTile icon={icon} color={color} size={52} />
+          <Txt size={12} weight="600" center>
+            {t(`more.shortcut.${routeName}`)}
+          </Txt>
+        </Tap>
+      ))}
+    </Across>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'flex-start', rowGap: 14 },
+  shortcut: { alignItems: 'center', gap: 6 },
+});
