@@ -1,6 +1,6 @@
 import { refuseUnless } from '@porchlight/core/refusal';
 import { logAdminAction, runAdminTransaction } from './adminActions.js';
-import { notifyMembers } from './alerts.js';
+import { deleteAlertsBySource, notifyMembers } from './alerts.js';
 import { getRequestPath, hasHouseholdContent, moveMember, requireOpenHousehold } from './households.js';
 import { requireActiveMember } from './membership.js';
 
@@ -83,6 +83,7 @@ export async function answerRequest(ctx, { memberId, isAccepted }) {
     else tx.delete(ctx.family.ref(getRequestPath(memberId)));
     logAdminAction(ctx, tx, isAccepted ? 'moveAccepted' : 'moveDeclined', { memberId, name: household.name });
   });
+  await deleteAlertsBySource(ctx, getRequestPath(memberId));
 }
 
 export async function cancelRequest(ctx, { memberId }) {
@@ -91,4 +92,5 @@ export async function cancelRequest(ctx, { memberId }) {
     tx.delete(ctx.family.ref(getRequestPath(memberId)));
     logAdminAction(ctx, tx, 'moveCancelled', { memberId, name: household.name });
   });
+  await deleteAlertsBySource(ctx, getRequestPath(memberId));
 }

@@ -1,11 +1,11 @@
 import { audienceKeyFor } from '@porchlight/core/audience';
 import {
   queryAnyAlbumByAudience,
-  queryAnyMessageByChannel,
   queryAnyPostByAudience,
   queryHouseholdRequests,
 } from '@porchlight/core/queries/admin';
 import { refuseUnless } from '@porchlight/core/refusal';
+import { hasHouseholdMessages } from './channels.js';
 import { writePlans } from './plans.js';
 
 // A Firestore transaction must finish its reads before its first write. Each `prepare…` function therefore performs
@@ -22,15 +22,14 @@ export async function requireOpenHousehold({ family }, tx, householdId) {
 }
 
 /** Returns true if any post, album or message is restricted to the household. */
-export async function hasHouseholdContent({ family }, tx, householdId) {
+export async function hasHouseholdContent(ctx, tx, householdId) {
   const audienceKey = audienceKeyFor('household', { householdId });
-  const queries = [
-    queryAnyPostByAudience(audienceKey),
-    queryAnyAlbumByAudience(audienceKey),
-    queryAnyMessageByChannel(`household_${householdId}`),
-  ];
-  const results = await Promise.all(queries.map((query) => family.list(query, tx)));
-  return results.some((documents) => documents.length > 0);
+  const [posts, albums, hasMessages] = await Promise.all([
+    ctx.family.list(queryAnyPostByAudience(audienceKey), tx),
+    ctx.family.list(queryAnyAlbumByAudience(audienceKey), tx),
+    hasHouseholdMessages(ctx, householdId, tx),
+  ]);
+  return posts.length > 0 || albums.length > 0 || hasMessages;
 }
 
 /** Prepares to delete the pending household requests that match `predicate`. */

@@ -33,6 +33,7 @@ export async function enrol(
       status: 'active',
       validSince: account.validSince,
       joinedAt: new Date(now),
+      termsAcceptedAt: new Date(now),
     });
     tx.update(root.ref(`accounts/${uid}`), {
       familyId: family.id,

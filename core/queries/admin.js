@@ -35,4 +35,11 @@ export const queryAnyAlbumByAudience = (audienceKey) => ({
   limit: 1,
 });
 
-export const queryAnyMessageByChannel = (channelId) => ({ from: `channels/${channelId}/messages`, limit: 1 });
+export const queryAnyParentRelation = (childId) => ({
+  from: 'relations',
+  where: [
+    ['toPersonId', '==', childId],
+    ['type', '==', 'parent'],
+  ],
+  limit: 1,
+});

@@ -1,6 +1,7 @@
 export default {
   'more.you': 'You',
   'more.family': 'Your family',
+  'more.reports': 'Reported content',
   'more.shortcut.Members': 'Members',
   'more.shortcut.Albums': 'Albums',
   'more.shortcut.Sparks': 'Sparks',
@@ -85,8 +86,7 @@ export default {
   'firstSteps.title': 'First steps',
   'firstSteps.progress': '{{doneCount}} of {{stepCount}} done',
   'firstSteps.dismiss': 'Hide first steps',
-  'firstSteps.done': '{{title}}, done',
   'firstSteps.invite': 'Invite a relative',
   'firstSteps.parents': 'Add your parents',
-  'firstSteps.post': 'Write your first post',
+  'firstSteps.post': 'Write the first post',
 };

@@ -31,6 +31,7 @@ export default {
   'storage.used': '{{used}} of {{quota}} used',
   'storage.unknown': '{{quota}} in all',
   'storage.hint': 'Deleting photos, videos and files gives the space back.',
+  'storage.nearlyFull': 'Your family’s storage is nearly full.',
   'storage.megabytes': '{{size, number}} MB',
   'storage.gigabytes': '{{size, number}} GB',
   'storage.terabytes': '{{size, number}} TB',
