@@ -35,7 +35,8 @@ describe('access', () => {
     test(`${action} refuses a non-admin`, () => refused(ben.act(action), 'adminOnly'));
   }
 
-  test('an unknown member id is refused', () => refused(setRole(ann, { uid: 'unknown' }, 'admin'), 'memberInactive'));
+  test('an unknown member id is refused', () =>
+    refused(setRole(ann, { uid: 'unknown' }, 'admin'), 'memberInactive'));
 });
 
 describe('family.rename', () => {
@@ -83,14 +84,20 @@ describe('member.setPermission', () => {
   });
 
   test('applies to the next call with the existing token', () => {
-    const file = { id: `${ben.newId()}.image`, holder: `posts/${ben.newId()}`, contentType: 'image/jpeg', bytes: 1 };
+    const file = {
+      id: `${ben.newId()}.image`,
+      holder: `posts/${ben.newId()}`,
+      contentType: 'image/jpeg',
+      bytes: 1,
+    };
     return refused(ben.act('media.reserve', file), 'withheld');
   });
 });
 
 describe('the only admin', () => {
   test('cannot step down', () => refused(setRole(ann, ann, 'member'), 'lastAdmin'));
-  test('cannot remove themselves', () => refused(ann.act('member.remove', { memberId: ann.uid }), 'cannotRemoveSelf'));
+  test('cannot remove themselves', () =>
+    refused(ann.act('member.remove', { memberId: ann.uid }), 'cannotRemoveSelf'));
   test('cannot leave while other members remain', () =>
     refused(endMembership(serverContext({ familyId: family.id }), ann.uid, 'left'), 'lastAdmin'));
 });
@@ -118,11 +125,16 @@ describe('member.remove', () => {
   test('removes them from their household', async () => {
     deepEqual((await family.get('households/north')).memberIds, [ben.uid]);
   });
-  test('denies a read with the old token', () => rejects(readFamily(client, family), { code: 'permission-denied' }));
+  test('denies a read with the old token', () =>
+    rejects(readFamily(client, family), { code: 'permission-denied' }));
   test('refuses an action with the old token', () => refused(cat.act('media.usage'), 'notMember'));
-  test('revokes shared invites', () => refused(stranger().act('invite.preview', { code: sharedInvite.code }), 'inviteRevoked'));
+  test('revokes shared invites', () =>
+    refused(stranger().act('invite.preview', { code: sharedInvite.code }), 'inviteRevoked'));
   test('bars their return through an earlier personal invite', () =>
-    refused(cat.act('invite.redeem', { code: personalInvite.code, displayName: 'Cat' }), 'needsPersonalInvite'));
+    refused(
+      cat.act('invite.redeem', { code: personalInvite.code, displayName: 'Cat' }),
+      'needsPersonalInvite',
+    ));
   test('allows their return through a new personal invite', async () => {
     await joinFamily(ann, cat);
     equal((await getMember(cat)).status, 'active');
@@ -137,7 +149,8 @@ describe('session.revokeAll', () => {
   });
 
   test('refuses an action with an earlier token', () => refused(ben.act('media.usage'), 'signInAgain'));
-  test('denies a read with an earlier token', () => rejects(readFamily(client, family), { code: 'permission-denied' }));
+  test('denies a read with an earlier token', () =>
+    rejects(readFamily(client, family), { code: 'permission-denied' }));
   test('accepts a later sign-in', async () => {
     ben.authTime = (await getMember(ben)).validSince;
     equal((await ben.act('media.usage')).usedBytes, 0);

@@ -10,8 +10,10 @@ before(async () => {
   ({ ann, ben, cat, family } = await makeFamily({ Ann: null, Ben: null, Cat: null }));
 });
 
-const assignMember = (person, householdId) => ann.act('household.assign', { memberId: person.uid, householdId });
-const answerRequest = (actor, person, isAccepted) => actor.act('household.answerRequest', { memberId: person.uid, isAccepted });
+const assignMember = (person, householdId) =>
+  ann.act('household.assign', { memberId: person.uid, householdId });
+const answerRequest = (actor, person, isAccepted) =>
+  actor.act('household.answerRequest', { memberId: person.uid, isAccepted });
 const getHousehold = (householdId) => family.get(`households/${householdId}`);
 const getHouseholdId = async (person) => (await getMember(person)).householdId;
 
@@ -84,7 +86,12 @@ test('an admin inside a household with content adds a member at once', async () 
 
 test('an album makes consent necessary', async () => {
   const householdId = await createHousehold(ben);
-  const album = { authorId: ben.uid, title: 'Ours', audience: 'household', audienceKey: `household:${householdId}` };
+  const album = {
+    authorId: ben.uid,
+    title: 'Ours',
+    audience: 'household',
+    audienceKey: `household:${householdId}`,
+  };
   await family.ref(`albums/${ben.newId()}`).set({ ...album, createdAt: new Date() });
   deepEqual(await assignMember(cat, householdId), { status: 'requested' });
 });
@@ -130,7 +137,8 @@ describe('a household with content that is emptied', () => {
 
   test('is archived', async () => equal((await getHousehold(householdId)).archived, true));
   test('is never refilled', () => refused(assignMember(ann, householdId), 'householdArchived'));
-  test('loses its pending requests', async () => equal(await family.get(`householdRequests/${cat.uid}`), null));
+  test('loses its pending requests', async () =>
+    equal(await family.get(`householdRequests/${cat.uid}`), null));
 });
 
 test('deleting a household with content archives it', async () => {

@@ -11,14 +11,19 @@ import { saveGrant } from '../../backend/models/plans.js';
 import { createServices } from '../../backend/services/index.js';
 import { inProject } from '../../scripts/paths.js';
 
-const submitReceipt = (person, receipt, options) => person.act('subscription.submitReceipt', { receipt }, options);
+const submitReceipt = (person, receipt, options) =>
+  person.act('subscription.submitReceipt', { receipt }, options);
 
 /** Runs the refresh job at `now`, for the due purchases of `payer` only. */
 function refreshPurchases(payer, now) {
   const { due, run } = jobs.refreshPurchases;
   return runJob(serverContext({ now }), {
     due,
-    run: (ctx, purchases) => run(ctx, purchases.filter((purchase) => purchase.payerId === payer.uid)),
+    run: (ctx, purchases) =>
+      run(
+        ctx,
+        purchases.filter((purchase) => purchase.payerId === payer.uid),
+      ),
   });
 }
 
@@ -39,11 +44,14 @@ describe('a Plus purchase', () => {
     const { planTier, planPayerId } = await family.get();
     deepEqual([planTier, planPayerId], ['plus', ben.uid]);
   });
-  test("raises the whole family's quota", async () => equal((await ann.act('media.usage')).quotaBytes, 200e9));
+  test("raises the whole family's quota", async () =>
+    equal((await ann.act('media.usage')).quotaBytes, 200e9));
   test("gives the AI to the payer's household", async () => equal((await getEntitlements(cat)).ai, true));
   test('gives no AI to another household', async () => equal((await getEntitlements(ann)).ai, false));
-  test('keeps the receipt off the family document', async () => ok(!JSON.stringify(await family.get()).includes(receipt)));
-  test('cannot be claimed by a second account', () => refused(submitReceipt(ann, receipt), 'purchaseOwnedByOther'));
+  test('keeps the receipt off the family document', async () =>
+    ok(!JSON.stringify(await family.get()).includes(receipt)));
+  test('cannot be claimed by a second account', () =>
+    refused(submitReceipt(ann, receipt), 'purchaseOwnedByOther'));
 
   test('yields one plan when submitted again', async () => {
     await submitReceipt(ben, receipt);
@@ -54,7 +62,8 @@ describe('a Plus purchase', () => {
     refused(submitReceipt(ben, receipt, { services: createServices({}) }), 'storeUnavailable'));
   test('is refused if the request names a tier', () =>
     refused(ben.act('subscription.submitReceipt', { receipt, tier: 'ultra' }), 'badInput'));
-  test('is refused if the receipt is altered', () => refused(submitReceipt(ben, `${receipt}0`), 'receiptInvalid'));
+  test('is refused if the receipt is altered', () =>
+    refused(submitReceipt(ben, `${receipt}0`), 'receiptInvalid'));
 
   describe('after the payer moves household', () => {
     before(() => ann.act('household.assign', { memberId: ben.uid, householdId: 'north' }));
@@ -101,7 +110,10 @@ describe('the subscription lifecycle', { concurrency: true }, () => {
   test('an upgrade replaces the plan', async () => {
     const { ann, family } = await createPaidFamily();
     await purchasePlan(ann, 'ultra');
-    deepEqual((await family.get()).plans.map((plan) => plan.tier), ['ultra']);
+    deepEqual(
+      (await family.get()).plans.map((plan) => plan.tier),
+      ['ultra'],
+    );
   });
 
   test('a renewal extends the plan without the app', async () => {
@@ -143,7 +155,12 @@ describe('the subscription lifecycle', { concurrency: true }, () => {
 
 describe('storage after a lapse, with more than the Free quota in use', () => {
   let ann, family, post, reservedFile;
-  const buildFile = (bytes) => ({ id: `${ann.newId()}.image`, holder: `posts/${ann.newId()}`, contentType: 'image/jpeg', bytes });
+  const buildFile = (bytes) => ({
+    id: `${ann.newId()}.image`,
+    holder: `posts/${ann.newId()}`,
+    contentType: 'image/jpeg',
+    bytes,
+  });
   const getUsedBytes = async () => (await ann.act('media.usage')).usedBytes;
 
   before(async () => {
@@ -180,7 +197,8 @@ describe('storage after a lapse, with more than the Free quota in use', () => {
 
 describe("the operator's command", () => {
   let ann;
-  const runCommand = (...args) => execaNode(inProject('scripts/managePlans.js'), args, { reject: false, nodeOptions: [] });
+  const runCommand = (...args) =>
+    execaNode(inProject('scripts/managePlans.js'), args, { reject: false, nodeOptions: [] });
   before(async () => {
     ({ ann } = await makeFamily({ Ann: null }));
   });

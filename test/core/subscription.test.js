@@ -1,7 +1,12 @@
 import { deepEqual, equal, ok } from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { ACTIVE_CHECK_INTERVAL_MS, PAID_TIERS, buildPlanFields, getNextCheckTime } from '@porchlight/core/subscription';
+import {
+  ACTIVE_CHECK_INTERVAL_MS,
+  PAID_TIERS,
+  buildPlanFields,
+  getNextCheckTime,
+} from '@porchlight/core/subscription';
 import { entitlementsOf } from '@porchlight/core/tiers';
 import { DAY } from '@porchlight/core/time';
 import { holds } from '../support/property.js';
@@ -9,7 +14,13 @@ import { holds } from '../support/property.js';
 const NOW = 1000 * DAY;
 const ANN = { id: 'ann', householdId: 'north' };
 
-const buildPlan = (fields) => ({ payerId: 'ann', householdId: 'north', tier: 'plus', expiresAt: NOW + DAY, ...fields });
+const buildPlan = (fields) => ({
+  payerId: 'ann',
+  householdId: 'north',
+  tier: 'plus',
+  expiresAt: NOW + DAY,
+  ...fields,
+});
 
 function getLimits(member, plans) {
   const { storageBytes, callSize, ai, voice } = entitlementsOf(member, { plans }, NOW);
@@ -35,7 +46,12 @@ test('Plus has 200 GB, calls of 6 and the AI', () => {
 });
 
 test('Ultra has 2 TB and voice', () => {
-  deepEqual(getLimits(ANN, [buildPlan({ tier: 'ultra' })]), { storageBytes: 2e12, callSize: 6, ai: true, voice: true });
+  deepEqual(getLimits(ANN, [buildPlan({ tier: 'ultra' })]), {
+    storageBytes: 2e12,
+    callSize: 6,
+    ai: true,
+    voice: true,
+  });
 });
 
 test('another household gets the storage and call size, but not the AI', () => {

@@ -20,7 +20,9 @@ export async function listLogEntries(family, type) {
 /** Runs `promises` concurrently and returns the refusal reasons of those that reject. */
 export async function collectRefusals(promises) {
   const results = await Promise.allSettled(promises);
-  return results.filter(({ status }) => status === 'rejected').map(({ reason: error }) => error.reason ?? error);
+  return results
+    .filter(({ status }) => status === 'rejected')
+    .map(({ reason: error }) => error.reason ?? error);
 }
 
 /** Buys a monthly `tier` in the simulated store, submits the receipt as `payer`, and returns the receipt. */

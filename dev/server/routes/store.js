@@ -30,7 +30,9 @@ function StorePage({ accounts }) {
       null,
       h('h1', null, 'Dev store'),
       h('p', null, 'An account appears once it has opened the paywall. Reload its app to apply a change.'),
-      Object.entries(accounts).map(([accountId, account]) => h(AccountForm, { key: accountId, accountId, account })),
+      Object.entries(accounts).map(([accountId, account]) =>
+        h(AccountForm, { key: accountId, accountId, account }),
+      ),
     ),
   );
 }
@@ -61,11 +63,15 @@ export default function createStoreRouter({ dataFolder }) {
   }
 
   return Router()
-    .get('/', (_, response) => response.send(`<!doctype html>${renderToStaticMarkup(h(StorePage, { accounts }))}`))
+    .get('/', (_, response) =>
+      response.send(`<!doctype html>${renderToStaticMarkup(h(StorePage, { accounts }))}`),
+    )
     .post('/', urlencoded(), ({ body }, response) => {
       const { refusal } = runOperation('event', body);
       if (refusal) response.status(409).type('text').send(`Event "${body.event}" was refused: ${refusal}.`);
       else response.redirect('/store');
     })
-    .post('/:operation', json(), ({ params, body }, response) => response.json(runOperation(params.operation, body)));
+    .post('/:operation', json(), ({ params, body }, response) =>
+      response.json(runOperation(params.operation, body)),
+    );
 }

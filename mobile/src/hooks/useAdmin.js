@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { isAdmin } from '@porchlight/core/permissions';
-import { queryAdminLog, queryHouseholdRequests, queryInviteById, queryOpenInvites } from '@porchlight/core/queries/admin';
+import {
+  queryAdminLog,
+  queryHouseholdRequests,
+  queryInviteById,
+  queryOpenInvites,
+} from '@porchlight/core/queries/admin';
 import { allHouseholds, allMembers } from '@porchlight/core/queries/family';
 import { selectHouseholds } from '../store/directory';
 import { useMe } from './useFamily';

@@ -21,8 +21,13 @@ export function useFirstStepsVisibility() {
   const isEligible = useIsAdmin() && familyAgeMs < NEW_FAMILY_MAX_AGE_MS;
   const settings = useLive(isEligible ? settingsQuery : null);
   const path = settingsQuery.doc;
-  const dismissal = useThunk(() => send({ lane: path, slot: path, writes: [{ path, set: { isDismissed: true } }] }));
-  return { isVisible: isEligible && hasLoaded(settings) && !settings.doc?.isDismissed, dismiss: dismissal.run };
+  const dismissal = useThunk(() =>
+    send({ lane: path, slot: path, writes: [{ path, set: { isDismissed: true } }] }),
+  );
+  return {
+    isVisible: isEligible && hasLoaded(settings) && !settings.doc?.isDismissed,
+    dismiss: dismissal.run,
+  };
 }
 
 /** Returns whether each step is complete, as `{invite, parents, post}`, or null while loading. */
@@ -32,5 +37,9 @@ export function useFirstStepsProgress() {
   const person = useLive(queryPersonByMember(useMe().id));
   const parentRelations = useLive(person.doc ? queryAnyParentRelation(person.doc.id) : null);
   if (!hasLoaded(posts) || !hasLoaded(person.doc ? parentRelations : person)) return null;
-  return { invite: members.length > 1, parents: parentRelations.docs.length > 0, post: posts.docs.length > 0 };
+  return {
+    invite: members.length > 1,
+    parents: parentRelations.docs.length > 0,
+    post: posts.docs.length > 0,
+  };
 }

@@ -13,15 +13,19 @@ export const setMemberPermission = (memberId, permission, isAllowed) =>
 
 export const createInvite = (options) => act('invite.create', options);
 export const revokeInvite = (inviteId) => act('invite.revoke', { inviteId });
-export const deliverInvite = (inviteId, address) => act('invite.send', { inviteId, address, region: deviceRegion() });
+export const deliverInvite = (inviteId, address) =>
+  act('invite.send', { inviteId, address, region: deviceRegion() });
 
 export const createHousehold = (name) => act('household.create', { name });
 export const renameHousehold = (householdId, name) => act('household.rename', { householdId, name });
 export const deleteHousehold = (householdId) => act('household.delete', { householdId });
-export const answerHouseholdRequest = (memberId, isAccepted) => act('household.answerRequest', { memberId, isAccepted });
+export const answerHouseholdRequest = (memberId, isAccepted) =>
+  act('household.answerRequest', { memberId, isAccepted });
 export const cancelHouseholdRequest = (memberId) => act('household.cancelRequest', { memberId });
 
 export const assignHousehold = (memberId, householdId) => async (dispatch) => {
   const { status } = await dispatch(act('household.assign', { memberId, householdId }));
-  dispatch(status === 'requested' ? showToast(t('households.requested'), 'info') : showToast(t('households.moved')));
+  dispatch(
+    status === 'requested' ? showToast(t('households.requested'), 'info') : showToast(t('households.moved')),
+  );
 };

@@ -50,7 +50,8 @@ export default {
 
   'privacySettings.title': 'Privacy',
   'privacySettings.summary': 'Who can see what of yours',
-  'privacySettings.intro': 'Nothing here is public. People outside your family cannot search for you or see what you share.',
+  'privacySettings.intro':
+    'Nothing here is public. People outside your family cannot search for you or see what you share.',
   'privacySettings.family': 'The whole family',
   'privacySettings.familyText':
     'Your name, photo, household, plan and place in the tree, and what you share with Everyone or Extended family.',
@@ -75,7 +76,8 @@ export default {
   'signOut.everywhereHint': 'For a lost phone or a shared computer',
   'signOut.title_device': 'Sign out?',
   'signOut.title_everywhere': 'Sign out everywhere?',
-  'signOut.text_device': 'What you have shared stays with your family. Your drafts are removed from this device.',
+  'signOut.text_device':
+    'What you have shared stays with your family. Your drafts are removed from this device.',
   'signOut.text_everywhere':
     'Every phone, tablet and browser is signed out, this one too, and your drafts here are removed. If someone knows your password, change it first.',
   'signOut.unsent_one': '{{count}} item has not been sent yet. It will be lost if you sign out now.',

@@ -23,7 +23,12 @@ export default function AddToHouseholdSheet({ household, onClose }) {
     <>
       {selectedMember && <HouseholdExitWarning member={selectedMember} />}
       <Notice text={assign.error} />
-      <Button title={t('households.addConfirm')} disabled={!selectedMember} busy={assign.busy} onPress={addSelectedMember} />
+      <Button
+        title={t('households.addConfirm')}
+        disabled={!selectedMember}
+        busy={assign.busy}
+        onPress={addSelectedMember}
+      />
     </>
   );
 

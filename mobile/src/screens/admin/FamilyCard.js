@@ -31,7 +31,14 @@ export default function FamilyCard({ children }) {
           <Txt kind="heading">{family?.name ?? '…'}</Txt>
           {memberCount > 0 && <Txt kind="caption">{t('member.count', { count: memberCount })}</Txt>}
         </Down>
-        {canRename && <IconButton icon="pencil" size={34} label={t('members.renameFamily')} onPress={() => setIsRenaming(true)} />}
+        {canRename && (
+          <IconButton
+            icon="pencil"
+            size={34}
+            label={t('members.renameFamily')}
+            onPress={() => setIsRenaming(true)}
+          />
+        )}
       </Across>
       {children}
       {isRenaming && (

@@ -43,8 +43,18 @@ function HouseholdActions({ household }) {
   return (
     <>
       <RowGroup>
-        <Row icon="person-add" color="positive" title={t('households.add')} onPress={() => setActiveSheet('add')} />
-        <Row icon="pencil" color="link" title={t('households.rename')} onPress={() => setActiveSheet('rename')} />
+        <Row
+          icon="person-add"
+          color="positive"
+          title={t('households.add')}
+          onPress={() => setActiveSheet('add')}
+        />
+        <Row
+          icon="pencil"
+          color="link"
+          title={t('households.rename')}
+          onPress={() => setActiveSheet('rename')}
+        />
         <Row danger icon="trash" title={t('households.delete')} onPress={() => setActiveSheet('delete')} />
       </RowGroup>
       {activeSheet === 'add' && <AddToHouseholdSheet household={household} onClose={closeSheet} />}

@@ -8,6 +8,8 @@ export default function HouseholdExitWarning({ member }) {
   if (!household) return null;
   const textValues = { member: member.displayName, name: household.name };
   const isLastMember = household.memberIds.length === 1;
-  const text = isLastMember ? t('households.lastMemberWarning', textValues) : t('households.leaveWarning', textValues);
+  const text = isLastMember
+    ? t('households.lastMemberWarning', textValues)
+    : t('households.leaveWarning', textValues);
   return <Notice tone="warning" text={text} />;
 }

@@ -29,7 +29,11 @@ export default function HouseholdPickerSheet({ member, onManage, onClose }) {
   );
 
   return (
-    <Sheet title={t('households.chooseTitle', { name: member.displayName })} footer={footer} onClose={onClose}>
+    <Sheet
+      title={t('households.chooseTitle', { name: member.displayName })}
+      footer={footer}
+      onClose={onClose}
+    >
       <RowGroup>
         {households.map(({ id, name, memberIds }) => (
           <ChoiceRow

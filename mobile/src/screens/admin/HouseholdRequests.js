@@ -16,13 +16,21 @@ function useRequestNames(request) {
 
 function IncomingRequest({ request }) {
   const names = useRequestNames(request);
-  const accept = useThunk(() => answerHouseholdRequest(request.memberId, true), { done: t('households.moved') });
+  const accept = useThunk(() => answerHouseholdRequest(request.memberId, true), {
+    done: t('households.moved'),
+  });
   const decline = useThunk(() => answerHouseholdRequest(request.memberId, false));
   const isSelfRequest = request.memberId === request.requestedBy;
   const question = isSelfRequest ? t('householdRequest.join', names) : t('householdRequest.add', names);
   return (
     <Notice tone="warning" icon="home" text={`${question} ${t('householdRequest.consequence')}`}>
-      <Button small title={t('householdRequest.accept')} busy={accept.busy} disabled={decline.busy} onPress={accept.run} />
+      <Button
+        small
+        title={t('householdRequest.accept')}
+        busy={accept.busy}
+        disabled={decline.busy}
+        onPress={accept.run}
+      />
       <Button
         small
         look="outline"
@@ -41,7 +49,15 @@ function PendingRequest({ request }) {
   const cancel = useThunk(() => cancelHouseholdRequest(request.memberId));
   return (
     <Notice tone="info" icon="hourglass" text={t('householdRequest.pending', names)}>
-      {isAdmin && <Button small look="outline" title={t('householdRequest.cancel')} busy={cancel.busy} onPress={cancel.run} />}
+      {isAdmin && (
+        <Button
+          small
+          look="outline"
+          title={t('householdRequest.cancel')}
+          busy={cancel.busy}
+          onPress={cancel.run}
+        />
+      )}
     </Notice>
   );
 }

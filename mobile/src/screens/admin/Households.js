@@ -65,7 +65,11 @@ export default function Households() {
     <Screen
       title={t('households.title')}
       scroll={false}
-      actions={isAdmin && <IconButton icon="add" fill="fill" color="onFill" label={t('households.new')} onPress={openForm} />}
+      actions={
+        isAdmin && (
+          <IconButton icon="add" fill="fill" color="onFill" label={t('households.new')} onPress={openForm} />
+        )
+      }
     >
       <FeedList feed={feed} renderItem={renderHousehold} ListHeaderComponent={header} empty={emptyState} />
       {isCreating && (

@@ -30,7 +30,15 @@ export default function InviteCodeCard({ invite }) {
   return (
     <FrostedCard style={styles.card}>
       <Down center gap={2}>
-        <Txt selectable center kind="title" size={codeFontSize} maxFontSizeMultiplier={1} testID="invite-code" style={styles.code}>
+        <Txt
+          selectable
+          center
+          kind="title"
+          size={codeFontSize}
+          maxFontSizeMultiplier={1}
+          testID="invite-code"
+          style={styles.code}
+        >
           {code}
         </Txt>
         <Txt kind="caption" center>
@@ -49,8 +57,20 @@ export default function InviteCodeCard({ invite }) {
         {link}
       </Txt>
       <Across wrap style={styles.actions}>
-        <Button small look="outline" icon="copy" title={t('inviteDetail.copyCode')} onPress={() => copyText(code)} />
-        <Button small look="outline" icon="link" title={t('inviteDetail.copyLink')} onPress={() => copyText(link)} />
+        <Button
+          small
+          look="outline"
+          icon="copy"
+          title={t('inviteDetail.copyCode')}
+          onPress={() => copyText(code)}
+        />
+        <Button
+          small
+          look="outline"
+          icon="link"
+          title={t('inviteDetail.copyLink')}
+          onPress={() => copyText(link)}
+        />
       </Across>
       {canShareText() && <Button icon="share-outline" title={t('inviteDetail.share')} onPress={share.run} />}
     </FrostedCard>

@@ -44,7 +44,13 @@ function DeliveryForm({ inviteId }) {
       />
       <Notice text={form.error} />
       {recipient && <Notice tone="success" text={t('inviteDetail.sent', { address: recipient })} />}
-      <Button look="outline" icon="send" title={t('inviteDetail.send')} busy={form.busy} onPress={form.submit} />
+      <Button
+        look="outline"
+        icon="send"
+        title={t('inviteDetail.send')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
     </>
   );
 }
@@ -55,7 +61,12 @@ function RevokeInviteRow({ inviteId }) {
   return (
     <>
       <RowGroup>
-        <Row danger icon="close-circle" title={t('inviteDetail.revoke')} onPress={() => setIsConfirming(true)} />
+        <Row
+          danger
+          icon="close-circle"
+          title={t('inviteDetail.revoke')}
+          onPress={() => setIsConfirming(true)}
+        />
       </RowGroup>
       {isConfirming && (
         <ConfirmSheet

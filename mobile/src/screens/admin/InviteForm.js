@@ -40,11 +40,26 @@ export default function InviteForm({ personId = null, inviteeName = '', onCreate
       </Txt>
       <Down gap={4}>
         {!personId && (
-          <ChipGroup label={t('invites.kind')} options={kindOptions} value={isShared} onChange={(value) => form.setValue('shared', value)} />
+          <ChipGroup
+            label={t('invites.kind')}
+            options={kindOptions}
+            value={isShared}
+            onChange={(value) => form.setValue('shared', value)}
+          />
         )}
-        <Txt kind="caption">{isShared ? t('invites.sharedHint', limits) : t('invites.personalHint', limits)}</Txt>
+        <Txt kind="caption">
+          {isShared ? t('invites.sharedHint', limits) : t('invites.personalHint', limits)}
+        </Txt>
       </Down>
-      {!isShared && <FormField form={form} name="inviteeName" icon="person" label={t('invites.inviteeName')} autoCapitalize="words" />}
+      {!isShared && (
+        <FormField
+          form={form}
+          name="inviteeName"
+          icon="person"
+          label={t('invites.inviteeName')}
+          autoCapitalize="words"
+        />
+      )}
       <Notice text={form.error} />
       <Button title={t('invites.create')} busy={form.busy} onPress={form.submit} />
     </FrostedCard>

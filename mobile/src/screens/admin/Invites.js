@@ -17,7 +17,9 @@ function InviteRow({ invite }) {
   const navigation = useNavigation();
   return (
     <Row
-      leading={<IconTile icon={invite.shared ? 'link' : 'mail'} color={invite.shared ? 'aqua' : 'amber'} size={44} />}
+      leading={
+        <IconTile icon={invite.shared ? 'link' : 'mail'} color={invite.shared ? 'aqua' : 'amber'} size={44} />
+      }
       title={formatInviteTitle(invite)}
       detail={formatInviteStatus(invite)}
       onPress={() => navigation.navigate('Invite', { inviteId: invite.id })}
@@ -41,7 +43,12 @@ function InviteList({ personId, inviteeName }) {
 
   const header = (
     <Down gap={24} style={styles.header}>
-      <InviteForm key={lastInviteId} personId={personId} inviteeName={inviteeName} onCreated={openCreatedInvite} />
+      <InviteForm
+        key={lastInviteId}
+        personId={personId}
+        inviteeName={inviteeName}
+        onCreated={openCreatedInvite}
+      />
       <Txt kind="label" role="heading" aria-level={2}>
         {t('invites.open')}
       </Txt>

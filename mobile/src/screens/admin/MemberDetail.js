@@ -13,7 +13,7 @@ import Screen from '../../components/Screen';
 import Txt from '../../components/Txt';
 import Withheld from '../../components/Withheld';
 import { useHousehold, useIsAdmin, useMembersFeed } from '../../hooks/useAdmin';
-import { useCan, useMe, useMember } from '../../hooks/useFamily';
+import { useMe, useMember } from '../../hooks/useFamily';
 import useOpenDirectChat from '../../hooks/useOpenDirectChat';
 import usePersonByMember from '../../hooks/usePersonByMember';
 import { t } from '../../i18n';
@@ -36,7 +36,9 @@ function MemberSummary({ member }) {
       </Txt>
       <Across wrap style={styles.centered}>
         <RolePill role={member.role} />
-        {Boolean(member.joinedAt) && <Txt kind="caption">{t('memberDetail.joined', { date: formatDate(member.joinedAt) })}</Txt>}
+        {Boolean(member.joinedAt) && (
+          <Txt kind="caption">{t('memberDetail.joined', { date: formatDate(member.joinedAt) })}</Txt>
+        )}
       </Across>
     </Down>
   );
@@ -44,17 +46,20 @@ function MemberSummary({ member }) {
 
 function ContactActions({ memberId }) {
   const openChat = useOpenDirectChat();
-  const canChat = useCan('chat');
   return (
-    <>
-      <Across wrap style={styles.centered}>
-        {canChat && (
-          <Button small icon="chatbubble" title={t('memberDetail.message')} busy={openChat.busy} onPress={() => openChat.run(memberId)} />
-        )}
+    <Down gap={8}>
+      <Withheld permission="chat">
+        <Button
+          icon="chatbubble"
+          title={t('memberDetail.message')}
+          busy={openChat.busy}
+          onPress={() => openChat.run(memberId)}
+        />
+      </Withheld>
+      <Withheld permission="call">
         <CallButtons memberId={memberId} />
-      </Across>
-      <Withheld permission="chat" />
-    </>
+      </Withheld>
+    </Down>
   );
 }
 
@@ -73,7 +78,13 @@ function MemberLinks({ member, isSelf }) {
   return (
     <>
       <RowGroup>
-        {isSelf && <Row icon="person" title={t('memberDetail.editProfile')} onPress={() => navigation.navigate('Profile')} />}
+        {isSelf && (
+          <Row
+            icon="person"
+            title={t('memberDetail.editProfile')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        )}
         <Row
           icon="home"
           color="positive"
@@ -90,7 +101,13 @@ function MemberLinks({ member, isSelf }) {
           />
         )}
       </RowGroup>
-      {isPickerOpen && <HouseholdPickerSheet member={member} onManage={openHouseholds} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <HouseholdPickerSheet
+          member={member}
+          onManage={openHouseholds}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -106,7 +123,11 @@ export default function MemberDetail({ route }) {
     return (
       <Screen title={t('memberDetail.title')}>
         <FeedState feed={feed}>
-          <EmptyState icon="person" title={t('memberDetail.inactive')} text={t('memberDetail.inactiveText')} />
+          <EmptyState
+            icon="person"
+            title={t('memberDetail.inactive')}
+            text={t('memberDetail.inactiveText')}
+          />
         </FeedState>
       </Screen>
     );

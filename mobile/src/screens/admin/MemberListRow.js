@@ -19,7 +19,12 @@ function MemberListRow({ member }) {
   const name = isSelf ? t('members.you', { name: member.displayName }) : member.displayName;
   const householdName = useHousehold(member.householdId)?.name ?? t('members.noHousehold');
   const isRestricted = useIsAdmin() && PERMISSIONS.some((permission) => !can(member, permission));
-  const labelParts = [name, t(`memberRole.${member.role}`), householdName, isRestricted && t('members.restricted')];
+  const labelParts = [
+    name,
+    t(`memberRole.${member.role}`),
+    householdName,
+    isRestricted && t('members.restricted'),
+  ];
 
   return (
     <Tap

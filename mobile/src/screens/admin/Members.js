@@ -30,10 +30,22 @@ export default function Members({ navigation }) {
   const header = (
     <Down gap={16} style={styles.header}>
       <FamilyCard>
-        {isAdmin && <Button icon="person-add" title={t('members.invite')} onPress={() => navigation.navigate('Invites')} />}
+        {isAdmin && (
+          <Button
+            icon="person-add"
+            title={t('members.invite')}
+            onPress={() => navigation.navigate('Invites')}
+          />
+        )}
       </FamilyCard>
       {(members.length >= MIN_MEMBERS_FOR_SEARCH || searchText !== '') && (
-        <Field icon="search" label={t('member.search')} autoCorrect={false} value={searchText} onChangeText={setSearchText} />
+        <Field
+          icon="search"
+          label={t('member.search')}
+          autoCorrect={false}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
     </Down>
   );

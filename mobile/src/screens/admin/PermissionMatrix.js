@@ -29,7 +29,9 @@ function PermissionRow({ member, permission }) {
 export default function PermissionMatrix({ member }) {
   const isSelf = useMe().id === member.id;
   return (
-    <RowGroup label={isSelf ? t('permissions.ownTitle') : t('permissions.title', { name: member.displayName })}>
+    <RowGroup
+      label={isSelf ? t('permissions.ownTitle') : t('permissions.title', { name: member.displayName })}
+    >
       {PERMISSIONS.map((permission) => (
         <PermissionRow key={permission} member={member} permission={permission} />
       ))}

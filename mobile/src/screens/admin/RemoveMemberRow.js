@@ -23,7 +23,12 @@ export default function RemoveMemberRow({ member }) {
   return (
     <>
       <RowGroup>
-        <Row danger icon="person-remove" title={t('memberDetail.remove')} onPress={() => setIsConfirming(true)} />
+        <Row
+          danger
+          icon="person-remove"
+          title={t('memberDetail.remove')}
+          onPress={() => setIsConfirming(true)}
+        />
       </RowGroup>
       {isConfirming && (
         <ConfirmSheet

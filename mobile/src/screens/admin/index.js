@@ -5,7 +5,11 @@ export default {
     { name: 'Invites', path: 'invites', screen: () => require('./Invites').default },
     { name: 'Invite', path: 'invites/:inviteId', screen: () => require('./InviteDetail').default },
     { name: 'Households', path: 'households', screen: () => require('./Households').default },
-    { name: 'Household', path: 'households/:householdId', screen: () => require('./HouseholdDetail').default },
+    {
+      name: 'Household',
+      path: 'households/:householdId',
+      screen: () => require('./HouseholdDetail').default,
+    },
     { name: 'AdminLog', path: 'admin-log', screen: () => require('./AdminLog').default },
   ],
 };

@@ -8,5 +8,7 @@ export function formatInviteTitle({ shared, inviteeName }) {
 
 export function formatInviteStatus({ shared, usesLeft, expiresAt }) {
   const date = formatDate(expiresAt);
-  return shared ? t('invites.sharedStatus', { count: usesLeft, date }) : t('invites.personalStatus', { date });
+  return shared
+    ? t('invites.sharedStatus', { count: usesLeft, date })
+    : t('invites.personalStatus', { date });
 }

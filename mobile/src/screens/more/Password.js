@@ -45,7 +45,11 @@ export default function Password() {
       {address.includes('@') ? (
         <PasswordSteps address={address} />
       ) : (
-        <EmptyState icon="chatbubble-ellipses" title={t('password.notNeeded')} text={t('refusal.passwordNeedsEmail')} />
+        <EmptyState
+          icon="chatbubble-ellipses"
+          title={t('password.notNeeded')}
+          text={t('refusal.passwordNeedsEmail')}
+        />
       )}
     </Screen>
   );

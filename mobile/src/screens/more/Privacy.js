@@ -31,18 +31,56 @@ export default function Privacy({ navigation }) {
           title={t('privacySettings.family')}
           detail={t('privacySettings.familyText')}
         />
-        <LinkRow routeName="Households" icon="home" color="positive" title={t('privacySettings.household')} detail={householdDetail} />
-        <Row icon="chatbubbles" color="aqua" title={t('privacySettings.chats')} detail={t('privacySettings.chatsText')} />
-        <Row icon="lock-closed" color="link" title={t('privacySettings.self')} detail={t('privacySettings.selfText')} />
+        <LinkRow
+          routeName="Households"
+          icon="home"
+          color="positive"
+          title={t('privacySettings.household')}
+          detail={householdDetail}
+        />
+        <Row
+          icon="chatbubbles"
+          color="aqua"
+          title={t('privacySettings.chats')}
+          detail={t('privacySettings.chatsText')}
+        />
+        <Row
+          icon="lock-closed"
+          color="link"
+          title={t('privacySettings.self')}
+          detail={t('privacySettings.selfText')}
+        />
       </RowGroup>
       <RowGroup label={t('privacySettings.choices')}>
-        <LinkRow routeName="Location" icon="location" color="positive" title={t('privacySettings.location')} detail={t('privacySettings.locationText')} />
-        <LinkRow routeName="DigestSettings" icon="sparkles" color="pink" title={t('privacySettings.ai')} detail={t('privacySettings.aiText')} />
+        <LinkRow
+          routeName="Location"
+          icon="location"
+          color="positive"
+          title={t('privacySettings.location')}
+          detail={t('privacySettings.locationText')}
+        />
+        <LinkRow
+          routeName="DigestSettings"
+          icon="sparkles"
+          color="pink"
+          title={t('privacySettings.ai')}
+          detail={t('privacySettings.aiText')}
+        />
         <LinkRow routeName="BlockedMembers" icon="ban" color="amber" title={t('settings.blocked')} />
       </RowGroup>
       <RowGroup label={t('privacySettings.admins')}>
-        <LinkRow routeName="AdminLog" icon="shield-checkmark" color="amber" title={joinNames(admins) || '…'} detail={t('privacySettings.adminsText')} />
-        <Row icon="options" title={t('permissions.ownTitle')} onPress={() => navigation.navigate('Member', { memberId: me.id })} />
+        <LinkRow
+          routeName="AdminLog"
+          icon="shield-checkmark"
+          color="amber"
+          title={joinNames(admins) || '…'}
+          detail={t('privacySettings.adminsText')}
+        />
+        <Row
+          icon="options"
+          title={t('permissions.ownTitle')}
+          onPress={() => navigation.navigate('Member', { memberId: me.id })}
+        />
       </RowGroup>
     </Screen>
   );

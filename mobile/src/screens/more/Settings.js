@@ -37,12 +37,28 @@ export default function Settings() {
         <SubscriptionRow />
       </RowGroup>
       <RowGroup label={t('settings.preferences')}>
-        <LinkRow routeName="Appearance" icon="color-palette" title={t('appearance.title')} detail={t('appearance.summary')} />
-        <LinkRow routeName="NotificationSettings" icon="notifications" color="pink" title={t('settings.notifications')} />
+        <LinkRow
+          routeName="Appearance"
+          icon="color-palette"
+          title={t('appearance.title')}
+          detail={t('appearance.summary')}
+        />
+        <LinkRow
+          routeName="NotificationSettings"
+          icon="notifications"
+          color="pink"
+          title={t('settings.notifications')}
+        />
         <LinkRow routeName="DigestSettings" icon="newspaper" color="aqua" title={t('settings.digests')} />
       </RowGroup>
       <RowGroup label={t('settings.safety')}>
-        <LinkRow routeName="Privacy" icon="eye" color="positive" title={t('privacySettings.title')} detail={t('privacySettings.summary')} />
+        <LinkRow
+          routeName="Privacy"
+          icon="eye"
+          color="positive"
+          title={t('privacySettings.title')}
+          detail={t('privacySettings.summary')}
+        />
         <LinkRow routeName="BlockedMembers" icon="ban" color="amber" title={t('settings.blocked')} />
       </RowGroup>
       <RowGroup label={t('settings.about')}>

@@ -5,6 +5,12 @@ import LinkRow from './LinkRow';
 export default function SubscriptionRow() {
   const tier = t(`tier.${useEntitlements().familyTier}`);
   return (
-    <LinkRow routeName="Subscription" icon="diamond" color="amber" title={t('subscription.title')} detail={t('tier.fullName', { tier })} />
+    <LinkRow
+      routeName="Subscription"
+      icon="diamond"
+      color="amber"
+      title={t('subscription.title')}
+      detail={t('tier.fullName', { tier })}
+    />
   );
 }

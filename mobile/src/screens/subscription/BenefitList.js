@@ -11,7 +11,12 @@ export default function BenefitList({ label, benefits }) {
   return (
     <RowGroup label={label}>
       <Row icon="cloud" color="link" title={t('benefit.storage', { size })} detail={t('benefit.forFamily')} />
-      <Row icon="videocam" color="positive" title={t('benefit.calls', { count: benefits.callSize })} detail={t('benefit.forFamily')} />
+      <Row
+        icon="videocam"
+        color="positive"
+        title={t('benefit.calls', { count: benefits.callSize })}
+        detail={t('benefit.forFamily')}
+      />
       {benefits.ai && <Row icon="sparkles" color="pink" title={t('benefit.ai')} detail={aiScope} />}
       {benefits.voice && <Row icon="mic" color="amber" title={t('benefit.voice')} detail={aiScope} />}
     </RowGroup>

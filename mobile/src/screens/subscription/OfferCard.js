@@ -22,7 +22,10 @@ export default function OfferCard({ offer, isSelected, isCurrent, onSelect }) {
       onPress={onSelect}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Icon name={isSelected ? 'radio-button-on' : 'radio-button-off'} color={isSelected ? 'violet' : 'faint'} />
+      <Icon
+        name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+        color={isSelected ? 'violet' : 'faint'}
+      />
       <Down grow gap={4}>
         <Across wrap style={styles.titleRow}>
           <Txt kind="row" weight="700">

@@ -17,7 +17,9 @@ import OfferCard, { formatOfferPrice } from './OfferCard';
 function formatTerms(offer) {
   const price = formatOfferPrice(offer);
   const billingTerms =
-    offer.trialDays > 0 ? t('paywall.trialTerms', { count: offer.trialDays, price }) : t('paywall.paidTerms', { price });
+    offer.trialDays > 0
+      ? t('paywall.trialTerms', { count: offer.trialDays, price })
+      : t('paywall.paidTerms', { price });
   return `${billingTerms} ${t('paywall.renewalTerms')}`;
 }
 
@@ -34,7 +36,8 @@ export default function OfferForm({ offers, onPurchased }) {
   const periodOffers = offers.filter((offer) => offer.period === selectedPeriod);
   const selectedOffer = periodOffers.find((offer) => offer.tierId === selectedTierId) ?? periodOffers[0];
   const tier = t(`tier.${selectedOffer.tierId}`);
-  const isCurrent = (offer) => ownPlans.some((plan) => plan.tier === offer.tierId && plan.period === offer.period);
+  const isCurrent = (offer) =>
+    ownPlans.some((plan) => plan.tier === offer.tierId && plan.period === offer.period);
   const isCoveredByOther = ownTier !== 'free' && ownPlans.length === 0;
 
   async function purchaseSelectedOffer() {
@@ -64,7 +67,9 @@ export default function OfferForm({ offers, onPurchased }) {
       <BenefitList label={t('paywall.includes', { tier })} benefits={TIERS[selectedOffer.tierId]} />
       <Notice text={purchase.error} />
       <Button
-        title={selectedOffer.trialDays > 0 ? t('paywall.startTrial', { tier }) : t('paywall.subscribe', { tier })}
+        title={
+          selectedOffer.trialDays > 0 ? t('paywall.startTrial', { tier }) : t('paywall.subscribe', { tier })
+        }
         disabled={isCurrent(selectedOffer)}
         busy={purchase.busy}
         onPress={purchaseSelectedOffer}

@@ -25,7 +25,11 @@ function StoreUnavailable({ error, onRetry }) {
         <Button small look="outline" title={t('common.tryAgain')} onPress={onRetry} />
       </Notice>
       {PAID_TIERS.map((tierId) => (
-        <BenefitList key={tierId} label={t('paywall.includes', { tier: t(`tier.${tierId}`) })} benefits={TIERS[tierId]} />
+        <BenefitList
+          key={tierId}
+          label={t('paywall.includes', { tier: t(`tier.${tierId}`) })}
+          benefits={TIERS[tierId]}
+        />
       ))}
       <Txt selectable kind="caption" center>
         {t('paywall.contact', { contact: operatorContact })}
@@ -56,9 +60,20 @@ export default function Paywall({ navigation }) {
       {!offers && !error && <Skeleton />}
       <Notice text={restore.error} />
       <Across wrap gap={0} style={styles.links}>
-        <Button small look="quiet" title={t('paywall.restore')} busy={restore.busy} onPress={restoreAndClose} />
+        <Button
+          small
+          look="quiet"
+          title={t('paywall.restore')}
+          busy={restore.busy}
+          onPress={restoreAndClose}
+        />
         <Button small look="quiet" title={t('paywall.terms')} onPress={() => navigation.navigate('Terms')} />
-        <Button small look="quiet" title={t('settings.privacyPolicy')} onPress={() => navigation.navigate('PrivacyPolicy')} />
+        <Button
+          small
+          look="quiet"
+          title={t('settings.privacyPolicy')}
+          onPress={() => navigation.navigate('PrivacyPolicy')}
+        />
       </Across>
     </Screen>
   );

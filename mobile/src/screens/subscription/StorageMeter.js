@@ -31,10 +31,16 @@ export default function StorageMeter() {
         aria-valuenow={usedPercent}
         style={styles.track}
       >
-        {isNearlyFull ? <View style={[barStyle, styles.warningBar]} /> : <Gradient name="signature" style={barStyle} />}
+        {isNearlyFull ? (
+          <View style={[barStyle, styles.warningBar]} />
+        ) : (
+          <Gradient name="signature" style={barStyle} />
+        )}
       </View>
       <Txt kind="caption">{t('storage.hint')}</Txt>
-      {isNearlyFull && <UpgradeNotice text={usedBytes >= quotaBytes ? t('refusal.storageFull') : t('storage.nearlyFull')} />}
+      {isNearlyFull && (
+        <UpgradeNotice text={usedBytes >= quotaBytes ? t('refusal.storageFull') : t('storage.nearlyFull')} />
+      )}
     </Down>
   );
 }

@@ -68,7 +68,9 @@ export default function Subscription({ navigation }) {
         <Button title={t('subscription.seePlans')} onPress={() => navigation.navigate('Paywall')} />
       </FrostedCard>
       <BenefitList label={t('subscription.benefits')} benefits={entitlements} />
-      {entitlements.ownTier !== entitlements.familyTier && <Notice tone="info" text={t('subscription.otherHousehold')} />}
+      {entitlements.ownTier !== entitlements.familyTier && (
+        <Notice tone="info" text={t('subscription.otherHousehold')} />
+      )}
       <ActivePlans />
       <Txt kind="caption" center>
         {t('subscription.lapse')}
