@@ -10,6 +10,7 @@ const documents = {
     createdAt: 1,
   },
   'reports/a': {
+    reviewerIds: ['ann'],
     reason: 'spam',
     targetKind: 'post',
     reportedName: 'Ben',

@@ -1,6 +1,14 @@
 import { collectionOf, idOf } from '@porchlight/core/ids';
 
-/** An in-memory `api` over `documents`, a map of path to data. It honours `==` filters and records every write. */
+function matchesFilter(data, filter) {
+  if (filter.or) return true;
+  const [fieldName, operator, value] = filter;
+  if (operator === '==') return data[fieldName] === value;
+  if (operator === 'array-contains') return Boolean(data[fieldName]?.includes(value));
+  return true;
+}
+
+/** An in-memory `api` over `documents`, a map of path to data. It applies `==` and `array-contains` filters and records every write. */
 export default function memoryApi(documents, uid) {
   const watchers = new Set();
   let onUid;
@@ -9,7 +17,7 @@ export default function memoryApi(documents, uid) {
     Object.entries(documents)
       .filter(([path, data]) => data && (from ? collectionOf(path) === from : path === doc))
       .map(([path, data]) => ({ ...data, id: idOf(path) }))
-      .filter((data) => where.every((filter) => filter[1] !== '==' || data[filter[0]] === filter[2]));
+      .filter((data) => where.every((filter) => matchesFilter(data, filter)));
 
   return {
     auth: {
