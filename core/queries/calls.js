@@ -24,5 +24,3 @@ export const querySignalsByRecipient = (callId, memberId) => ({
   from: `calls/${callId}/signals`,
   where: [['recipientId', '==', memberId]],
 });
-
-export const queryChannelOfCall = (call) => ({ doc: `channels/${call.channelId}` });

@@ -1,6 +1,6 @@
 // `ringingIds` is a subset of `invitedIds`, but the ringing query can be proved only from the field that it filters.
 function canReadCall(call) {
-  return uid() in call.ringingIds || uid() in call.invitedIds || uid() in get(here('channels/' + call.channelId)).data.memberIds;
+  return uid() in call.ringingIds || uid() in call.invitedIds || isChatMember(call.channelId);
 }
 
 function hasCallSeat(callId, memberId) {

@@ -1,7 +1,6 @@
 import { isSeatedOrRinging } from '@porchlight/core/calls';
-import { queryChannelOfCall } from '@porchlight/core/queries/calls';
 import Notice from '../../components/Notice';
-import useLive from '../../hooks/useLive';
+import { useChannel } from '../../hooks/useChannels';
 import { useMembers } from '../../hooks/useFamily';
 import useThunk from '../../hooks/useThunk';
 import { t } from '../../i18n';
@@ -12,7 +11,7 @@ import InviteePicker from './InviteePicker';
 export default function AddPeopleSheet({ call, onClose }) {
   const invite = useThunk(inviteToCall, { inline: true });
   const familyMemberIds = useMembers().map((member) => member.id);
-  const channel = useLive(call.isDirect ? null : queryChannelOfCall(call)).doc;
+  const { channel } = useChannel(call.channelId);
   const eligibleIds = call.isDirect ? familyMemberIds : (channel?.memberIds ?? []);
 
   async function submitInvitations(inviteeIds) {
