@@ -51,4 +51,6 @@ export const createTaskAs = (creator, options) =>
   createDocument(creator, 'tasks', buildTaskDocument(creator, options));
 
 export const writeRsvpAs = (person, eventId, answer) =>
-  getFamily(person).ref(`events/${eventId}/rsvps/${person.uid}`).set({ eventId, memberId: person.uid, answer });
+  getFamily(person)
+    .ref(`events/${eventId}/rsvps/${person.uid}`)
+    .set({ eventId, memberId: person.uid, answer });

@@ -1,4 +1,8 @@
-import { queryArchivableEvents, queryArchivableTasks, queryDueEventReminders } from '@porchlight/core/queries/plan';
+import {
+  queryArchivableEvents,
+  queryArchivableTasks,
+  queryDueEventReminders,
+} from '@porchlight/core/queries/plan';
 import { DAY } from '@porchlight/core/time';
 import { runAll } from '../lib/runAll.js';
 import { sendReminder } from '../models/plan/reminders.js';

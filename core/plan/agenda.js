@@ -19,7 +19,8 @@ const TYPE_RANKS = { birthday: 0, event: 1, task: 2 };
 const createEntry = (type, id, section, item) => ({ id: `${type}:${id}`, type, section, item });
 const createEventEntry = (event, section) => createEntry('event', event.id, section, event);
 const createTaskEntry = (task, section) => createEntry('task', task.id, section, task);
-const createBirthdayEntry = (birthday) => createEntry('birthday', birthday.person.id, birthday.date, birthday);
+const createBirthdayEntry = (birthday) =>
+  createEntry('birthday', birthday.person.id, birthday.date, birthday);
 
 function getSortTime({ type, item }) {
   if (type === 'task') return item.createdAt;
@@ -27,7 +28,8 @@ function getSortTime({ type, item }) {
 }
 
 const compareSections = (a, b) => (SECTION_RANKS[a] ?? 0) - (SECTION_RANKS[b] ?? 0) || a.localeCompare(b);
-const compareWithinSection = (a, b) => TYPE_RANKS[a.type] - TYPE_RANKS[b.type] || getSortTime(a) - getSortTime(b);
+const compareWithinSection = (a, b) =>
+  TYPE_RANKS[a.type] - TYPE_RANKS[b.type] || getSortTime(a) - getSortTime(b);
 const getLaterDate = (a, b) => (a > b ? a : b);
 
 /** A cancelled event stays upcoming for a week, so that invitees notice the cancellation. */
@@ -47,7 +49,9 @@ export function listUpcomingEntries({ events, tasks, birthdayPersons }, now) {
     ...events
       .filter((event) => isUpcoming(event, now))
       .map((event) => createEventEntry(event, getLaterDate(getEventDates(event).startDate, today))),
-    ...tasks.filter((task) => !task.archived).map((task) => createTaskEntry(task, getUpcomingTaskSection(task, today))),
+    ...tasks
+      .filter((task) => !task.archived)
+      .map((task) => createTaskEntry(task, getUpcomingTaskSection(task, today))),
     ...listBirthdays(birthdayPersons, birthdayRange).map(createBirthdayEntry),
   ].sort((a, b) => compareSections(a.section, b.section) || compareWithinSection(a, b));
 }

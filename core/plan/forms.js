@@ -85,7 +85,8 @@ export function buildSchedule(values, original) {
   if (values.allDay) return buildAllDaySchedule(values.startDate, values.endDate);
   // A wall-clock time is ambiguous when daylight saving ends, so an unedited schedule keeps its instants.
   const isUnchanged =
-    original && Object.entries(getScheduleValues(original)).every(([field, value]) => values[field] === value);
+    original &&
+    Object.entries(getScheduleValues(original)).every(([field, value]) => values[field] === value);
   if (isUnchanged) return buildTimedSchedule(original.startsAt, original.endsAt);
   return buildTimedSchedule(
     parseWallTime(values.startDate, values.startTime),

@@ -19,7 +19,10 @@ function getTimeProperties(event) {
   if (event.allDay) {
     // DTEND is exclusive (RFC 5545, section 3.6.1).
     const exclusiveEndDate = addDaysToKey(event.endDate, 1);
-    return { dtstart: ICAL.Time.fromDateString(event.startDate), dtend: ICAL.Time.fromDateString(exclusiveEndDate) };
+    return {
+      dtstart: ICAL.Time.fromDateString(event.startDate),
+      dtend: ICAL.Time.fromDateString(exclusiveEndDate),
+    };
   }
   // DTEND must be later than DTSTART, so a zero-length event omits it.
   const dtend = event.endsAt > event.startsAt ? createUtcTime(event.endsAt) : null;
@@ -49,5 +52,9 @@ export function buildCalendarFile(event, eventUrl) {
   calendar.addPropertyWithValue('version', '2.0');
   calendar.addPropertyWithValue('prodid', '-//Porchlight//Plan//EN');
   calendar.addSubcomponent(eventComponent);
-  return { text: `${calendar.toString()}\r\n`, fileName: buildFileName(event.title), mimeType: 'text/calendar' };
+  return {
+    text: `${calendar.toString()}\r\n`,
+    fileName: buildFileName(event.title),
+    mimeType: 'text/calendar',
+  };
 }

@@ -9,7 +9,9 @@ const TIME_FORMAT = { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' 
 const DETAIL_NAMES = { time: 'time', title: 'name', place: 'place', notes: 'notes' };
 
 function formatStartAndPlace(event, timeZone) {
-  const options = event.allDay ? { ...DATE_FORMAT, timeZone: 'UTC' } : { ...DATE_FORMAT, ...TIME_FORMAT, timeZone };
+  const options = event.allDay
+    ? { ...DATE_FORMAT, timeZone: 'UTC' }
+    : { ...DATE_FORMAT, ...TIME_FORMAT, timeZone };
   const start = new Intl.DateTimeFormat('en-US', options).format(event.startsAt);
   return event.place ? `${start} · ${event.place}` : start;
 }
@@ -43,7 +45,9 @@ async function notifyCancellation(ctx, event, creator) {
 async function notifyInvitees(ctx, { before, after, current, creator, changeId }) {
   const previousIds = before?.inviteeIds ?? [];
   const currentIds = after.inviteeIds.filter((id) => current.inviteeIds.includes(id));
-  const removedIds = previousIds.filter((id) => !after.inviteeIds.includes(id) && !current.inviteeIds.includes(id));
+  const removedIds = previousIds.filter(
+    (id) => !after.inviteeIds.includes(id) && !current.inviteeIds.includes(id),
+  );
   const changedDetails = before ? listChangedDetails(before, after) : [];
 
   await sendEventAlert(ctx, current, {
@@ -53,7 +57,9 @@ async function notifyInvitees(ctx, { before, after, current, creator, changeId }
   });
 
   if (changedDetails.length > 0) {
-    const detailNames = new Intl.ListFormat('en').format(changedDetails.map((detail) => DETAIL_NAMES[detail]));
+    const detailNames = new Intl.ListFormat('en').format(
+      changedDetails.map((detail) => DETAIL_NAMES[detail]),
+    );
     await sendEventAlert(ctx, current, {
       id: `event-changed-${changeId}`,
       recipientIds: currentIds.filter((id) => previousIds.includes(id)),
@@ -76,9 +82,10 @@ async function notifyInvitees(ctx, { before, after, current, creator, changeId }
 export async function notifyEventChange(ctx, { before, after, changeId }) {
   const event = after ?? before;
   const creator = await ctx.family.get(`members/${event.creatorId}`);
-  const hasEnded = hasEventEnded(event, ctx.now, await getMemberTimeZone(ctx, event.creatorId));
+  const timeZone = await getMemberTimeZone(ctx, event.creatorId);
+  const isInPast = [before, after].every((version) => !version || hasEventEnded(version, ctx.now, timeZone));
 
-  if (hasEnded || !isActive(creator)) {
+  if (isInPast || !isActive(creator)) {
     if (!after) await deleteAlertsBySource(ctx, `events/${event.id}`);
     return;
   }
@@ -88,5 +95,6 @@ export async function notifyEventChange(ctx, { before, after, changeId }) {
     return;
   }
   const current = await ctx.family.get(`events/${event.id}`);
-  if (current && !isCancelled(current)) await notifyInvitees(ctx, { before, after, current, creator, changeId });
+  if (current && !isCancelled(current))
+    await notifyInvitees(ctx, { before, after, current, creator, changeId });
 }

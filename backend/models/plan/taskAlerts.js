@@ -16,7 +16,10 @@ const formatTitleAndDueDate = ({ title, dueAt }) =>
 function describeChange(before, after) {
   if (before?.assigneeId !== after.assigneeId) return { actorId: after.creatorId, text: 'gave you a task' };
   if (before.status !== after.status) {
-    return { actorId: after.statusChangedBy, text: isTaskDone(after) ? 'finished a task' : 'reopened a task' };
+    return {
+      actorId: after.statusChangedBy,
+      text: isTaskDone(after) ? 'finished a task' : 'reopened a task',
+    };
   }
   if (before.title !== after.title || before.dueAt !== after.dueAt) {
     return { actorId: after.creatorId, text: 'changed your task' };
@@ -39,7 +42,8 @@ export async function notifyTaskChange(ctx, { before, after, changeId }) {
   // Triggers run out of order, so access is checked against the current document.
   const hasAccess = (memberId) => [current.creatorId, current.assigneeId].includes(memberId);
 
-  if (before && !hasAccess(before.assigneeId)) await deleteAlertsBySource(ctx, sourcePath, [before.assigneeId]);
+  if (before && !hasAccess(before.assigneeId))
+    await deleteAlertsBySource(ctx, sourcePath, [before.assigneeId]);
   await notifyMembers(ctx, {
     id: `task-changed-${changeId}`,
     kind: 'plan',

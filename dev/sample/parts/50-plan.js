@@ -8,7 +8,10 @@ export default async function seedPlan({ ctx: { now }, people }) {
   const everyone = Object.values(people);
   const getDateKey = (dayOffset) => addDaysToKey(formatDateKey(now), dayOffset);
   const buildSchedule = (dayOffset, startTime, endTime) =>
-    buildTimedSchedule(parseWallTime(getDateKey(dayOffset), startTime), parseWallTime(getDateKey(dayOffset), endTime));
+    buildTimedSchedule(
+      parseWallTime(getDateKey(dayOffset), startTime),
+      parseWallTime(getDateKey(dayOffset), endTime),
+    );
 
   const reunion = await createEventAs(elena, {
     title: 'Reunion at the lake',
@@ -45,6 +48,16 @@ export default async function seedPlan({ ctx: { now }, people }) {
 
   const eventId = reunion.id;
   await createTaskAs(elena, { title: 'Pay the cabin deposit', dueAt: getDateKey(-1), eventId });
-  await createTaskAs(elena, { title: 'Borrow the big cooler', assignee: tomas, dueAt: getDateKey(12), eventId });
-  await createTaskAs(rosa, { title: 'Pick up corn husks', assignee: elena, dueAt: getDateKey(1), eventId: lunch.id });
+  await createTaskAs(elena, {
+    title: 'Borrow the big cooler',
+    assignee: tomas,
+    dueAt: getDateKey(12),
+    eventId,
+  });
+  await createTaskAs(rosa, {
+    title: 'Pick up corn husks',
+    assignee: elena,
+    dueAt: getDateKey(1),
+    eventId: lunch.id,
+  });
 }

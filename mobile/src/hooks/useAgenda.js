@@ -14,7 +14,13 @@ import { getMonthRange } from '../utils/calendar';
 import useBlockedIds from './useBlockedIds';
 import { useMe, useMembers } from './useFamily';
 import useLive from './useLive';
-import { mergeFeedDocs, useArchivedEvents, useArchivedTasks, useCurrentEvents, useCurrentTasks } from './usePlan';
+import {
+  mergeFeedDocs,
+  useArchivedEvents,
+  useArchivedTasks,
+  useCurrentEvents,
+  useCurrentTasks,
+} from './usePlan';
 import useTree from './useTree';
 
 const STATUS_PRIORITY = ['failed', 'denied', 'loading', 'cached', 'live'];
@@ -53,7 +59,11 @@ function useBirthdayPersons(today) {
 /** Subscribes to the events of a month that has begun. Later months contain no archived events. */
 function useMonthEvents({ startDate, endDate }, today) {
   // One day of padding on each side covers every UTC offset.
-  const query = queryEventsInRange(useMe().id, getUtcMidnight(startDate) - DAY, getUtcMidnight(endDate) + 2 * DAY);
+  const query = queryEventsInRange(
+    useMe().id,
+    getUtcMidnight(startDate) - DAY,
+    getUtcMidnight(endDate) + 2 * DAY,
+  );
   return useLive(startDate <= today ? query : null);
 }
 
@@ -84,7 +94,17 @@ export default function useAgenda({ view, month, now }) {
       birthdayPersons,
     };
     return view === 'mine' ? filterPlanByMember(fullPlan, memberId) : fullPlan;
-  }, [archivedEvents, archivedTasks, birthdayPersons, blockedIds, currentEvents, currentTasks, memberId, monthEvents, view]);
+  }, [
+    archivedEvents,
+    archivedTasks,
+    birthdayPersons,
+    blockedIds,
+    currentEvents,
+    currentTasks,
+    memberId,
+    monthEvents,
+    view,
+  ]);
 
   const entriesByDate = useMemo(() => groupEntriesByDate(plan, monthRange), [monthRange, plan]);
 

@@ -26,7 +26,11 @@ function CalendarDay({ date, entries, isToday, isSelected, onSelect }) {
       style={styles.cell}
     >
       <View style={[styles.number, isToday && styles.today, isSelected && styles.selected]}>
-        <Txt weight={isToday ? '800' : '500'} color={getTextColor({ isSelected, isToday })} maxFontSizeMultiplier={1.3}>
+        <Txt
+          weight={isToday ? '800' : '500'}
+          color={getTextColor({ isSelected, isToday })}
+          maxFontSizeMultiplier={1.3}
+        >
           {Number(date.slice(-2))}
         </Txt>
       </View>

@@ -13,7 +13,11 @@ export default function EntryRow({ color, checkbox, title, detail, pill, isStruc
     <View>
       <Across gap={0}>
         {checkbox}
-        <Tap label={[title, detail, pill?.text].filter(Boolean).join(', ')} onPress={onPress} style={styles.button}>
+        <Tap
+          label={[title, detail, pill?.text].filter(Boolean).join(', ')}
+          onPress={onPress}
+          style={styles.button}
+        >
           {!checkbox && <View style={[styles.bar, { backgroundColor: colors[color] }]} />}
           <Across grow wrap gap={6}>
             <Down gap={2} style={styles.text}>

@@ -15,7 +15,13 @@ import ScheduleFields from './ScheduleFields';
 /** The form's `inviteeIds` excludes the creator and former members. */
 function getInitialValues({ event, initialDate, activeMembers }) {
   if (!event) {
-    return { title: '', place: '', notes: '', inviteeIds: [], ...getDefaultScheduleValues(initialDate, Date.now()) };
+    return {
+      title: '',
+      place: '',
+      notes: '',
+      inviteeIds: [],
+      ...getDefaultScheduleValues(initialDate, Date.now()),
+    };
   }
   const { title, place, notes, creatorId } = event;
   const activeIds = activeMembers.map((member) => member.id);
@@ -51,7 +57,13 @@ export default function EventFormSheet({ event, initialDate, onClose }) {
         onSubmitEditing={undefined}
       />
       <ScheduleFields form={form} />
-      <FormField form={form} name="place" icon="location-outline" label={t('event.place')} onSubmitEditing={undefined} />
+      <FormField
+        form={form}
+        name="place"
+        icon="location-outline"
+        label={t('event.place')}
+        onSubmitEditing={undefined}
+      />
       <InviteePicker value={invitees.value} onChange={invitees.onChange} />
       <FormField form={form} name="notes" multiline label={t('event.notes')} />
     </FormSheet>

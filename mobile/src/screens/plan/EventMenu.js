@@ -25,7 +25,12 @@ export default function EventMenu({ event, now }) {
   const creatorActions = [
     canEdit && { icon: 'create', title: t('event.edit'), onPress: () => setOpenSheet('edit') },
     canCancel
-      ? { icon: 'close-circle', danger: true, title: t('event.cancel'), onPress: () => setOpenSheet('cancel') }
+      ? {
+          icon: 'close-circle',
+          danger: true,
+          title: t('event.cancel'),
+          onPress: () => setOpenSheet('cancel'),
+        }
       : { icon: 'trash', danger: true, title: t('event.delete'), onPress: () => setOpenSheet('delete') },
   ];
 

@@ -32,7 +32,13 @@ export default function InviteePicker({ value, onChange }) {
     <Down gap={6}>
       <Txt kind="label">{t('event.invitees')}</Txt>
       <Across wrap style={styles.groups}>
-        <GroupChip name={t('event.inviteEveryone')} icon="people" members={candidates} value={value} onChange={onChange} />
+        <GroupChip
+          name={t('event.inviteEveryone')}
+          icon="people"
+          members={candidates}
+          value={value}
+          onChange={onChange}
+        />
         {households.map((household) => (
           <GroupChip
             key={household.id}

@@ -1,22 +1,27 @@
 import { intlFormat } from 'date-fns/intlFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { useCalendars } from 'expo-localization';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { Across } from '../../components/Layout';
 import Txt from '../../components/Txt';
+import { getWeekStart } from '../../device/weekStart';
 import { t } from '../../i18n';
 import { themed } from '../../theme';
 import { addMonthsToKey, getMonthKey, listMonthWeeks } from '../../utils/calendar';
 import CalendarDay from './CalendarDay';
 
 /** A month grid. `onDateSelect` receives the pressed date key, or null when the selection is cleared. */
-export default function MonthCalendar({ month, today, selectedDate, entriesByDate, onMonthChange, onDateSelect }) {
+export default function MonthCalendar({
+  month,
+  today,
+  selectedDate,
+  entriesByDate,
+  onMonthChange,
+  onDateSelect,
+}) {
   const styles = useStyles();
-  // `firstWeekday` is 1 for Sunday, and null in browsers without Intl week data.
-  const [{ firstWeekday }] = useCalendars();
-  const weeks = listMonthWeeks(month, (firstWeekday ?? 1) - 1);
+  const weeks = listMonthWeeks(month, getWeekStart());
   const currentMonth = getMonthKey(today);
 
   function renderDay(date) {
@@ -67,9 +72,16 @@ export default function MonthCalendar({ month, today, selectedDate, entriesByDat
         ))}
       </View>
       <Across wrap style={styles.shortcuts}>
-        {selectedDate && <Button small look="quiet" title={t('agenda.showAllDays')} onPress={() => onDateSelect(null)} />}
+        {selectedDate && (
+          <Button small look="quiet" title={t('agenda.showAllDays')} onPress={() => onDateSelect(null)} />
+        )}
         {month !== currentMonth && (
-          <Button small look="quiet" title={t('calendar.thisMonth')} onPress={() => onMonthChange(currentMonth)} />
+          <Button
+            small
+            look="quiet"
+            title={t('calendar.thisMonth')}
+            onPress={() => onMonthChange(currentMonth)}
+          />
         )}
       </Across>
     </View>
@@ -78,7 +90,12 @@ export default function MonthCalendar({ month, today, selectedDate, entriesByDat
 
 const useStyles = themed((colors) => ({
   // Seven 44-point targets fit a 320-point screen only with this small padding.
-  calendar: { paddingHorizontal: 6, paddingBottom: 6, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  calendar: {
+    paddingHorizontal: 6,
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
   navigation: { paddingHorizontal: 4, paddingBottom: 4 },
   column: { flex: 1 },
   shortcuts: { justifyContent: 'center', rowGap: 0 },

@@ -64,7 +64,14 @@ export default function PlanScreen() {
   }
 
   const addButton = canCreate && (
-    <IconButton icon="add" size={36} fill="fill" color="onFill" label={t('agenda.add')} onPress={() => setOpenSheet('menu')} />
+    <IconButton
+      icon="add"
+      size={36}
+      fill="fill"
+      color="onFill"
+      label={t('agenda.add')}
+      onPress={() => setOpenSheet('menu')}
+    />
   );
 
   const calendar = (
@@ -87,7 +94,10 @@ export default function PlanScreen() {
       icon="calendar"
       title={t(`agenda.empty.${emptyKey}`)}
       text={t(`agenda.emptyText.${emptyKey}`, { day: selectedDate && formatFullDate(selectedDate) })}
-      action={canCreate && view !== 'past' && { title: t('agenda.emptyAction'), onPress: () => setOpenSheet('event') }}
+      action={
+        canCreate &&
+        view !== 'past' && { title: t('agenda.emptyAction'), onPress: () => setOpenSheet('event') }
+      }
     />
   );
 

@@ -19,7 +19,11 @@ export default function RsvpPicker({ event }) {
       <Txt kind="label">{t('rsvp.question')}</Txt>
       <ChipGroup
         label={t('rsvp.question')}
-        options={RSVP_ANSWERS.map((value) => ({ value, text: t(`rsvp.choice.${value}`), icon: ANSWER_ICONS[value] }))}
+        options={RSVP_ANSWERS.map((value) => ({
+          value,
+          text: t(`rsvp.choice.${value}`),
+          icon: ANSWER_ICONS[value],
+        }))}
         value={getRsvpAnswer(event, me.id)}
         onChange={(answer) => rsvp.run(event, answer)}
         style={styles.choices}
@@ -29,6 +33,12 @@ export default function RsvpPicker({ event }) {
 }
 
 const useStyles = themed((colors) => ({
-  section: { alignSelf: 'stretch', marginTop: 4, paddingTop: 14, borderTopWidth: 1, borderTopColor: colors.hairline },
+  section: {
+    alignSelf: 'stretch',
+    marginTop: 4,
+    paddingTop: 14,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
   choices: { justifyContent: 'center', marginHorizontal: -12 },
 }));

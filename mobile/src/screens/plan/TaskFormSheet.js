@@ -47,7 +47,12 @@ function AssigneeField({ control }) {
       <Txt kind="label">{t('task.assignee')}</Txt>
       <Txt kind="caption">{t('task.visibility')}</Txt>
       <Notice text={fieldState.error?.message} />
-      <MemberChoices single members={members} value={[field.value]} onChange={([memberId]) => field.onChange(memberId)} />
+      <MemberChoices
+        single
+        members={members}
+        value={[field.value]}
+        onChange={([memberId]) => field.onChange(memberId)}
+      />
     </Down>
   );
 }
@@ -55,7 +60,8 @@ function AssigneeField({ control }) {
 function EventField({ control }) {
   const now = useNow();
   const { field } = useController({ control, name: 'eventId' });
-  const isSelectable = (event) => event.id === field.value || (!isCancelled(event) && !hasEventEnded(event, now));
+  const isSelectable = (event) =>
+    event.id === field.value || (!isCancelled(event) && !hasEventEnded(event, now));
   const events = useCurrentEvents().docs.filter(isSelectable);
   if (events.length === 0) return null;
   const options = [
@@ -76,7 +82,12 @@ export default function TaskFormSheet({ task, initialValues, onClose }) {
   const me = useMe();
   const assignee = useMember(task?.assigneeId);
   const defaultValues = task
-    ? { title: task.title, assigneeId: isActive(assignee) ? assignee.id : null, dueAt: task.dueAt, eventId: task.eventId }
+    ? {
+        title: task.title,
+        assigneeId: isActive(assignee) ? assignee.id : null,
+        dueAt: task.dueAt,
+        eventId: task.eventId,
+      }
     : { title: '', assigneeId: me.id, dueAt: null, eventId: null, ...initialValues };
   const form = useSchemaForm(taskFormSchema, defaultValues, async (values) => {
     await dispatch(saveTask(values, task));

@@ -44,7 +44,8 @@ export default function TaskRow({ task, now }) {
   const navigation = useNavigation();
   const me = useMe();
   const assignee = useMember(task.assigneeId);
-  const assigneeText = task.assigneeId === me.id ? t('task.forMe') : t('task.forMember', { name: nameOf(assignee) });
+  const assigneeText =
+    task.assigneeId === me.id ? t('task.forMe') : t('task.forMember', { name: nameOf(assignee) });
   return (
     <EntryRow
       checkbox={<TaskCheckbox task={task} now={now} />}

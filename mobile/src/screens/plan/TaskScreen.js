@@ -24,7 +24,9 @@ import { getTaskPill } from './TaskRow';
 
 function MemberRow({ memberId, detail }) {
   const member = useMember(memberId);
-  return <Row title={nameOf(member)} detail={detail} leading={<MemberAvatar memberId={memberId} size={34} />} />;
+  return (
+    <Row title={nameOf(member)} detail={detail} leading={<MemberAvatar memberId={memberId} size={34} />} />
+  );
 }
 
 function TaskDetails({ task }) {
@@ -42,14 +44,21 @@ function TaskDetails({ task }) {
         {pill && <Pill {...pill} />}
       </SummaryCard>
       {isTaskDone(task) ? (
-        <Button look="outline" icon="refresh" title={t('task.reopen')} onPress={() => statusChange.run(task, 'open')} />
+        <Button
+          look="outline"
+          icon="refresh"
+          title={t('task.reopen')}
+          onPress={() => statusChange.run(task, 'open')}
+        />
       ) : (
         <Button icon="checkmark" title={t('task.complete')} onPress={() => statusChange.run(task, 'done')} />
       )}
       <SendState parcelId={task.parcelId} />
       <RowGroup>
         <MemberRow memberId={task.assigneeId} detail={t('task.assignee')} />
-        {task.creatorId !== task.assigneeId && <MemberRow memberId={task.creatorId} detail={t('task.creator')} />}
+        {task.creatorId !== task.assigneeId && (
+          <MemberRow memberId={task.creatorId} detail={t('task.creator')} />
+        )}
         {event && (
           <Row
             icon="calendar"

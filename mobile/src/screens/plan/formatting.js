@@ -1,18 +1,25 @@
-import { intlFormat } from 'date-fns/intlFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { getUtcMidnight } from '@porchlight/core/dateKeys';
 import { getEventDates } from '@porchlight/core/plan/events';
 import { t } from '../../i18n';
 import { clockTime, dayName } from '../../utils/dates';
 
-// parseISO reads a date key as local midnight, so the displayed date is the same in every time zone.
+// Created once: constructing a formatter is slow on Hermes, and the calendar formats every day of a month.
+const fullDateFormat = new Intl.DateTimeFormat(undefined, {
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+  timeZone: 'UTC',
+});
 
 const formatRange = (start, end) => (start === end ? start : t('event.range', { start, end }));
 const formatDayAndTime = (time, now) => t('time.dayAt', { day: dayName(time, now), time: clockTime(time) });
 
+// parseISO reads a date key as local midnight, so the displayed date is the same in every time zone.
 export const formatShortDate = (dateKey, now) => dayName(parseISO(dateKey), now);
 
-export const formatFullDate = (dateKey) =>
-  intlFormat(parseISO(dateKey), { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
+export const formatFullDate = (dateKey) => fullDateFormat.format(getUtcMidnight(dateKey));
 
 /** Returns the time range of a single-day event, or the date range of a longer one, in the device's time zone. */
 export function formatEventTime(event, now) {
