@@ -2,6 +2,8 @@ import { TZDate } from '@date-fns/tz';
 import { DAY, MINUTE } from './time.js';
 
 export const DELIVERY_MODES = ['instant', 'digest', 'off'];
+// The alert that announces a digest cannot itself wait for a digest.
+export const DIGEST_ALERT_MODES = ['instant', 'off'];
 
 const DEFAULT_DELIVERY_MODES = {
   chat: 'instant',
@@ -69,4 +71,16 @@ export function getNextLocalTime(minuteOfDay, timeZone, afterMs) {
 export function getQuietHoursEnd(settings, timeZone, nowMs) {
   if (!isInQuietHours(settings, timeZone, nowMs)) return null;
   return getNextLocalTime(settings.quietEndMinute, timeZone, nowMs);
+}
+
+/** Converts minutes after midnight to 'HH:mm'. */
+export function formatMinuteOfDay(minuteOfDay) {
+  const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** Converts 'HH:mm' to minutes after midnight. */
+export function parseMinuteOfDay(timeKey) {
+  const [hours, minutes] = timeKey.split(':').map(Number);
+  return hours * 60 + minutes;
 }

@@ -1,6 +1,7 @@
 import alerts from './alerts.js';
 import calls from './calls.js';
 import chat from './chat.js';
+import digests from './digests.js';
 import location from './location.js';
 import media from './media.js';
 import plan from './plan.js';
@@ -17,6 +18,7 @@ export default [
   ...alerts,
   ...calls,
   ...chat,
+  ...digests,
   ...location,
   ...media,
   ...plan,

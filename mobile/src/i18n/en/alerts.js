@@ -24,6 +24,7 @@ export default {
   'alertKind.digest': 'Digests',
 
   'notifications.title': 'Notifications',
+  'notifications.open': 'Notification settings',
   'notifications.kinds': 'What to tell you, and when',
   'notifications.mode.instant': 'At once',
   'notifications.mode.digest': 'In the digest',
@@ -46,6 +47,7 @@ export default {
   'notifications.statusText.denied': 'Allow them for Porchlight in your phone’s settings.',
   'notifications.statusText.denied_web': 'Allow them for this site in your browser’s settings.',
   'notifications.statusText.unsupported': 'To be told while Porchlight is closed, use the phone app.',
+  'notifications.offline': 'Nothing can arrive until you are back online.',
   'notifications.turnOn': 'Turn on notifications',
   'notifications.sendTest': 'Send me a test',
   'notifications.testBody': 'Your Porchlight notifications are working.',
@@ -53,10 +55,9 @@ export default {
 
   'quietHours.title': 'Quiet hours',
   'quietHours.text': 'Nothing buzzes, calls included. When they end, one notification says what is waiting.',
-  'quietHours.quietStartMinute': 'From',
-  'quietHours.quietEndMinute': 'Until',
-  'quietHours.choose.quietStartMinute': 'Quiet from',
-  'quietHours.choose.quietEndMinute': 'Quiet until',
+  'quietHours.start': 'Quiet from',
+  'quietHours.end': 'Quiet until',
+  'quietHours.sameTime': 'These two times are the same, so nothing is quiet yet. Change one of them.',
   'quietHours.timeZone': 'These follow your own time zone ({{timeZone}}), also when you travel.',
 
   'refusal.notSetUp_push':

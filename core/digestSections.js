@@ -1,0 +1,161 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { canSee } from './audience.js';
+import { getUtcMidnight } from './dateKeys.js';
+import { SECTION_ITEMS_MAX } from './digest.js';
+import { isActive } from './permissions.js';
+import { canSeeEvent, isCancelled } from './plan/events.js';
+import { canSeeTask, isTaskDone } from './plan/tasks.js';
+import { summarizePost } from './postActivity.js';
+
+const ITEM_DEFAULTS = { sourcePath: null, actorId: null, detail: '', mediaId: null, count: 1 };
+
+const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+const formatDate = (dateKey) => format(new TZDate(getUtcMidnight(dateKey), 'UTC'), 'EEE d MMM');
+const getName = ({ membersById }, memberId) => membersById.get(memberId)?.displayName || 'Former member';
+
+function buildPostReference(post) {
+  return { sourcePath: `posts/${post.id}`, link: `/post/${post.id}`, mediaId: post.mediaIds[0] ?? null };
+}
+
+function listPostItems(activity, { member }, isInPeriod) {
+  return [...activity.postsById.values()]
+    .filter((post) => isInPeriod(post.createdAt) && canSee(post, member))
+    .sort((a, b) => b.createdAt - a.createdAt)
+    .map((post) => ({
+      ...buildPostReference(post),
+      actorId: post.authorId,
+      title: getName(activity, post.authorId),
+      detail: summarizePost(post),
+    }));
+}
+
+/** Returns one item per post that has responses of `type`, 'comment' or 'reaction', and passes `isPostIncluded`. */
+function listResponseItems(activity, { member, blockedIds }, isInPeriod, type, isPostIncluded) {
+  const responsesByPost = Map.groupBy(
+    activity.responses
+      .filter((response) => response.type === type && isInPeriod(response.recordedAt))
+      .filter(({ actorId }) => actorId !== member.id && !blockedIds.includes(actorId))
+      .sort((a, b) => b.recordedAt - a.recordedAt),
+    ({ postId }) => activity.postsById.get(postId),
+  );
+  return [...responsesByPost]
+    .filter(([post]) => canSee(post, member) && isPostIncluded(post))
+    .map(([post, responses]) => {
+      const [actorId, ...otherIds] = new Set(responses.map((response) => response.actorId));
+      const others = otherIds.length > 0 ? ` and ${formatCount(otherIds.length, 'other')}` : '';
+      return {
+        ...buildPostReference(post),
+        actorId,
+        count: responses.length,
+        title: getName(activity, actorId) + others,
+        detail: `${formatCount(responses.length, type)} on “${summarizePost(post, 60)}”`,
+      };
+    });
+}
+
+const listCommentItems = (activity, reader, isInPeriod) =>
+  listResponseItems(activity, reader, isInPeriod, 'comment', () => true);
+
+const listReactionItems = (activity, reader, isInPeriod) =>
+  listResponseItems(activity, reader, isInPeriod, 'reaction', (post) => post.authorId === reader.member.id);
+
+function listChatItems(_, { unreadCounts }) {
+  return unreadCounts.map(({ channelId, title, link, count }) => ({
+    sourcePath: `channels/${channelId}`,
+    link,
+    count,
+    title,
+    detail: `${count} unread`,
+  }));
+}
+
+function describeEvent(event, timeZone) {
+  if (isCancelled(event)) return 'Cancelled';
+  if (event.allDay) return formatDate(event.startDate);
+  return format(new TZDate(event.startsAt, timeZone), 'EEE d MMM, p');
+}
+
+function listEventItems({ events }, { member, timeZone }, isInPeriod) {
+  return events
+    .filter((event) => isInPeriod(event.updatedAt) && canSeeEvent(event, member))
+    .map((event) => ({
+      sourcePath: `events/${event.id}`,
+      link: `/event/${event.id}`,
+      actorId: event.creatorId,
+      title: event.title,
+      detail: describeEvent(event, timeZone),
+    }));
+}
+
+function describeTask(task) {
+  if (isTaskDone(task)) return 'Done';
+  return task.dueAt ? `Yours, due ${formatDate(task.dueAt)}` : 'Yours to do';
+}
+
+function listTaskItems({ tasks }, { member }, isInPeriod) {
+  return tasks
+    .filter((task) => isInPeriod(task.updatedAt) && canSeeTask(task, member))
+    .map((task) => ({
+      sourcePath: `tasks/${task.id}`,
+      link: `/task/${task.id}`,
+      actorId: isTaskDone(task) ? task.assigneeId : task.creatorId,
+      title: task.title,
+      detail: describeTask(task),
+    }));
+}
+
+function listMemberItems({ membersById }, _, isInPeriod) {
+  return [...membersById.values()]
+    .filter((member) => isActive(member) && isInPeriod(member.joinedAt))
+    .map(({ id, displayName }) => ({
+      sourcePath: `members/${id}`,
+      link: `/members/${id}`,
+      actorId: id,
+      title: displayName,
+      detail: 'Joined the family',
+    }));
+}
+
+// A held alert can describe a location, so its body is never copied into a digest.
+function listAlertItems({ heldAlerts }, { member }, isInPeriod) {
+  return heldAlerts
+    .filter((alert) => alert.memberId === member.id && isInPeriod(alert.createdAt))
+    .map(({ sourcePaths, link, actorId, title }) => ({ sourcePath: sourcePaths[0] ?? null, link, actorId, title }));
+}
+
+// `alertKind` names the notification setting that omits the section when it is 'off'.
+const SECTION_SOURCES = [
+  { kind: 'posts', alertKind: 'wall', listItems: listPostItems },
+  { kind: 'comments', alertKind: 'wall', listItems: listCommentItems },
+  { kind: 'reactions', alertKind: 'wall', listItems: listReactionItems },
+  { kind: 'chats', alertKind: 'chat', listItems: listChatItems },
+  { kind: 'events', alertKind: 'plan', listItems: listEventItems },
+  { kind: 'tasks', alertKind: 'plan', listItems: listTaskItems },
+  { kind: 'members', listItems: listMemberItems },
+  { kind: 'alerts', listItems: listAlertItems },
+];
+
+/**
+ * Returns one member's digest as `[{kind, items, omittedCount}]`: what others did in the half-open period
+ * (`sinceMs`, `untilMs`] that `reader.member` may see.
+ *
+ * `activity` is the whole family's: `{postsById, responses, events, tasks, membersById, heldAlerts}`.
+ * `reader` is `{member, notifications, timeZone, blockedIds, unreadCounts}`.
+ */
+export function buildDigestSections(activity, reader, { sinceMs, untilMs }) {
+  const isInPeriod = (timeMs) => timeMs > sinceMs && timeMs <= untilMs;
+  const ignoredActorIds = [reader.member.id, ...reader.blockedIds];
+
+  function buildSection({ kind, listItems }) {
+    const items = listItems(activity, reader, isInPeriod)
+      .map((item) => ({ ...ITEM_DEFAULTS, ...item }))
+      .filter(({ actorId }) => !ignoredActorIds.includes(actorId));
+    const omittedCount = items.slice(SECTION_ITEMS_MAX).reduce((sum, { count }) => sum + count, 0);
+    return { kind, items: items.slice(0, SECTION_ITEMS_MAX), omittedCount };
+  }
+
+  return SECTION_SOURCES.filter(({ alertKind }) => reader.notifications[alertKind] !== 'off')
+    .map(buildSection)
+    .filter(({ items }) => items.length > 0);
+}

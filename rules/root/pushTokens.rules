@@ -1,0 +1,3 @@
+match /pushTokens/{tokenId} {
+  allow read, write: if false;
+}
