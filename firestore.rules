@@ -57,6 +57,10 @@ service cloud.firestore {
       allow read, write: if false;
     }
 
+    match /pushTokens/{tokenId} {
+      allow read, write: if false;
+    }
+
     function isAgent() {
       let account = get(/databases/$(database)/documents/accounts/$(uid())).data;
       return exists(/databases/$(database)/documents/agents/$(uid()))
@@ -118,6 +122,34 @@ service cloud.firestore {
 
       match /members/{memberId}/alerts/{alertId} {
         allow read: if isSelf(memberId);
+      }
+
+      match /alertEvents/{eventId} {
+        allow read, write: if false;
+      }
+
+      // Every field is optional, so that each setting can be merged on its own.
+      function isDeliveryMode(kind) {
+        return incoming().get(kind, 'off') in ["instant","digest","off"];
+      }
+
+      function isMinuteOfDay(value) {
+        return value is int && value >= 0 && value < 1440;
+      }
+
+      match /members/{memberId}/settings/notifications {
+        allow get: if isSelf(memberId);
+        allow create, update: if isSelf(memberId) && incoming().keys().hasOnly(["chat","call","place","request","plan","wall","help","digest","quietHoursEnabled","quietStartMinute","quietEndMinute"])
+          && isDeliveryMode('chat') && isDeliveryMode('call') && isDeliveryMode('place') && isDeliveryMode('request')
+          && isDeliveryMode('plan') && isDeliveryMode('wall') && isDeliveryMode('help')
+          && incoming().get('digest', 'off') in ["instant","off"]
+          && incoming().get('quietHoursEnabled', false) is bool
+          && isMinuteOfDay(incoming().get('quietStartMinute', 0)) && isMinuteOfDay(incoming().get('quietEndMinute', 0));
+      }
+
+      match /members/{memberId}/settings/timeZone {
+        allow get: if isSelf(memberId);
+        allow create, update: if isSelf(memberId) && hasExactly(['timeZone']) && isText(incoming().timeZone, 1, 64);
       }
 
       // True if the caller has blocked `otherMemberId`, or the reverse.
@@ -242,6 +274,29 @@ service cloud.firestore {
       match /members/{memberId}/settings/chat {
         allow get: if isSelf(memberId);
         allow create, update: if isSelf(memberId) && hasExactly(['mutedUntil']) && incoming().mutedUntil is map;
+      }
+
+      match /digests/{digestId} {
+        allow read: if isSelf(resource.data.memberId);
+      }
+
+      match /digestSchedules/{memberId} {
+        allow read, write: if false;
+      }
+
+      match /postResponses/{responseId} {
+        allow read, write: if false;
+      }
+
+      match /revocations/{revocationId} {
+        allow read, write: if false;
+      }
+
+      match /members/{memberId}/settings/digest {
+        allow get: if isSelf(memberId);
+        allow create, update: if isSelf(memberId) && incoming().keys().hasOnly(["digestFrequency","aiDigestConsent","emailEnabled"])
+          && incoming().get('digestFrequency', 'daily') in ["daily","weekly"]
+          && incoming().get('aiDigestConsent', false) is bool && incoming().get('emailEnabled', false) is bool;
       }
 
       match /helpTickets/{ticketId} {

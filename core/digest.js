@@ -7,7 +7,11 @@ export const DIGEST_HOUR = 8;
 export const DIGEST_RETENTION_MS = 90 * DAY;
 export const SECTION_ITEMS_MAX = 20;
 
-export const DEFAULT_DIGEST_SETTINGS = { digestFrequency: 'daily', aiDigestConsent: false, emailEnabled: false };
+export const DEFAULT_DIGEST_SETTINGS = {
+  digestFrequency: 'daily',
+  aiDigestConsent: false,
+  emailEnabled: false,
+};
 export const DIGEST_SETTING_NAMES = Object.keys(DEFAULT_DIGEST_SETTINGS);
 
 const SUNDAY = 0;

@@ -121,7 +121,12 @@ function listMemberItems({ membersById }, _, isInPeriod) {
 function listAlertItems({ heldAlerts }, { member }, isInPeriod) {
   return heldAlerts
     .filter((alert) => alert.memberId === member.id && isInPeriod(alert.createdAt))
-    .map(({ sourcePaths, link, actorId, title }) => ({ sourcePath: sourcePaths[0] ?? null, link, actorId, title }));
+    .map(({ sourcePaths, link, actorId, title }) => ({
+      sourcePath: sourcePaths[0] ?? null,
+      link,
+      actorId,
+      title,
+    }));
 }
 
 // `alertKind` names the notification setting that omits the section when it is 'off'.

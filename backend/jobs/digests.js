@@ -38,7 +38,9 @@ async function sendDueDigests(ctx, schedules) {
   );
   await replayRevocations(ctx, untilMs);
   await runAll(digests.filter(Boolean), (digest) =>
-    deliverDigest(ctx, digest, { allowAi: true }).catch(createErrorLogger(`Delivering digest "${digest.id}"`)),
+    deliverDigest(ctx, digest, { allowAi: true }).catch(
+      createErrorLogger(`Delivering digest "${digest.id}"`),
+    ),
   );
 }
 

@@ -5,7 +5,11 @@ import { createAiStandIn, listAiRequests, setAiBehavior } from '../support/alert
 import { respondWithJson, respondWithStatus, startLoopbackServer } from '../support/loopbackServer.js';
 import { createAi } from '../../backend/services/ai.js';
 
-const WRITE_REQUEST = { userId: 'ann', instructions: 'Be brief.', messages: [{ role: 'user', content: 'Hi' }] };
+const WRITE_REQUEST = {
+  userId: 'ann',
+  instructions: 'Be brief.',
+  messages: [{ role: 'user', content: 'Hi' }],
+};
 const TRANSCRIBE_REQUEST = { userId: 'ann', audio: Buffer.from('sound'), contentType: 'audio/mp4' };
 const REQUESTS = { write: WRITE_REQUEST, transcribe: TRANSCRIBE_REQUEST };
 

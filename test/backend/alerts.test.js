@@ -5,18 +5,41 @@ import { isUnread } from '@porchlight/core/alerts';
 import { queryInbox, queryPushTokensByMembers } from '@porchlight/core/queries/alerts';
 import { DAY, HOUR } from '@porchlight/core/time';
 import { listPushes, registerDevice, setSettings } from '../support/alerts.js';
-import { listAlerts, makeFamily, refused, serverContext, stranger, sweep, waitUntil } from '../support/world.js';
+import {
+  listAlerts,
+  makeFamily,
+  refused,
+  serverContext,
+  stranger,
+  sweep,
+  waitUntil,
+} from '../support/world.js';
 import { deleteAlertsBySource, notifyMembers } from '../../backend/models/alerts.js';
 import { DEVICES_PER_MEMBER_MAX } from '../../backend/models/pushTokens.js';
 
-const { ann, ben, cat, dan, eve, family } = await makeFamily({ Ann: null, Ben: null, Cat: null, Dan: null, Eve: null });
+const { ann, ben, cat, dan, eve, family } = await makeFamily({
+  Ann: null,
+  Ben: null,
+  Cat: null,
+  Dan: null,
+  Eve: null,
+});
 
 const getContext = (options) => serverContext({ familyId: family.id, ...options });
 
 function buildEvent(recipients, fields) {
   const id = randomUUID();
   const recipientIds = recipients.map(({ uid }) => uid);
-  return { id, kind: 'request', recipientIds, actorId: ann.uid, title: 'Ann', body: 'Hi', link: `/${id}`, ...fields };
+  return {
+    id,
+    kind: 'request',
+    recipientIds,
+    actorId: ann.uid,
+    title: 'Ann',
+    body: 'Hi',
+    link: `/${id}`,
+    ...fields,
+  };
 }
 
 async function sendEvent(recipients, fields, contextOptions) {
@@ -86,7 +109,10 @@ describe('the inbox', () => {
     const link = '/chat/busy';
     for (const body of ['One', 'Two', 'Three']) await sendEvent([ben], { kind: 'chat', link, body });
     const rows = await listInboxRows(ben, { link });
-    deepEqual(rows.map(({ body, unreadCount }) => [body, unreadCount]), [['Three', 3]]);
+    deepEqual(
+      rows.map(({ body, unreadCount }) => [body, unreadCount]),
+      [['Three', 3]],
+    );
   });
 
   test('alert.markRead marks a row read', async () => {
@@ -109,7 +135,10 @@ describe('the inbox', () => {
     deepEqual([(await listInboxRows(ben, event)).length, (await listInboxRows(dan, event)).length], [0, 1]);
   });
 
-  for (const [ageDays, expectedCount] of [[29, 1], [31, 0]]) {
+  for (const [ageDays, expectedCount] of [
+    [29, 1],
+    [31, 0],
+  ]) {
     test(`the expiry job leaves ${expectedCount} of an alert aged ${ageDays} days`, async () => {
       const event = await sendEvent([ben], {}, { now: Date.now() - ageDays * DAY });
       await sweep('expiredAlerts', family);
@@ -161,7 +190,10 @@ describe('quiet hours from 22:00 to 07:00 in Tokyo', () => {
     await sendEvent([cat], {}, { now: nightMs + HOUR });
     await sweep('deferredPushes', family, { now: morningMs });
     await sweep('deferredPushes', family, { now: morningMs });
-    deepEqual((await listPushes(token)).map(({ link }) => link), ['/alerts']);
+    deepEqual(
+      (await listPushes(token)).map(({ link }) => link),
+      ['/alerts'],
+    );
   });
 });
 

@@ -12,7 +12,16 @@ import {
   setSettings,
 } from '../support/alerts.js';
 import { openDirectChat, sendMessageAs } from '../support/chat.js';
-import { addPlan, lettersTo, listAlerts, makeFamily, postAs, serverContext, sweep, waitUntil } from '../support/world.js';
+import {
+  addPlan,
+  lettersTo,
+  listAlerts,
+  makeFamily,
+  postAs,
+  serverContext,
+  sweep,
+  waitUntil,
+} from '../support/world.js';
 import digestJobs from '../../backend/jobs/digests.js';
 import { notifyMembers } from '../../backend/models/alerts.js';
 import { listActiveChannels } from '../../backend/models/unreadCounts.js';
@@ -34,7 +43,12 @@ function createCalendar(family) {
 }
 
 // Ann has consent and a plan, Ben has a plan without consent, and Cat has consent without a plan.
-const { ann, ben, cat, dan, family } = await makeFamily({ Ann: 'north', Ben: 'north', Cat: 'south', Dan: 'south' });
+const { ann, ben, cat, dan, family } = await makeFamily({
+  Ann: 'north',
+  Ben: 'north',
+  Cat: 'south',
+  Dan: 'south',
+});
 await addPlan(ann, 'plus');
 await setSettings(ann, 'digest', { aiDigestConsent: true, emailEnabled: true });
 await setSettings(ann, 'notifications', { place: 'digest' });
@@ -64,14 +78,23 @@ describe('a day with every kind of activity', () => {
       link: '/location',
     });
     await waitUntil(async () => equal(await family.count(queryPostResponsesSince(0)), 2));
-    await waitUntil(async () => ok((await listActiveChannels(serverContext({ familyId: family.id }), 0)).some(({ type }) => type === 'direct')));
+    await waitUntil(async () =>
+      ok(
+        (await listActiveChannels(serverContext({ familyId: family.id }), 0)).some(
+          ({ type }) => type === 'direct',
+        ),
+      ),
+    );
     await waitUntil(async () => equal((await listAlerts(ann, 'chat')).length, 1));
     await calendar.advanceDays(1);
   });
 
   test('the digest has a section for each kind', async () => {
     const { sections } = await getLatestDigest(ann);
-    deepEqual(sections.map(({ kind }) => kind), ['posts', 'comments', 'chats', 'events', 'tasks', 'members', 'alerts']);
+    deepEqual(
+      sections.map(({ kind }) => kind),
+      ['posts', 'comments', 'chats', 'events', 'tasks', 'members', 'alerts'],
+    );
   });
 
   test("a household post is in a housemate's digest", async () => {
@@ -96,7 +119,10 @@ describe('a day with every kind of activity', () => {
     match(body, /^In short:/);
   });
 
-  for (const [description, person] of [['consent', ben], ['a plan that covers the member', cat]]) {
+  for (const [description, person] of [
+    ['consent', ben],
+    ['a plan that covers the member', cat],
+  ]) {
     test(`without ${description}, nothing goes to the AI`, async () => {
       deepEqual(await listAiRequests(person.uid), []);
       equal((await getLatestDigest(person)).aiWritten, false);
@@ -105,7 +131,10 @@ describe('a day with every kind of activity', () => {
 
   test('one alert announces the digest', async () => {
     const { id } = await getLatestDigest(ben);
-    deepEqual((await listAlerts(ben, 'digest')).map(({ link }) => link), [`/digests/${id}`]);
+    deepEqual(
+      (await listAlerts(ben, 'digest')).map(({ link }) => link),
+      [`/digests/${id}`],
+    );
   });
 
   test('the mail links to each item', async () => {
@@ -136,7 +165,10 @@ describe('periods', () => {
     const staleSchedules = await family.list({ from: 'digestSchedules' });
     await calendar.advanceDays(1);
     const expected = await listDigests(ben);
-    await digestJobs.digests.run(serverContext({ familyId: family.id, now: calendar.getNow() + 1 }), staleSchedules);
+    await digestJobs.digests.run(
+      serverContext({ familyId: family.id, now: calendar.getNow() + 1 }),
+      staleSchedules,
+    );
     deepEqual(await listDigests(ben), expected);
   });
 });
@@ -183,11 +215,18 @@ describe('stored digests follow access', () => {
     equal((await getLatestDigest(ann)).aiWritten, true);
     await dan.act('post.setAudience', { postId: post.id, audience: 'household' });
     await waitForRedaction(ann, /Overshared/);
-    partialDeepStrictEqual(await getLatestDigest(ann), { aiWritten: false, body: '• 1 new post\n  - Dan: Kept' });
+    partialDeepStrictEqual(await getLatestDigest(ann), {
+      aiWritten: false,
+      body: '• 1 new post\n  - Dan: Kept',
+    });
   });
 
   test('uninviting a member removes the event from their digests', async () => {
-    const event = await createEventAs(dan, { title: 'Picnic', invitees: [ben], createdAt: calendar.getNow() });
+    const event = await createEventAs(dan, {
+      title: 'Picnic',
+      invitees: [ben],
+      createdAt: calendar.getNow(),
+    });
     await calendar.advanceDays(1);
     match((await getLatestDigest(ben)).body, /Picnic/);
     await family.ref(event.path).update({ inviteeIds: [dan.uid] });

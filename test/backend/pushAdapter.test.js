@@ -3,7 +3,13 @@ import { test } from 'node:test';
 import { createPush } from '../../backend/services/push.js';
 import { respondWithJson, respondWithStatus, startLoopbackServer } from '../support/loopbackServer.js';
 
-const NOTIFICATION = { kind: 'chat', title: 'Ben', body: 'Dinner?', link: '/chat/family', collapseKey: 'key' };
+const NOTIFICATION = {
+  kind: 'chat',
+  title: 'Ben',
+  body: 'Dinner?',
+  link: '/chat/family',
+  collapseKey: 'key',
+};
 
 async function sendThroughGateway(t, platform, respond = respondWithJson({ logs: [] })) {
   const { url, requests } = await startLoopbackServer(t, respond);
@@ -29,7 +35,13 @@ test('an Android push is a data-only message of strings', async (t) => {
     tokens: ['token'],
     priority: 'high',
     android: { priority: 'high' },
-    data: { title: 'Ben', message: 'Dinner?', channelId: 'chat', tag: 'key', body: '{"link":"/chat/family"}' },
+    data: {
+      title: 'Ben',
+      message: 'Dinner?',
+      channelId: 'chat',
+      tag: 'key',
+      body: '{"link":"/chat/family"}',
+    },
   });
 });
 
@@ -42,7 +54,8 @@ test('only permanently rejected tokens are reported as invalid', async (t) => {
   deepEqual(invalidTokens, ['uninstalled']);
 });
 
-test('send throws on a gateway error', (t) => rejects(sendThroughGateway(t, 'ios', respondWithStatus(503)), /503/));
+test('send throws on a gateway error', (t) =>
+  rejects(sendThroughGateway(t, 'ios', respondWithStatus(503)), /503/));
 
 test('assertConfigured throws notSetUp without PUSH_URL', () => {
   throws(() => createPush({}).assertConfigured(), { reason: 'notSetUp' });

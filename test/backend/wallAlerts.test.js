@@ -3,7 +3,12 @@ import { test } from 'node:test';
 import { setSettings } from '../support/alerts.js';
 import { listAlerts, makeFamily, postAs, waitUntil } from '../support/world.js';
 
-const { ann, ben, cat, dan, family } = await makeFamily({ Ann: 'north', Ben: 'south', Cat: 'south', Dan: 'north' });
+const { ann, ben, cat, dan, family } = await makeFamily({
+  Ann: 'north',
+  Ben: 'south',
+  Cat: 'south',
+  Dan: 'north',
+});
 const people = [ann, ben, cat, dan];
 await Promise.all(people.map((person) => setSettings(person, 'notifications', { wall: 'instant' })));
 
@@ -12,7 +17,10 @@ function waitForRecipients(source, expected) {
   return waitUntil(async () => {
     const inboxes = await Promise.all(people.map((person) => listAlerts(person, 'wall')));
     const alerts = inboxes.flat().filter(({ sourcePath }) => sourcePath === source.path);
-    deepEqual(alerts.map(({ memberId }) => memberId), expected.map(({ uid }) => uid));
+    deepEqual(
+      alerts.map(({ memberId }) => memberId),
+      expected.map(({ uid }) => uid),
+    );
   });
 }
 

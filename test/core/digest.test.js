@@ -3,7 +3,12 @@ import { test } from 'node:test';
 import { TZDate } from '@date-fns/tz';
 import * as fc from 'fast-check';
 import { DEFAULT_NOTIFICATION_SETTINGS } from '@porchlight/core/alerts';
-import { SECTION_ITEMS_MAX, buildPlainContent, formatHeadline, getNextDigestTime } from '@porchlight/core/digest';
+import {
+  SECTION_ITEMS_MAX,
+  buildPlainContent,
+  formatHeadline,
+  getNextDigestTime,
+} from '@porchlight/core/digest';
 import { buildDigestSections } from '@porchlight/core/digestSections';
 import { DAY, HOUR } from '@porchlight/core/time';
 import { holds } from '../support/property.js';
@@ -19,8 +24,23 @@ const READER = {
   blockedIds: [],
   unreadCounts: [],
 };
-const POST = { id: 'p', authorId: 'ben', kind: 'post', text: 'Pears', mediaIds: [], audienceKey: 'family', createdAt: 50 };
-const EVENT = { id: 'e', creatorId: 'ben', title: 'Reunion', inviteeIds: ['ann', 'ben'], startsAt: 0, updatedAt: 50 };
+const POST = {
+  id: 'p',
+  authorId: 'ben',
+  kind: 'post',
+  text: 'Pears',
+  mediaIds: [],
+  audienceKey: 'family',
+  createdAt: 50,
+};
+const EVENT = {
+  id: 'e',
+  creatorId: 'ben',
+  title: 'Reunion',
+  inviteeIds: ['ann', 'ben'],
+  startsAt: 0,
+  updatedAt: 50,
+};
 const TASK = { id: 't', creatorId: 'ben', assigneeId: 'ann', title: 'Hall', status: 'open', updatedAt: 50 };
 const COMMENT = { type: 'comment', postId: 'p', actorId: 'ben', recordedAt: 50 };
 
@@ -61,8 +81,12 @@ test('a post is in exactly one of two adjacent periods', () => {
   const anyInstant = fc.integer({ min: 1, max: 5 });
   holds(
     fc.property(anyInstant, anyInstant, (createdAt, boundaryMs) => {
-      const countItems = (period) => buildContent({ posts: [{ ...POST, createdAt }] }, {}, period).itemIds.length;
-      equal(countItems({ sinceMs: 0, untilMs: boundaryMs }) + countItems({ sinceMs: boundaryMs, untilMs: 5 }), 1);
+      const countItems = (period) =>
+        buildContent({ posts: [{ ...POST, createdAt }] }, {}, period).itemIds.length;
+      equal(
+        countItems({ sinceMs: 0, untilMs: boundaryMs }) + countItems({ sinceMs: boundaryMs, untilMs: 5 }),
+        1,
+      );
     }),
   );
 });
@@ -99,7 +123,10 @@ test("a task's due date does not shift with the reader's zone", () => {
 });
 
 const EXCLUSIONS = [
-  ["another household's post and its comments", { posts: [{ ...POST, audienceKey: 'household:south' }], responses: [COMMENT] }],
+  [
+    "another household's post and its comments",
+    { posts: [{ ...POST, audienceKey: 'household:south' }], responses: [COMMENT] },
+  ],
   ['a post that only its author may see', { posts: [{ ...POST, audienceKey: 'member:ben' }] }],
   ["the reader's own post", { posts: [{ ...POST, authorId: 'ann' }] }],
   ['a comment on a deleted post', { responses: [COMMENT] }],

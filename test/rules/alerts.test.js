@@ -43,6 +43,7 @@ for (const [name, fields] of INVALID_SETTINGS) {
   test(`settings/${name} rejects ${JSON.stringify(fields)}`, () => denied(writeSettings(name, fields)));
 }
 
-test('a removed member cannot read their own alerts', () => denied(as('removed').get('members/removed/alerts/a')));
+test('a removed member cannot read their own alerts', () =>
+  denied(as('removed').get('members/removed/alerts/a')));
 
 test('a removed member cannot read their own digests', () => denied(as('removed').get('digests/removed_1')));

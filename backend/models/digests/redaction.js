@@ -32,8 +32,11 @@ export async function redactDigest(ctx, digestId, predicate) {
 export async function redactInaccessibleItems(ctx, { id, memberId }, sourcePaths) {
   const paths = sourcePaths.filter((path) => collectionOf(path) in ACCESS_CHECKS);
   const [member, ...sources] = await ctx.family.getAll([`members/${memberId}`, ...paths]);
-  const hiddenPaths = paths.filter((path, index) => !ACCESS_CHECKS[collectionOf(path)](sources[index], member));
-  if (hiddenPaths.length > 0) await redactDigest(ctx, id, ({ sourcePath }) => hiddenPaths.includes(sourcePath));
+  const hiddenPaths = paths.filter(
+    (path, index) => !ACCESS_CHECKS[collectionOf(path)](sources[index], member),
+  );
+  if (hiddenPaths.length > 0)
+    await redactDigest(ctx, id, ({ sourcePath }) => hiddenPaths.includes(sourcePath));
 }
 
 async function revalidateSource(ctx, sourcePath) {

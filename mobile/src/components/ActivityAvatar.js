@@ -20,5 +20,12 @@ export default function ActivityAvatar({ actorId, icon, color }) {
 }
 
 const useStyles = themed((colors) => ({
-  badge: { position: 'absolute', right: -4, bottom: -4, padding: 1, borderRadius: PILL, backgroundColor: colors.page },
+  badge: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    padding: 1,
+    borderRadius: PILL,
+    backgroundColor: colors.page,
+  },
 }));

@@ -14,5 +14,11 @@ export default [
   { path: 'digestSchedules/owner', data: { dueAt: 0 } },
   { path: 'postResponses/a', data: { actorId: 'owner' } },
   { path: 'revocations/a', data: { sourcePath: 'posts/owner_1' } },
-  { path: 'members/owner/settings/digest', data: { aiDigestConsent: true }, get: OWNER, create: OWNER, update: OWNER },
+  {
+    path: 'members/owner/settings/digest',
+    data: { aiDigestConsent: true },
+    get: OWNER,
+    create: OWNER,
+    update: OWNER,
+  },
 ];

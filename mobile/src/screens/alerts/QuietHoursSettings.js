@@ -20,7 +20,9 @@ function MinuteOfDayField({ label, minuteOfDay, onChange }) {
   }
 
   const value = entry === undefined ? formatMinuteOfDay(minuteOfDay) : entry;
-  return <DateTimeField mode="time" label={label} value={value} onChange={handleChange} style={styles.field} />;
+  return (
+    <DateTimeField mode="time" label={label} value={value} onChange={handleChange} style={styles.field} />
+  );
 }
 
 export default function QuietHoursSettings({ settings, onChange }) {

@@ -31,7 +31,9 @@ export default function DigestSection({ section }) {
           title={title}
           detail={detail}
           trailing={
-            mediaId ? <MediaThumbnail holder={sourcePath} mediaId={mediaId} style={styles.thumbnail} /> : undefined
+            mediaId ? (
+              <MediaThumbnail holder={sourcePath} mediaId={mediaId} style={styles.thumbnail} />
+            ) : undefined
           }
           onPress={() => openLink(link)}
         />

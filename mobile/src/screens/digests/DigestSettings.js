@@ -70,7 +70,11 @@ export default function DigestSettings() {
   const { feed, isLoaded, settings, saveSettings } = useMemberSettings('digest', DEFAULT_DIGEST_SETTINGS);
   return (
     <Screen title={t('digestSettings.title')}>
-      {isLoaded ? <DigestSettingsForm settings={settings} onChange={saveSettings} /> : <FeedState feed={feed} />}
+      {isLoaded ? (
+        <DigestSettingsForm settings={settings} onChange={saveSettings} />
+      ) : (
+        <FeedState feed={feed} />
+      )}
     </Screen>
   );
 }

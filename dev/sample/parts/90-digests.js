@@ -1,0 +1,21 @@
+import { DAY, MINUTE } from '@porchlight/core/time';
+import digestJobs from '../../../backend/jobs/digests.js';
+import { getSchedulePath } from '../../../backend/models/digests/schedule.js';
+import { getSettingsPath } from '../../../backend/models/memberSettings.js';
+
+/** Gives every member a digest of the past week. Runs last, so that it covers the other parts' activity. */
+export default async function seedDigests({ ctx, people }) {
+  const { family } = ctx;
+  await family.ref(getSettingsPath(people.elena.uid, 'digest')).set({ aiDigestConsent: true });
+  await family.ref(getSettingsPath(people.rosa.uid, 'digest')).set({ digestFrequency: 'weekly' });
+  await family.ref(getSettingsPath(people.rosa.uid, 'notifications')).set({ quietHoursEnabled: true });
+
+  const nowMs = Date.now();
+  const weekAgo = new Date(nowMs - 7 * DAY);
+  const schedulePaths = Object.values(people).map(({ uid }) => getSchedulePath(uid));
+  for (const path of schedulePaths) {
+    await family.ref(path).set({ dueAt: new Date(nowMs), periodStart: weekAgo, scannedUntil: weekAgo });
+  }
+  // The job ends a period one minute before its own clock.
+  await digestJobs.digests.run({ ...ctx, now: nowMs + MINUTE }, await family.getAll(schedulePaths));
+}
