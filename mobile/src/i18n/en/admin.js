@@ -44,7 +44,7 @@ export default {
   'permissions.chat': 'Chat',
   'permissions.call': 'Make and join calls',
   'permissions.editTree': 'Edit the tree',
-  'permissions.createEvent': 'Create events',
+  'permissions.createEvent': 'Create events and tasks',
   'permissions.viewLocation': 'See shared locations',
 
   'invites.title': 'Invites',
