@@ -8,9 +8,11 @@ import { endShare, endShareIfExpired } from '../../backend/models/locationShares
 import { SCHOOL, saveSchool, startShare, writePosition } from '../support/location.js';
 import { listAlerts, makeFamily, refused, serverContext, sweep, waitUntil } from '../support/world.js';
 
-const waitForFields = (family, path, expected) => waitUntil(async () => partialDeepStrictEqual(await family.get(path), expected));
+const waitForFields = (family, path, expected) =>
+  waitUntil(async () => partialDeepStrictEqual(await family.get(path), expected));
 
-const listAlertTitles = async (person) => (await listAlerts(person, 'place')).map(({ title }) => title).sort();
+const listAlertTitles = async (person) =>
+  (await listAlerts(person, 'place')).map(({ title }) => title).sort();
 
 /** Creates a family in which Ben shares with Ann from 500 m outside SCHOOL. */
 async function createSharingFamily(shareOptions) {
@@ -35,7 +37,13 @@ async function waitForShareEnd({ family, share }) {
 
 /** Runs the position trigger's evaluation in this process, for a position at the centre of SCHOOL. */
 function evaluateArrival({ family, share }, capturedAt = Date.now()) {
-  const position = { lastLat: SCHOOL.lat, lastLng: SCHOOL.lng, accuracyM: 15, lastAt: capturedAt, receivedAt: capturedAt };
+  const position = {
+    lastLat: SCHOOL.lat,
+    lastLng: SCHOOL.lng,
+    accuracyM: 15,
+    lastAt: capturedAt,
+    receivedAt: capturedAt,
+  };
   return evaluateGeofences(serverContext({ familyId: family.id }), share, position);
 }
 
@@ -62,9 +70,11 @@ describe('share actions', async () => {
     deepEqual(share.viewerIds, [cat.uid]);
   });
 
-  test('a chat share must be timed', () => refused(ben.act('location.startInChannel', { channelId, mode: 'always' }), 'badInput'));
+  test('a chat share must be timed', () =>
+    refused(ben.act('location.startInChannel', { channelId, mode: 'always' }), 'badInput'));
 
-  test('only a member of the channel can share in it', () => refused(ann.act('location.startInChannel', { channelId, mode: 'h1' }), 'notFound'));
+  test('only a member of the channel can share in it', () =>
+    refused(ann.act('location.startInChannel', { channelId, mode: 'h1' }), 'notFound'));
 
   test('the sharer can replace the viewers', async () => {
     const share = await startShare(ben, [cat]);

@@ -10,7 +10,12 @@ const PLACE = { lat: 0, lng: 0, radiusM: 100 };
 const INSIDE_M = 20;
 const OUTSIDE_M = 300;
 
-const buildFix = (minute, distanceM, accuracyM = 15) => ({ lat: distanceM / METRES_PER_DEGREE, lng: 0, accuracyM, capturedAt: minute * MINUTE });
+const buildFix = (minute, distanceM, accuracyM = 15) => ({
+  lat: distanceM / METRES_PER_DEGREE,
+  lng: 0,
+  accuracyM,
+  capturedAt: minute * MINUTE,
+});
 
 /** Applies `fixes` in order, runs each correction when it is due, and returns the final place and the alerts. */
 function simulateFixes(fixes) {
@@ -21,7 +26,8 @@ function simulateFixes(fixes) {
     if (changes.pendingAlert) alerts.push(changes.pendingAlert);
   }
   function runDueCorrection(now) {
-    if (place.correctionDueAt && place.correctionDueAt <= now) applyChanges(resolveAlert(place, place.correctionDueAt));
+    if (place.correctionDueAt && place.correctionDueAt <= now)
+      applyChanges(resolveAlert(place, place.correctionDueAt));
   }
   for (const fix of fixes) {
     runDueCorrection(fix.capturedAt);
@@ -46,7 +52,9 @@ test('an arrival alerts once', () => {
 });
 
 test('a departure alerts', () => {
-  deepEqual(simulateFixes([buildFix(0, INSIDE_M), buildFix(1, OUTSIDE_M)]).alerts, [{ isInside: false, createdAt: MINUTE }]);
+  deepEqual(simulateFixes([buildFix(0, INSIDE_M), buildFix(1, OUTSIDE_M)]).alerts, [
+    { isInside: false, createdAt: MINUTE },
+  ]);
 });
 
 test('a departure during the debounce is reported when the debounce ends', () => {
@@ -55,7 +63,9 @@ test('a departure during the debounce is reported when the debounce ends', () =>
 });
 
 test('returning during the debounce cancels the correction', () => {
-  const fixes = [OUTSIDE_M, INSIDE_M, OUTSIDE_M, INSIDE_M].map((distanceM, minute) => buildFix(minute, distanceM));
+  const fixes = [OUTSIDE_M, INSIDE_M, OUTSIDE_M, INSIDE_M].map((distanceM, minute) =>
+    buildFix(minute, distanceM),
+  );
   equal(simulateFixes(fixes).alerts.length, 1);
 });
 
@@ -78,12 +88,21 @@ test('enlarging a place around the sharer sets a new baseline without an alert',
 });
 
 test('a stationary phone with noisy fixes never alerts, even on the boundary', () => {
-  const noiseArbitrary = fc.record({ accuracyM: fc.integer({ min: 3, max: 300 }), errorPercent: fc.integer({ min: -100, max: 100 }) });
+  const noiseArbitrary = fc.record({
+    accuracyM: fc.integer({ min: 3, max: 300 }),
+    errorPercent: fc.integer({ min: -100, max: 100 }),
+  });
   holds(
-    fc.property(fc.integer({ min: 0, max: 200 }), fc.array(noiseArbitrary, { minLength: 200 }), (trueDistanceM, noise) => {
-      const fixes = noise.map(({ accuracyM, errorPercent }, minute) => buildFix(minute, trueDistanceM + (accuracyM * errorPercent) / 100, accuracyM));
-      deepEqual(simulateFixes(fixes).alerts, []);
-    }),
+    fc.property(
+      fc.integer({ min: 0, max: 200 }),
+      fc.array(noiseArbitrary, { minLength: 200 }),
+      (trueDistanceM, noise) => {
+        const fixes = noise.map(({ accuracyM, errorPercent }, minute) =>
+          buildFix(minute, trueDistanceM + (accuracyM * errorPercent) / 100, accuracyM),
+        );
+        deepEqual(simulateFixes(fixes).alerts, []);
+      },
+    ),
   );
 });
 
@@ -91,7 +110,9 @@ test('consecutive alerts are at least the debounce apart', () => {
   holds(
     fc.property(routeArbitrary, (fixes) => {
       const { alerts } = simulateFixes(fixes);
-      alerts.slice(1).forEach((alert, index) => ok(alert.createdAt - alerts[index].createdAt >= ALERT_DEBOUNCE_MS));
+      alerts
+        .slice(1)
+        .forEach((alert, index) => ok(alert.createdAt - alerts[index].createdAt >= ALERT_DEBOUNCE_MS));
     }),
   );
 });

@@ -1,8 +1,21 @@
 import { deepEqual, equal, ok } from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { fitCamera, formatCoordinates, getDistanceM, parseCoordinates, projectPoint } from '@porchlight/core/geo';
-import { convertPositionToFix, getInitialEndsAt, getRenewedEndsAt, isShareLive, isUpdateDue, pickSharePerSharer } from '@porchlight/core/location';
+import {
+  fitCamera,
+  formatCoordinates,
+  getDistanceM,
+  parseCoordinates,
+  projectPoint,
+} from '@porchlight/core/geo';
+import {
+  convertPositionToFix,
+  getInitialEndsAt,
+  getRenewedEndsAt,
+  isShareLive,
+  isUpdateDue,
+  pickSharePerSharer,
+} from '@porchlight/core/location';
 import { placeFormSchema } from '@porchlight/core/places';
 import { HOUR, MINUTE, SECOND } from '@porchlight/core/time';
 import { holds } from '../support/property.js';
@@ -24,7 +37,10 @@ test('the fitted camera contains every point', () => {
   const sizePx = 300;
   holds(
     fc.property(fc.array(pointArbitrary, { minLength: 1 }), (points) => {
-      const camera = fitCamera(points.map((point) => ({ ...point, radiusM: 0 })), sizePx);
+      const camera = fitCamera(
+        points.map((point) => ({ ...point, radiusM: 0 })),
+        sizePx,
+      );
       const center = projectPoint(camera, camera.zoom);
       for (const { x, y } of points.map((point) => projectPoint(point, camera.zoom))) {
         ok(Math.max(Math.abs(x - center.x), Math.abs(y - center.y)) <= sizePx / 2 + 1);
@@ -34,7 +50,12 @@ test('the fitted camera contains every point', () => {
 });
 
 test('formatted coordinates parse to within a metre', () => {
-  holds(fc.property(pointArbitrary, (point) => getDistanceM(point, parseCoordinates(formatCoordinates(point))) < 1));
+  holds(
+    fc.property(
+      pointArbitrary,
+      (point) => getDistanceM(point, parseCoordinates(formatCoordinates(point))) < 1,
+    ),
+  );
 });
 
 for (const [mode, durationMs] of Object.entries({ m15: 15 * MINUTE, h1: HOUR, h8: 8 * HOUR })) {
@@ -73,14 +94,22 @@ for (const { mode, movedM, elapsedMs, expected } of [
 test('a sharer is represented by their live share that updates most often', () => {
   const base = { sharerId: 'ann', status: 'active', endsAt: HOUR };
   const expected = { ...base, mode: 'h1', startedAt: 1 };
-  const others = [{ ...base, mode: 'always', startedAt: 2 }, { ...base, mode: 'm15', status: 'ended', startedAt: 3 }];
+  const others = [
+    { ...base, mode: 'always', startedAt: 2 },
+    { ...base, mode: 'm15', status: 'ended', startedAt: 3 },
+  ];
   deepEqual(pickSharePerSharer([...others, expected], 10), [expected]);
 });
 
 const VALID_FORM = { name: ' School ', coordinates: '51.5, -0.12', radiusM: '50', watchedMemberId: 'ben' };
 
 test('the place form converts its text fields', () => {
-  deepEqual(placeFormSchema.parse(VALID_FORM), { name: 'School', coordinates: { lat: 51.5, lng: -0.12 }, radiusM: 50, watchedMemberId: 'ben' });
+  deepEqual(placeFormSchema.parse(VALID_FORM), {
+    name: 'School',
+    coordinates: { lat: 51.5, lng: -0.12 },
+    radiusM: 50,
+    watchedMemberId: 'ben',
+  });
 });
 
 for (const [fields, expectedReason] of [

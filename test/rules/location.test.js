@@ -3,13 +3,25 @@ import { querySharesByViewer } from '@porchlight/core/queries/location';
 import { timeAt } from '@porchlight/core/stored';
 import { DAY, MINUTE } from '@porchlight/core/time';
 import { allowed, denied, familyWith, memberRecord } from './support/harness.js';
-import { PLACE_PATH, POSITION_PATH, SHARE_PATH, buildPlace, buildPosition, buildShare } from './table/location.js';
+import {
+  PLACE_PATH,
+  POSITION_PATH,
+  SHARE_PATH,
+  buildPlace,
+  buildPosition,
+  buildShare,
+} from './table/location.js';
 
 const NEW_PLACE_PATH = 'savedPlaces/owner_new';
 const BLOCK_PATHS = ['members/owner/blocks/member', 'members/member/blocks/owner'];
 
 const createFamily = (documents) =>
-  familyWith({ [SHARE_PATH]: buildShare(), [POSITION_PATH]: buildPosition(), [PLACE_PATH]: buildPlace(), ...documents });
+  familyWith({
+    [SHARE_PATH]: buildShare(),
+    [POSITION_PATH]: buildPosition(),
+    [PLACE_PATH]: buildPlace(),
+    ...documents,
+  });
 
 // Shared by the tests that need no other documents.
 const owner = (await createFamily()).as('owner');
@@ -47,7 +59,8 @@ test('a stopped share cannot be reactivated', async () => {
   await denied(as('owner').update(SHARE_PATH, { status: 'active' }));
 });
 
-test('the sharer cannot write endsAt', () => denied(owner.update(SHARE_PATH, { status: 'ended', endsAt: timeAt(Date.now() + 2 * DAY) })));
+test('the sharer cannot write endsAt', () =>
+  denied(owner.update(SHARE_PATH, { status: 'ended', endsAt: timeAt(Date.now() + 2 * DAY) })));
 
 test('a dropped viewer cannot read the position', async () => {
   const { as } = await createFamily({ [SHARE_PATH]: buildShare({ viewerIds: ['admin'] }) });
@@ -85,17 +98,35 @@ for (const blockPath of BLOCK_PATHS) {
 }
 
 for (const fields of [
-  { sharerId: 'member' }, { lastLat: 90.1 }, { lastLat: '51' }, { lastLng: -180.1 }, { accuracyM: -1 }, { lastAt: 5 }, { receivedAt: timeAt(0) }, { trail: [] },
+  { sharerId: 'member' },
+  { lastLat: 90.1 },
+  { lastLat: '51' },
+  { lastLng: -180.1 },
+  { accuracyM: -1 },
+  { lastAt: 5 },
+  { receivedAt: timeAt(0) },
+  { trail: [] },
 ]) {
-  test(`a position with ${JSON.stringify(fields)} is refused`, () => denied(owner.set(POSITION_PATH, buildPosition(fields))));
+  test(`a position with ${JSON.stringify(fields)} is refused`, () =>
+    denied(owner.set(POSITION_PATH, buildPosition(fields))));
 }
 
 for (const radiusM of [50, 1000]) {
-  test(`a place can have a radius of ${radiusM} m`, () => allowed(owner.set(`savedPlaces/owner_${radiusM}`, buildPlace({ radiusM }))));
+  test(`a place can have a radius of ${radiusM} m`, () =>
+    allowed(owner.set(`savedPlaces/owner_${radiusM}`, buildPlace({ radiusM }))));
 }
 
 for (const fields of [
-  { radiusM: 49 }, { radiusM: 1001 }, { radiusM: 99.5 }, { name: '' }, { name: 'a'.repeat(61) }, { lat: 91 }, { ownerId: 'admin' }, { watchedMemberId: 'owner' }, { watchedMemberId: 'removed' }, { lastInside: true },
+  { radiusM: 49 },
+  { radiusM: 1001 },
+  { radiusM: 99.5 },
+  { name: '' },
+  { name: 'a'.repeat(61) },
+  { lat: 91 },
+  { ownerId: 'admin' },
+  { watchedMemberId: 'owner' },
+  { watchedMemberId: 'removed' },
+  { lastInside: true },
 ]) {
   test(`a place with ${JSON.stringify(fields)} is refused`, async () => {
     await denied(owner.set(NEW_PLACE_PATH, buildPlace(fields)));
@@ -103,7 +134,8 @@ for (const fields of [
   });
 }
 
-test('a place id must begin with its owner’s uid', () => denied(owner.set('savedPlaces/member_1', buildPlace())));
+test('a place id must begin with its owner’s uid', () =>
+  denied(owner.set('savedPlaces/member_1', buildPlace())));
 
 test('writing a place needs the viewLocation permission', async () => {
   const { as, withhold } = await createFamily();

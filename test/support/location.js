@@ -6,7 +6,10 @@ const METRES_PER_DEGREE = 111_195;
 
 export const SCHOOL = { lat: 51.5, lng: -0.12 };
 
-export const getPointNorthOfSchool = (distanceM) => ({ ...SCHOOL, lat: SCHOOL.lat + distanceM / METRES_PER_DEGREE });
+export const getPointNorthOfSchool = (distanceM) => ({
+  ...SCHOOL,
+  lat: SCHOOL.lat + distanceM / METRES_PER_DEGREE,
+});
 
 /** Starts a share through the router and returns it. `options` can set `now`. */
 export const startShare = (sharer, viewers, { mode = 'm15', ...options } = {}) =>
@@ -30,6 +33,8 @@ export function writePosition(sharer, share, { distanceM, capturedAt = Date.now(
 export async function saveSchool(owner, watchedPerson) {
   const { family } = serverContext({ familyId: owner.familyId });
   const path = getPlacePath(owner.newId());
-  await family.ref(path).set({ ownerId: owner.uid, watchedMemberId: watchedPerson.uid, name: 'School', ...SCHOOL, radiusM: 100 });
+  await family
+    .ref(path)
+    .set({ ownerId: owner.uid, watchedMemberId: watchedPerson.uid, name: 'School', ...SCHOOL, radiusM: 100 });
   return path;
 }

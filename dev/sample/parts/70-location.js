@@ -3,9 +3,33 @@ import { getPlacePath } from '@porchlight/core/places';
 import { MINUTE } from '@porchlight/core/time';
 
 const SHARES = [
-  { sharer: 'ada', viewers: ['elena', 'david'], mode: 'always', lat: 51.4585, lng: -2.6021, accuracyM: 25, ageMinutes: 4 },
-  { sharer: 'miguel', viewers: ['elena', 'rosa', 'tomas'], mode: 'always', lat: 51.4502, lng: -2.6165, accuracyM: 80, ageMinutes: 8 },
-  { sharer: 'david', viewers: ['elena', 'ada'], mode: 'h8', lat: 51.4478, lng: -2.5871, accuracyM: 12, ageMinutes: 0 },
+  {
+    sharer: 'ada',
+    viewers: ['elena', 'david'],
+    mode: 'always',
+    lat: 51.4585,
+    lng: -2.6021,
+    accuracyM: 25,
+    ageMinutes: 4,
+  },
+  {
+    sharer: 'miguel',
+    viewers: ['elena', 'rosa', 'tomas'],
+    mode: 'always',
+    lat: 51.4502,
+    lng: -2.6165,
+    accuracyM: 80,
+    ageMinutes: 8,
+  },
+  {
+    sharer: 'david',
+    viewers: ['elena', 'ada'],
+    mode: 'h8',
+    lat: 51.4478,
+    lng: -2.5871,
+    accuracyM: 12,
+    ageMinutes: 0,
+  },
 ];
 
 const PLACES = [
@@ -18,9 +42,13 @@ export default async function seedLocation({ ctx: { family, now }, people }) {
     const viewerIds = viewers.map((key) => people[key].uid);
     const share = await people[sharer].act('location.start', { mode, viewerIds });
     const lastAt = new Date(now - ageMinutes * MINUTE);
-    await family.ref(getPositionPath(share.id)).set({ sharerId: share.sharerId, lastLat: lat, lastLng: lng, accuracyM, lastAt, receivedAt: lastAt });
+    await family
+      .ref(getPositionPath(share.id))
+      .set({ sharerId: share.sharerId, lastLat: lat, lastLng: lng, accuracyM, lastAt, receivedAt: lastAt });
   }
   for (const { owner, watched, ...place } of PLACES) {
-    await family.ref(getPlacePath(people[owner].newId())).set({ ownerId: people[owner].uid, watchedMemberId: people[watched].uid, ...place });
+    await family
+      .ref(getPlacePath(people[owner].newId()))
+      .set({ ownerId: people[owner].uid, watchedMemberId: people[watched].uid, ...place });
   }
 }
