@@ -7,15 +7,18 @@ import { Across } from './Layout';
 // With a hardware keyboard, Enter sends and Shift-Enter breaks the line. A phone's keyboard reports no Shift.
 const isSendKey = ({ key, shiftKey, isComposing }) => key === 'Enter' && shiftKey === false && !isComposing;
 
-/** A field that grows with its text, and a send disc. `leading` goes before it; `idle` replaces the disc while it is empty. */
-export default function WritingBar({ sendLabel, onSend, leading, idle, ...input }) {
+/**
+ * A growing text input with a send button. `leading` is rendered before the input, and `idle` replaces the button
+ * while there is nothing to send. With `hasAttachments`, an empty text can be sent.
+ */
+export default function WritingBar({ sendLabel, onSend, leading, idle, hasAttachments = false, ...input }) {
   const styles = useStyles();
-  const empty = !input.value.trim();
+  const isEmpty = !input.value.trim() && !hasAttachments;
 
   function onKeyPress(event) {
     if (!isSendKey(event.nativeEvent)) return;
     event.preventDefault();
-    if (!empty) onSend();
+    if (!isEmpty) onSend();
   }
 
   return (
@@ -29,7 +32,7 @@ export default function WritingBar({ sendLabel, onSend, leading, idle, ...input 
         style={styles.input}
         {...input}
       />
-      {(empty && idle) || (
+      {(isEmpty && idle) || (
         <IconButton
           icon="send"
           size={40}
@@ -37,7 +40,7 @@ export default function WritingBar({ sendLabel, onSend, leading, idle, ...input 
           fill="fill"
           color="onFill"
           label={sendLabel}
-          disabled={empty}
+          disabled={isEmpty}
           onPress={onSend}
         />
       )}

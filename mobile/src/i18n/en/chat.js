@@ -12,7 +12,7 @@ export default {
   'chat.muted': 'Muted',
   'chat.unreadCount': '{{count}} unread',
   'chat.startWith': 'Start a chat',
-  'chat.listEmpty': 'No chats yet',
+  'chat.listEmpty': 'No other chats yet',
   'chat.listEmptyText': 'Write to one relative, or gather a few in a group.',
   'chat.noMatches': 'Nobody by that name',
   'chat.noMatchesText': 'Check the spelling, or try just the first few letters.',
@@ -64,7 +64,7 @@ export default {
   'chat.status.read': 'Read',
   'chat.readBy': 'Read by {{names}}',
   'chat.readByNobody': 'Not read yet',
-  'chat.quote': 'In reply to {{name}}: {{text}}',
+  'chat.quote': 'In reply to {{text}}',
   'chat.quoteUnavailable': 'An earlier message',
   'chat.openMedia.image': 'Open photo, sent {{time}}',
   'chat.openMedia.video': 'Play video, sent {{time}}',
@@ -89,6 +89,8 @@ export default {
   'chat.deleteText':
     'It will be removed for everyone in this chat. They will see that a message was deleted.',
 
+  'chat.unsentMessage': 'A chat message',
+  'chat.unsentEdit': 'A change to a message',
   'chat.write': 'Message',
   'chat.send': 'Send',
   'chat.attach': 'Attach',
@@ -130,6 +132,8 @@ export default {
   'chat.removeMember': 'Remove from group',
   'chat.removeMemberTitle': 'Remove {{name}}?',
   'chat.removeMemberText': 'They will no longer be able to read or write in this group.',
+  'chat.removeMemberConfirm': 'Remove',
+  'chat.showMoreMembers': 'Show more people',
   'chat.leave': 'Leave group',
   'chat.leaveTitle': 'Leave “{{name}}”?',
   'chat.leaveText':

@@ -1,0 +1,46 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { getMessagePath } from '@porchlight/core/chat';
+import Icon from '../../components/Icon';
+import IconTile from '../../components/IconTile';
+import { Down } from '../../components/Layout';
+import Tap from '../../components/Tap';
+import Txt from '../../components/Txt';
+import useSaveMedia from '../../hooks/useSaveMedia';
+import { t } from '../../i18n';
+import { useColors } from '../../theme';
+import { formatBytes } from '../../utils/formatBytes';
+
+/** Pressing it downloads the file and opens the share sheet, from which it can be opened or saved. */
+export default function FileAttachment({ message, color, onLongPress }) {
+  const colors = useColors();
+  const save = useSaveMedia();
+  const name = message.media.name || t('chat.kind.file');
+  return (
+    <Tap
+      label={t('chat.openFile', { name })}
+      disabled={save.busy || Boolean(message.parcelId)}
+      onPress={() => save.run({ holder: getMessagePath(message), name: message.mediaId, saveAs: name })}
+      onLongPress={onLongPress}
+      style={styles.file}
+    >
+      <IconTile icon="document-text" color={color} size={40} />
+      <Down grow gap={0}>
+        <Txt weight="600" color={color} numberOfLines={2}>
+          {name}
+        </Txt>
+        <Txt size={12} color={color}>
+          {formatBytes(message.media.bytes)}
+        </Txt>
+      </Down>
+      {save.busy ? (
+        <ActivityIndicator color={colors[color]} aria-hidden />
+      ) : (
+        <Icon name="download-outline" color={color} />
+      )}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  file: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 12, paddingTop: 10 },
+});
