@@ -7,7 +7,8 @@ import {
   isChannelMuted,
 } from '@porchlight/core/chat';
 import { queryMemberSettings } from '@porchlight/core/queries/settings';
-import { deleteAlertsBySource, notifyMembers } from './alerts.js';
+import { runAll } from '../lib/runAll.js';
+import { getAlertPath, listAlertsBySource, notifyMembers } from './alerts.js';
 import { getChannelName } from './channels.js';
 
 const ATTACHMENT_LABELS = {
@@ -18,12 +19,21 @@ const ATTACHMENT_LABELS = {
   location: 'Live location',
 };
 
-function buildAlertText(message, senderName, channelName) {
+/** Returns the current `{message, channel, title, body}`, or null if the message has been deleted. */
+async function loadAlertContent(ctx, { channelId, id, senderId }) {
+  const [message, channel, sender] = await ctx.family.getAll([
+    getMessagePath({ channelId, id }),
+    `channels/${channelId}`,
+    `members/${senderId}`,
+  ]);
+  if (!message || message.deletedAt || !channel || !sender) return null;
+
   const { kind, text } = buildMessagePreview(message);
-  const content = [ATTACHMENT_LABELS[kind], text].filter(Boolean).join(' · ');
+  const summary = [ATTACHMENT_LABELS[kind], text].filter(Boolean).join(' · ');
+  const channelName = await getChannelName(ctx, channel);
   return channelName
-    ? { title: channelName, body: `${senderName}: ${content}` }
-    : { title: senderName, body: content };
+    ? { message, channel, title: channelName, body: `${sender.displayName}: ${summary}` }
+    : { message, channel, title: sender.displayName, body: summary };
 }
 
 /** Returns the ids of the members who may read `message` and have not muted `channel`. */
@@ -40,28 +50,39 @@ async function listRecipientIds({ family, now }, channel, message) {
   );
 }
 
-/** Alerts the channel's members to a message that a member wrote. Idempotent per message. */
-export async function notifyOfMessage(ctx, { channelId, id, senderId }) {
-  const sourcePath = getMessagePath({ channelId, id });
-  const [message, channel, sender] = await ctx.family.getAll([
-    sourcePath,
-    `channels/${channelId}`,
-    `members/${senderId}`,
-  ]);
-  if (!message || message.deletedAt || !channel || !sender) return;
+/** Rewrites the alerts that quote `message` with its current text, or deletes them if it has been deleted. */
+export async function refreshMessageAlerts(ctx, message) {
+  const { db, family } = ctx;
+  const sourcePath = getMessagePath(message);
+  await runAll(await listAlertsBySource(ctx, sourcePath), ({ memberId, id }) =>
+    db.runTransaction(async (tx) => {
+      const alertPath = getAlertPath(memberId, id);
+      // A chat has one inbox row, which a newer message may have taken over.
+      if ((await family.get(alertPath, tx))?.sourcePath !== sourcePath) return;
+      const content = await loadAlertContent(ctx, message);
+      if (content) tx.update(family.ref(alertPath), { body: content.body });
+      else tx.delete(family.ref(alertPath));
+    }),
+  );
+}
 
+/** Alerts the channel's members to a message that a member wrote. Idempotent per message. */
+export async function notifyOfMessage(ctx, message) {
+  const content = await loadAlertContent(ctx, message);
+  if (!content) return;
+  const sourcePath = getMessagePath(message);
   await notifyMembers(ctx, {
-    id: `chat-${channelId}-${id}`,
+    id: `chat-${message.channelId}-${message.id}`,
     kind: 'chat',
-    recipientIds: await listRecipientIds(ctx, channel, message),
-    actorId: senderId,
-    ...buildAlertText(message, sender.displayName, await getChannelName(ctx, channel)),
-    link: getChannelLink(channelId),
+    recipientIds: await listRecipientIds(ctx, content.channel, content.message),
+    actorId: message.senderId,
+    title: content.title,
+    body: content.body,
+    link: getChannelLink(message.channelId),
     sourcePath,
   });
 
   // The trigger of a concurrent edit or deletion may have run before these alerts were stored.
   const current = await ctx.family.get(sourcePath);
-  if (!current || current.deletedAt || current.text !== message.text)
-    await deleteAlertsBySource(ctx, sourcePath);
+  if (!current || current.deletedAt || current.text !== content.message.text) await refreshMessageAlerts(ctx, message);
 }

@@ -2,6 +2,7 @@ import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { buildMessagePreview, getMessagePath } from '@porchlight/core/chat';
 import { queryLatestMessage } from '@porchlight/core/queries/chat';
 import { isCountedAsUnread, updateRecentSentTimes } from '@porchlight/core/unread';
+import { endShare } from './locationShares.js';
 import { removeMediaHeldBy } from './media.js';
 
 // These functions copy the current state of the database, not the trigger's event, so a late or repeated run is safe.
@@ -12,10 +13,12 @@ export function updateChannelSummary({ db, family }, message) {
   return db.runTransaction(async (tx) => {
     const channel = await family.get(channelPath, tx);
     if (!channel) return;
+    // Every member reads the preview, so it must not predate the history of the most recently added one.
+    const sharedHistoryStartAt = Math.max(0, ...Object.values(channel.historyStartAt ?? {}));
     // Read outside `tx`, because a lock on the messages would delay senders. A later write has its own trigger run.
     const [current, [latest]] = await Promise.all([
       family.get(getMessagePath(message)),
-      family.list(queryLatestMessage(channel.id)),
+      family.list(queryLatestMessage(channel.id, sharedHistoryStartAt)),
     ]);
     const isCounted = Boolean(current) && isCountedAsUnread(current);
     tx.update(family.ref(channelPath), {
@@ -41,8 +44,16 @@ export function copyReactionToMessage({ db, family }, messagePath, memberId) {
   });
 }
 
-/** Deletes the stored file and the reactions of a deleted message. */
-export async function deleteMessageDependents(ctx, messagePath) {
+// A client can put any id in `locationShareId`, so only the sender's own share is ended.
+async function endMessageShare(ctx, { locationShareId, senderId }) {
+  const share = await ctx.family.get(`locationShares/${locationShareId}`);
+  if (share?.sharerId === senderId) await endShare(ctx, locationShareId);
+}
+
+/** Ends the live location, and deletes the stored file and the reactions, of a deleted message. */
+export async function deleteMessageDependents(ctx, message) {
+  const messagePath = getMessagePath(message);
+  if (message.locationShareId) await endMessageShare(ctx, message);
   await removeMediaHeldBy(ctx, messagePath);
   await ctx.db.recursiveDelete(ctx.family.ref(messagePath).collection('reactions'));
 }

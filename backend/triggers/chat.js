@@ -1,7 +1,6 @@
 import { getMessagePath } from '@porchlight/core/chat';
-import { deleteAlertsBySource } from '../models/alerts.js';
 import { syncMemberChannels } from '../models/channelMembership.js';
-import { notifyOfMessage } from '../models/messageAlerts.js';
+import { notifyOfMessage, refreshMessageAlerts } from '../models/messageAlerts.js';
 import { copyReactionToMessage, deleteMessageDependents, updateChannelSummary } from '../models/messages.js';
 
 async function handleMemberWrite(ctx, { before, after, params }) {
@@ -12,15 +11,14 @@ async function handleMemberWrite(ctx, { before, after, params }) {
 // A reply stores only `replyToId`, so the preview and the alerts are the only copies of a message's text.
 async function handleMessageWrite(ctx, { before, after, params }) {
   const message = { ...(after ?? before), channelId: params.channelId };
-  const messagePath = getMessagePath(message);
   const isDeleted = !after || Boolean(after.deletedAt);
   const isUnchanged = before && after && before.text === after.text && before.deletedAt === after.deletedAt;
   if (isUnchanged) return;
 
   await updateChannelSummary(ctx, message);
-  if (before) await deleteAlertsBySource(ctx, messagePath);
+  if (before) await refreshMessageAlerts(ctx, message);
   else if (!message.event && !message.call) await notifyOfMessage(ctx, message);
-  if (isDeleted) await deleteMessageDependents(ctx, messagePath);
+  if (isDeleted) await deleteMessageDependents(ctx, message);
 }
 
 function handleReactionWrite(ctx, { params: { channelId, messageId, memberId } }) {

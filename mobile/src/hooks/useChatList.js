@@ -26,9 +26,10 @@ function useChannelsWithUnread() {
 
   return useMemo(() => {
     const readAtByChannel = new Map(readMarks.docs.map(({ channelId, readAt }) => [channelId, readAt]));
+    const ignoredSenderIds = [myId, ...blockedIds];
     const docs = feed.docs.map((channel) => {
-      const readAt = readAtByChannel.get(channel.id) ?? getHistoryStart(channel, myId);
-      const unreadCount = readMarks.status === 'loading' ? 0 : getUnreadCount(channel, readAt, [myId, ...blockedIds]);
+      const afterMs = readAtByChannel.get(channel.id) ?? getHistoryStart(channel, myId);
+      const unreadCount = readMarks.status === 'loading' ? 0 : getUnreadCount(channel, { afterMs, ignoredSenderIds });
       return { ...channel, unreadCount, isMuted: isChannelMuted(settings, channel.id, now) };
     });
     return { ...feed, docs };

@@ -13,7 +13,7 @@ import useLive from './useLive';
 import { usePrimedPictures } from './usePicture';
 import { useOnline } from './useSession';
 
-export const MESSAGE_PAGE_SIZE = 40;
+export const MESSAGE_PAGE_SIZE = 30;
 
 /** Returns the paged feed of a channel's messages, newest first. */
 export function useMessages(channel) {

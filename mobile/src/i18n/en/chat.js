@@ -69,6 +69,7 @@ export default {
   'chat.openMedia.image': 'Open photo, sent {{time}}',
   'chat.openMedia.video': 'Play video, sent {{time}}',
   'chat.mediaCaption': '{{name}} · {{time}}',
+  'chat.kilobytes': '{{size}} KB',
   'chat.openFile': 'Open {{name}}',
   'chat.playVoiceNote': 'Play voice note',
   'chat.pauseVoiceNote': 'Pause voice note',

@@ -41,16 +41,11 @@ export default function AttachmentSheet({ visible, channel, onPickMedia, onPickF
     },
   ];
 
-  function handleShareStarted(shareId) {
-    setIsLocationOpen(false);
-    return sendLocation.run(channel.id, shareId);
-  }
-
   return (
     <>
       <MenuSheet visible={visible} title={t('chat.attach')} actions={actions} onClose={onClose} />
       {isLocationOpen && (
-        <LiveLocationSheet channel={channel} onStarted={handleShareStarted} onClose={() => setIsLocationOpen(false)} />
+        <LiveLocationSheet channel={channel} onStarted={(shareId) => sendLocation.run(channel.id, shareId)} onClose={() => setIsLocationOpen(false)} />
       )}
     </>
   );

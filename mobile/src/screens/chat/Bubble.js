@@ -31,8 +31,8 @@ export default function Bubble({ message, isOwn, isRead }) {
     >
       {isOwn && <Gradient name="sent" style={StyleSheet.absoluteFill} />}
       {message.replyToId && <BubbleQuote key={message.id} messageId={message.replyToId} isOwn={isOwn} />}
-      {isVisual && <MediaTile message={message} onLongPress={handleLongPress} style={styles.media} />}
-      {kind === 'file' && <FileAttachment message={message} color={color} onLongPress={handleLongPress} />}
+      {isVisual && <MediaTile large message={message} onLongPress={handleLongPress} style={styles.media} />}
+      {kind === 'file' && <FileAttachment key={message.mediaId} message={message} color={color} onLongPress={handleLongPress} />}
       {kind === 'audio' && <VoiceNote message={message} isOwn={isOwn} />}
       {isVisual && !message.text ? (
         <MediaStatus {...status} />

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MESSAGE_TEXT_MAX } from '@porchlight/core/chat';
 import AttachProgress from '../../components/AttachProgress';
 import IconButton from '../../components/IconButton';
@@ -40,9 +40,7 @@ export default function Composer({ channel, ref }) {
         <Notice text={explain({ reason: 'tooLong', values: { limit: MESSAGE_TEXT_MAX } })} style={styles.notice} />
       )}
       {draft.replyToId && <ComposerQuote messageId={draft.replyToId} onCancel={() => change({ replyToId: null })} />}
-      <View style={styles.progress}>
-        <AttachProgress attach={attachMedia} />
-      </View>
+      <AttachProgress attach={attachMedia} style={styles.notice} />
       {draft.attachments.length > 0 && <AttachmentTray attachments={draft.attachments} onRemove={removeAttachment.run} />}
       {voiceNote.isRecording ? (
         <RecordingBar voiceNote={voiceNote} />
@@ -83,5 +81,4 @@ export default function Composer({ channel, ref }) {
 
 const styles = StyleSheet.create({
   notice: { marginHorizontal: 12, marginVertical: 6 },
-  progress: { paddingHorizontal: 12 },
 });

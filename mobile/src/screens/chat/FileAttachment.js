@@ -8,7 +8,10 @@ import Txt from '../../components/Txt';
 import useSaveMedia from '../../hooks/useSaveMedia';
 import { t } from '../../i18n';
 import { useColors } from '../../theme';
-import { formatBytes } from '../../utils/formatBytes';
+import { formatStorageSize } from '../../utils/format';
+
+const formatFileSize = (byteCount) =>
+  byteCount < 1e6 ? t('chat.kilobytes', { size: Math.ceil(byteCount / 1e3) }) : formatStorageSize(byteCount);
 
 /** Pressing it downloads the file and opens the share sheet, from which it can be opened or saved. */
 export default function FileAttachment({ message, color, onLongPress }) {
@@ -29,7 +32,7 @@ export default function FileAttachment({ message, color, onLongPress }) {
           {name}
         </Txt>
         <Txt size={12} color={color}>
-          {formatBytes(message.media.bytes)}
+          {formatFileSize(message.media.bytes)}
         </Txt>
       </Down>
       {save.busy ? (

@@ -112,7 +112,7 @@ export default function MessageList({ channel, ref }) {
         renderItem={renderRow}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onStartReached={feed.hasMore ? feed.loadMore : undefined}
-        onStartReachedThreshold={0.75}
+        onStartReachedThreshold={0.5}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         // react-native-web treats every scroll as a drag, including the one after sending.

@@ -10,7 +10,7 @@ import MessageStatus from './MessageStatus';
 import { useThreadActions } from './threadContext';
 
 /** A photo or a video poster that opens the viewer. */
-export function MediaTile({ message, onLongPress, style }) {
+export function MediaTile({ message, large, onLongPress, style }) {
   const styles = useStyles();
   const { openViewer } = useThreadActions();
   return (
@@ -20,7 +20,7 @@ export function MediaTile({ message, onLongPress, style }) {
       onLongPress={onLongPress}
       style={[styles.tile, style]}
     >
-      <MediaThumbnail holder={getMessagePath(message)} mediaId={message.mediaId} style={StyleSheet.absoluteFill} />
+      <MediaThumbnail holder={getMessagePath(message)} mediaId={message.mediaId} large={large} style={StyleSheet.absoluteFill} />
     </Tap>
   );
 }

@@ -125,7 +125,7 @@ const useStyles = themed((colors) => ({
   bubbleLine: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
   ownBubbleLine: { flexDirection: 'row-reverse' },
   optionsSlot: { width: TARGET, height: TARGET },
-  location: { width: 280, flexShrink: 1, gap: 2, marginVertical: 2 },
+  location: { width: 240, flexShrink: 1, gap: 2, marginVertical: 2 },
   reactions: { marginTop: -10, paddingHorizontal: 8, minHeight: 10 },
   progress: { marginVertical: 2 },
   refusal: { alignSelf: 'stretch', marginVertical: 4 },

@@ -2,13 +2,13 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { WAVEFORM_BAR_COUNT } from '@porchlight/core/chat';
+import { formatVideoDuration } from '@porchlight/core/video';
 import IconButton from '../../components/IconButton';
 import { Across } from '../../components/Layout';
 import Txt from '../../components/Txt';
 import Waveform from '../../components/Waveform';
 import { t } from '../../i18n';
 import { TARGET, themed } from '../../theme';
-import { formatDuration } from '../../utils/formatDuration';
 import { useVoicePlayback } from './VoicePlayback';
 
 const SILENT_LEVELS = Array(WAVEFORM_BAR_COUNT).fill(0);
@@ -26,7 +26,7 @@ export default function RecordingBar({ voiceNote }) {
       <Across grow style={styles.meter}>
         <View accessible role="img" aria-label={t('chat.recording')} style={styles.indicator} />
         <Txt weight="700" color="heading" role="timer" style={styles.time}>
-          {formatDuration(voiceNote.durationMs)}
+          {formatVideoDuration(voiceNote.durationMs)}
         </Txt>
         <Waveform levels={[...SILENT_LEVELS, ...voiceNote.levels].slice(-WAVEFORM_BAR_COUNT)} color="violet" />
       </Across>

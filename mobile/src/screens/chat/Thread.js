@@ -62,6 +62,7 @@ function Conversation({ channel }) {
     }),
     [],
   );
+  useMarkAlertsRead(getChannelLink(channel.id));
 
   return (
     <ThreadChannelContext value={channel}>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { formatVideoDuration } from '@porchlight/core/video';
 import { decodeWaveform } from '@porchlight/core/waveform';
 import IconButton from '../../components/IconButton';
 import { Across } from '../../components/Layout';
@@ -6,7 +7,6 @@ import Tap from '../../components/Tap';
 import Txt from '../../components/Txt';
 import Waveform from '../../components/Waveform';
 import { t } from '../../i18n';
-import { formatDuration } from '../../utils/formatDuration';
 import { getBubbleTextColor } from './formatting';
 import { useVoicePlayback } from './VoicePlayback';
 
@@ -18,7 +18,7 @@ export default function VoiceNote({ message, isOwn }) {
   const isPlaying = isCurrent && playback.isPlaying;
   const time = (
     <Txt size={12} weight="600" color={color} style={styles.time}>
-      {formatDuration(isCurrent ? playback.positionMs : durationMs)}
+      {formatVideoDuration(isCurrent ? playback.positionMs : durationMs)}
     </Txt>
   );
 
