@@ -40,7 +40,12 @@ export function buildThreadRows(messages, { firstUnreadId = null, hasEarlier = f
     if (continuesSequence && canJoinGrid(previous) && canJoinGrid(message)) {
       rows.at(-1).messages.push(message);
     } else {
-      rows.push({ type: 'messages', key: message.id, messages: [message], startsSequence: !continuesSequence });
+      rows.push({
+        type: 'messages',
+        key: message.id,
+        messages: [message],
+        startsSequence: !continuesSequence,
+      });
     }
   }
   return rows;

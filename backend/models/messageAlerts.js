@@ -84,5 +84,6 @@ export async function notifyOfMessage(ctx, message) {
 
   // The trigger of a concurrent edit or deletion may have run before these alerts were stored.
   const current = await ctx.family.get(sourcePath);
-  if (!current || current.deletedAt || current.text !== content.message.text) await refreshMessageAlerts(ctx, message);
+  if (!current || current.deletedAt || current.text !== content.message.text)
+    await refreshMessageAlerts(ctx, message);
 }

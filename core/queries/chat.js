@@ -17,7 +17,10 @@ export const queryMessagesByChannel = (channelId, historyStartAt = 0) => ({
   orderBy: [['sentAt', 'desc']],
 });
 
-export const queryLatestMessage = (channelId, historyStartAt) => ({ ...queryMessagesByChannel(channelId, historyStartAt), limit: 1 });
+export const queryLatestMessage = (channelId, historyStartAt) => ({
+  ...queryMessagesByChannel(channelId, historyStartAt),
+  limit: 1,
+});
 
 export const queryMessageById = (channelId, messageId) => ({
   doc: `channels/${channelId}/messages/${messageId}`,

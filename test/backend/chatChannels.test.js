@@ -1,7 +1,13 @@
 import { deepEqual, equal, partialDeepStrictEqual } from 'node:assert/strict';
 import { test } from 'node:test';
 import { hasHouseholdMessages, writeServerMessage } from '../../backend/models/channels.js';
-import { createGroupChat, listMessages, openDirectChat, sendMessageAs, syncChannels } from '../support/chat.js';
+import {
+  createGroupChat,
+  listMessages,
+  openDirectChat,
+  sendMessageAs,
+  syncChannels,
+} from '../support/chat.js';
 import { makeFamily, refused, serverContext, waitUntil } from '../support/world.js';
 
 const { ann, ben, cat, dan, eve, family } = await makeFamily({
@@ -26,23 +32,29 @@ test('two members who start a direct chat at once get the same channel', async (
 });
 
 test('a direct chat with oneself is refused', () => refused(openDirectChat(ann, ann), 'chatNeedsMembers'));
-test('a direct chat with a non-member is refused', () => refused(openDirectChat(ann, { uid: 'stranger' }), 'chatMemberGone'));
+test('a direct chat with a non-member is refused', () =>
+  refused(openDirectChat(ann, { uid: 'stranger' }), 'chatMemberGone'));
 test('a blocked member cannot open the direct chat', () => refused(openDirectChat(cat, dan), 'chatBlocked'));
-test('a blocked member cannot reach the blocker through a new group', () => refused(createGroupChat(cat, [dan]), 'chatBlocked'));
+test('a blocked member cannot reach the blocker through a new group', () =>
+  refused(createGroupChat(cat, [dan]), 'chatBlocked'));
 test('a group needs another member', () => refused(createGroupChat(ann, [ann]), 'chatNeedsMembers'));
 
 test('an admin cannot add themselves to a group', () =>
   refused(ann.act('channel.addMembers', { channelId: groupId, memberIds: [ann.uid] }), 'chatNotMember'));
 
 test('a housemate cannot add an outsider to the household chat', () =>
-  refused(ben.act('channel.addMembers', { channelId: 'household-south', memberIds: [ann.uid] }), 'chatNotEditable'));
+  refused(
+    ben.act('channel.addMembers', { channelId: 'household-south', memberIds: [ann.uid] }),
+    'chatNotEditable',
+  ));
 
 test('nobody can be added to a direct chat', async () => {
   const channelId = await openDirectChat(ben, cat);
   await refused(ben.act('channel.addMembers', { channelId, memberIds: [ann.uid] }), 'chatNotEditable');
 });
 
-test('the family chat cannot be left', () => refused(ben.act('channel.leave', { channelId: 'family' }), 'chatNotEditable'));
+test('the family chat cannot be left', () =>
+  refused(ben.act('channel.leave', { channelId: 'family' }), 'chatNotEditable'));
 
 test('only the owner removes a member', () =>
   refused(cat.act('channel.removeMember', { channelId: groupId, memberId: ben.uid }), 'chatOwnerOnly'));
@@ -50,7 +62,10 @@ test('only the owner removes a member', () =>
 test('a rename is recorded in the thread', async () => {
   await cat.act('channel.rename', { channelId: groupId, name: ' Book  club ' });
   const messages = await listMessages(family, groupId);
-  partialDeepStrictEqual(messages.at(-1), { senderId: cat.uid, event: { type: 'renamed', name: 'Book club' } });
+  partialDeepStrictEqual(messages.at(-1), {
+    senderId: cat.uid,
+    event: { type: 'renamed', name: 'Book club' },
+  });
 });
 
 test('the history of an added member starts with the message that announces them', async () => {

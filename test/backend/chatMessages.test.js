@@ -12,9 +12,12 @@ const messageTrigger = triggers.find(({ document }) => document.endsWith('{messa
 const FILE = { type: 'file', name: 'recipe.txt', content: Buffer.from('Flour and water') };
 
 const getPreview = async (channelId) => (await family.get(`channels/${channelId}`)).lastMessage;
-const deleteMessage = ({ path }) => family.ref(path).update({ text: '', mediaId: null, media: null, deletedAt: new Date() });
+const deleteMessage = ({ path }) =>
+  family.ref(path).update({ text: '', mediaId: null, media: null, deletedAt: new Date() });
 const muteChannel = (person, channelId, mutedUntil) =>
-  family.ref(`members/${person.uid}/settings/chat`).set({ mutedUntil: { [channelId]: mutedUntil } }, { merge: true });
+  family
+    .ref(`members/${person.uid}/settings/chat`)
+    .set({ mutedUntil: { [channelId]: mutedUntil } }, { merge: true });
 
 async function findAlert(person, channelId) {
   const alerts = await listAlerts(person, 'chat');
@@ -22,7 +25,10 @@ async function findAlert(person, channelId) {
 }
 
 async function countUnread(person, channelId) {
-  const [member, channels] = await Promise.all([family.get(`members/${person.uid}`), listActiveChannels(ctx, 0)]);
+  const [member, channels] = await Promise.all([
+    family.get(`members/${person.uid}`),
+    listActiveChannels(ctx, 0),
+  ]);
   const counts = await listUnreadCounts(ctx, member, channels, { sinceMs: 0, untilMs: Infinity });
   return counts.find((entry) => entry.channelId === channelId)?.count ?? 0;
 }
@@ -34,7 +40,11 @@ async function getFileUrl(person, { path, mediaId }) {
 
 /** Runs the creation trigger in this process, in addition to the emulator's run. */
 function runCreationTrigger({ channelId, snapshot }) {
-  return messageTrigger.run(ctx, { before: null, after: snapshot, params: { channelId, messageId: snapshot.id } });
+  return messageTrigger.run(ctx, {
+    before: null,
+    after: snapshot,
+    params: { channelId, messageId: snapshot.id },
+  });
 }
 
 /** Sends a message from Ben to a group with Cat, which is new unless `channelId` is given. */
@@ -58,7 +68,8 @@ describe('a message whose trigger runs twice', () => {
   test('becomes the preview', async () => {
     partialDeepStrictEqual(await getPreview(message.channelId), { kind: 'file', text: 'Dinner at six' });
   });
-  test('alerts the recipient once', async () => equal((await findAlert(cat, message.channelId)).unreadCount, 1));
+  test('alerts the recipient once', async () =>
+    equal((await findAlert(cat, message.channelId)).unreadCount, 1));
   test('does not alert the sender', async () => equal(await findAlert(ben, message.channelId), undefined));
   test('does not alert an admin outside the chat', async () => deepEqual(await listAlerts(ann, 'chat'), []));
   test('is not unread for the sender', async () => equal(await countUnread(ben, message.channelId), 0));
@@ -71,7 +82,8 @@ describe('a message whose trigger runs twice', () => {
     const response = await fetch(await getFileUrl(cat, message));
     equal(await response.text(), 'Flour and water');
   });
-  test('has no file URL for an admin outside the chat', async () => equal(await getFileUrl(ann, message), null));
+  test('has no file URL for an admin outside the chat', async () =>
+    equal(await getFileUrl(ann, message), null));
 });
 
 describe('an edited message', () => {
@@ -100,11 +112,14 @@ describe('a deleted message', () => {
   });
 
   test('leaves no text in the preview', () =>
-    waitUntil(async () => partialDeepStrictEqual(await getPreview(message.channelId), { kind: 'deleted', text: '' })));
+    waitUntil(async () =>
+      partialDeepStrictEqual(await getPreview(message.channelId), { kind: 'deleted', text: '' }),
+    ));
   test('leaves no alert', () => waitForAlertBody(message, undefined));
   test('is not unread', () => waitUntil(async () => equal(await countUnread(cat, message.channelId), 0)));
   test('loses its file', () => waitUntil(async () => equal((await fetch(fileUrl)).status, 404)));
-  test('loses its reactions', () => waitUntil(async () => deepEqual((await family.get(message.path)).reactions, {})));
+  test('loses its reactions', () =>
+    waitUntil(async () => deepEqual((await family.get(message.path)).reactions, {})));
   test('is not restored to the preview by a late creation trigger', async () => {
     await runCreationTrigger(message);
     equal((await getPreview(message.channelId)).text, '');

@@ -1,7 +1,12 @@
 import { deepEqual, equal, ok } from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { WAVEFORM_BAR_COUNT, buildMessagePreview, getDirectChannelId, isChannelMember } from '@porchlight/core/chat';
+import {
+  WAVEFORM_BAR_COUNT,
+  buildMessagePreview,
+  getDirectChannelId,
+  isChannelMember,
+} from '@porchlight/core/chat';
 import { buildThreadRows } from '@porchlight/core/threadRows';
 import { DAY, MINUTE } from '@porchlight/core/time';
 import { UNREAD_COUNT_MAX, getUnreadCount, updateRecentSentTimes } from '@porchlight/core/unread';
@@ -13,7 +18,8 @@ const MIDNIGHT = new Date(2026, 2, 11).getTime();
 const buildText = (id, fields) => ({ id, senderId: 'ann', text: 'Hi', sentAt: MIDNIGHT, ...fields });
 const buildPhoto = (id, fields) => buildText(id, { text: '', mediaId: `${id}.image`, ...fields });
 const describeRows = (rows) => rows.map((row) => row.messages?.map(({ id }) => id).join('+') ?? row.type);
-const recordMessages = (messages) => messages.reduce((times, message) => updateRecentSentTimes(times, message, true), {});
+const recordMessages = (messages) =>
+  messages.reduce((times, message) => updateRecentSentTimes(times, message, true), {});
 
 const messagesArbitrary = fc
   .uniqueArray(
@@ -70,7 +76,10 @@ test('a message that is no longer counted leaves the recent sent times', () => {
 test('thread rows hold every message once, in order', () => {
   holds(
     fc.property(messagesArbitrary, (messages) => {
-      deepEqual(buildThreadRows(messages).flatMap((row) => row.messages ?? []), messages);
+      deepEqual(
+        buildThreadRows(messages).flatMap((row) => row.messages ?? []),
+        messages,
+      );
     }),
   );
 });
@@ -82,7 +91,12 @@ test('thread row keys are unique when a wrong device clock repeats a day', () =>
 
 test('consecutive photos form one grid for each day', () => {
   const sentAt = MIDNIGHT - MINUTE;
-  const messages = [buildPhoto('a', { sentAt }), buildPhoto('b', { sentAt }), buildPhoto('c'), buildPhoto('d')];
+  const messages = [
+    buildPhoto('a', { sentAt }),
+    buildPhoto('b', { sentAt }),
+    buildPhoto('c'),
+    buildPhoto('d'),
+  ];
   deepEqual(describeRows(buildThreadRows(messages)), ['day', 'a+b', 'day', 'c+d']);
 });
 
@@ -107,10 +121,13 @@ test('the oldest loaded day has no separator while earlier pages exist', () => {
 
 test('any microphone readings encode to WAVEFORM_BAR_COUNT digits', () => {
   holds(
-    fc.property(fc.array(fc.option(fc.integer({ min: -160, max: 10 })), { maxLength: 500, size: 'max' }), (readings) => {
-      const waveform = encodeWaveform(readings.map(convertDecibelsToLevel));
-      ok(new RegExp(`^\\d{${WAVEFORM_BAR_COUNT}}$`).test(waveform));
-    }),
+    fc.property(
+      fc.array(fc.option(fc.integer({ min: -160, max: 10 })), { maxLength: 500, size: 'max' }),
+      (readings) => {
+        const waveform = encodeWaveform(readings.map(convertDecibelsToLevel));
+        ok(new RegExp(`^\\d{${WAVEFORM_BAR_COUNT}}$`).test(waveform));
+      },
+    ),
   );
 });
 

@@ -10,9 +10,24 @@ import {
   sendText,
   syncChannels,
 } from './support/chat.js';
-import { button, expect, field, inspect, makeFamily, pickFiles, scene, shown, tab, test } from './support/journey.js';
+import {
+  button,
+  expect,
+  field,
+  inspect,
+  makeFamily,
+  pickFiles,
+  scene,
+  shown,
+  tab,
+  test,
+} from './support/journey.js';
 
-const buildPhoto = async (name) => ({ name: `${name}.jpg`, mimeType: 'image/jpeg', buffer: await scene(name) });
+const buildPhoto = async (name) => ({
+  name: `${name}.jpg`,
+  mimeType: 'image/jpeg',
+  buffer: await scene(name),
+});
 
 async function attachFiles(page, action, files) {
   await button(page, 'Attach').click();
@@ -56,7 +71,9 @@ test('two relatives hold a conversation @chat', async ({ device }) => {
   });
 
   await test.step('a long press offers reactions', async () => {
-    await getMessageRow(benPage, 'Lunch').getByTestId('message-text').hover({ position: { x: 5, y: 5 } });
+    await getMessageRow(benPage, 'Lunch')
+      .getByTestId('message-text')
+      .hover({ position: { x: 5, y: 5 } });
     await benPage.mouse.down();
     await benPage.getByRole('dialog').waitFor();
     await benPage.mouse.up();
@@ -173,9 +190,14 @@ test('photos, files and voice notes arrive @chat', async ({ device }, testInfo) 
   await test.step('photos are grouped', async () => {
     await button(annPage, 'Attach').click();
     await inspect(annPage, 'chat-attach');
-    await pickFiles(button(annPage, 'Photos and videos'), await Promise.all(['lake', 'beach'].map(buildPhoto)));
+    await pickFiles(
+      button(annPage, 'Photos and videos'),
+      await Promise.all(['lake', 'beach'].map(buildPhoto)),
+    );
     await expect(button(annPage, 'Remove beach.jpg')).toBeVisible();
-    await attachFiles(annPage, 'File', [{ name: 'récipe.txt', mimeType: 'text/plain', buffer: Buffer.from('Flour') }]);
+    await attachFiles(annPage, 'File', [
+      { name: 'récipe.txt', mimeType: 'text/plain', buffer: Buffer.from('Flour') },
+    ]);
     await expect(button(annPage, 'Remove récipe.txt')).toBeVisible();
     await inspect(annPage, 'chat-draft');
     await sendText(annPage, 'From the weekend');
@@ -183,7 +205,10 @@ test('photos, files and voice notes arrive @chat', async ({ device }, testInfo) 
   });
 
   await test.step('a file downloads under its name', async () => {
-    const [download] = await Promise.all([benPage.waitForEvent('download'), button(benPage, 'Open récipe.txt').click()]);
+    const [download] = await Promise.all([
+      benPage.waitForEvent('download'),
+      button(benPage, 'Open récipe.txt').click(),
+    ]);
     expect(download.suggestedFilename()).toBe('récipe.txt');
     expect(await readFile(await download.path(), 'utf8')).toBe('Flour');
   });

@@ -9,7 +9,16 @@ import {
   sendMessageAs,
   sendText,
 } from './support/chat.js';
-import { button, expect, inspect, makeFamily, readyForOffline, scene, shown, test } from './support/journey.js';
+import {
+  button,
+  expect,
+  inspect,
+  makeFamily,
+  readyForOffline,
+  scene,
+  shown,
+  test,
+} from './support/journey.js';
 
 async function createDirectChat() {
   const { ann, ben, family } = await makeFamily({ Ann: null, Ben: null });
@@ -77,7 +86,9 @@ test('a refused message shows the reason and can be sent again @chat', async ({ 
   const page = await device(ann);
   await openThread(page, 'Ben');
   await sendText(page, 'Are you there?');
-  await expect(getMessageRow(page, 'Are you there?')).toContainText('Not sent. You can no longer write in this chat.');
+  await expect(getMessageRow(page, 'Are you there?')).toContainText(
+    'Not sent. You can no longer write in this chat.',
+  );
   await inspect(page, 'chat-refused');
 
   await block.delete();

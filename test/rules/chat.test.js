@@ -31,12 +31,19 @@ const BLOCK = { 'members/member/blocks/owner': { blockedId: 'owner' } };
 const [group, direct, blockedDirect, household, lateJoin, withheld] = await Promise.all([
   createFixture(
     {},
-    { ...BLOCK, [DELETED_MESSAGE_PATH]: buildMessage(TOMBSTONE), [CALL_MESSAGE_PATH]: buildMessage({ call: {} }) },
+    {
+      ...BLOCK,
+      [DELETED_MESSAGE_PATH]: buildMessage(TOMBSTONE),
+      [CALL_MESSAGE_PATH]: buildMessage({ call: {} }),
+    },
   ),
   createFixture(DIRECT),
   createFixture(DIRECT, BLOCK),
   createFixture({ householdId: 'home' }),
-  createFixture({ historyStartAt: { member: timeAt(2000) } }, { [MESSAGE_PATH]: buildMessage({ sentAt: timeAt(1999) }) }),
+  createFixture(
+    { historyStartAt: { member: timeAt(2000) } },
+    { [MESSAGE_PATH]: buildMessage({ sentAt: timeAt(1999) }) },
+  ),
   createFixture(),
 ]);
 await withheld.withhold('owner', 'chat');
@@ -45,7 +52,10 @@ const owner = group.as('owner');
 const VALID_MESSAGES = {
   'the longest text': { text: 'é'.repeat(MESSAGE_TEXT_MAX) },
   'a file and no text': FILE_FIELDS,
-  'a voice note': { mediaId: 'owner_1.audio', media: { bytes: 1, durationMs: 900, waveform: '5'.repeat(WAVEFORM_BAR_COUNT) } },
+  'a voice note': {
+    mediaId: 'owner_1.audio',
+    media: { bytes: 1, durationMs: 900, waveform: '5'.repeat(WAVEFORM_BAR_COUNT) },
+  },
   'a live location and no text': { text: '', locationShareId: 'owner_share' },
   'a reply target': { replyToId: 'member_1' },
 };
@@ -74,7 +84,8 @@ const INVALID_MESSAGES = {
   'a path as its location share': { locationShareId: 'a/b' },
 };
 for (const [description, fields] of Object.entries(INVALID_MESSAGES)) {
-  test(`a message with ${description} is denied`, () => denied(owner.set(NEW_MESSAGE_PATH, buildMessage(fields))));
+  test(`a message with ${description} is denied`, () =>
+    denied(owner.set(NEW_MESSAGE_PATH, buildMessage(fields))));
 }
 
 test('a message id must start with the sender’s uid', () =>
@@ -97,11 +108,16 @@ for (const [description, fields] of Object.entries(INVALID_UPDATES)) {
 test('a deleted message cannot be edited', () => denied(owner.update(DELETED_MESSAGE_PATH, EDIT)));
 test('a server message cannot be edited by its sender', () => denied(owner.update(CALL_MESSAGE_PATH, EDIT)));
 
-test('a deleted message takes no reaction', () => denied(owner.set(`${DELETED_MESSAGE_PATH}/reactions/owner`, REACTION)));
-test('a missing message takes no reaction', () => denied(owner.set(`${NEW_MESSAGE_PATH}/reactions/owner`, REACTION)));
-test('a reaction cannot use another member’s path', () => denied(owner.set(`${MESSAGE_PATH}/reactions/member`, REACTION)));
-test('a reaction cannot name another member', () => denied(owner.set(REACTION_PATH, { ...REACTION, memberId: 'member' })));
-test('a reaction must be a listed emoji', () => denied(owner.set(REACTION_PATH, { ...REACTION, emoji: '🦄' })));
+test('a deleted message takes no reaction', () =>
+  denied(owner.set(`${DELETED_MESSAGE_PATH}/reactions/owner`, REACTION)));
+test('a missing message takes no reaction', () =>
+  denied(owner.set(`${NEW_MESSAGE_PATH}/reactions/owner`, REACTION)));
+test('a reaction cannot use another member’s path', () =>
+  denied(owner.set(`${MESSAGE_PATH}/reactions/member`, REACTION)));
+test('a reaction cannot name another member', () =>
+  denied(owner.set(REACTION_PATH, { ...REACTION, memberId: 'member' })));
+test('a reaction must be a listed emoji', () =>
+  denied(owner.set(REACTION_PATH, { ...REACTION, emoji: '🦄' })));
 test('a reaction has no other fields', () => denied(owner.set(REACTION_PATH, { ...REACTION, note: 'x' })));
 test('an admin outside the channel cannot react', () =>
   denied(group.as('admin').set(`${MESSAGE_PATH}/reactions/admin`, { ...REACTION, memberId: 'admin' })));
@@ -114,33 +130,46 @@ test('a member removed from the family cannot delete their message', async () =>
 });
 
 test('a read mark cannot use another member’s id', () => denied(owner.set('readMarks/member_c', READ_MARK)));
-test('a read mark cannot name another member', () => denied(owner.set(READ_MARK_PATH, { ...READ_MARK, memberId: 'member' })));
-test('a read mark holds a timestamp', () => denied(owner.set(READ_MARK_PATH, { ...READ_MARK, readAt: 'now' })));
+test('a read mark cannot name another member', () =>
+  denied(owner.set(READ_MARK_PATH, { ...READ_MARK, memberId: 'member' })));
+test('a read mark holds a timestamp', () =>
+  denied(owner.set(READ_MARK_PATH, { ...READ_MARK, readAt: 'now' })));
 test('a read mark has no other fields', () => denied(owner.set(READ_MARK_PATH, { ...READ_MARK, note: 'x' })));
 test('an admin outside the channel cannot leave a read mark', () =>
   denied(group.as('admin').set('readMarks/admin_c', { ...READ_MARK, memberId: 'admin' })));
 
 test('mute settings hold a map', () => denied(owner.set(SETTINGS_PATH, { mutedUntil: 1 })));
-test('mute settings have no other fields', () => denied(owner.set(SETTINGS_PATH, { mutedUntil: {}, note: 'x' })));
+test('mute settings have no other fields', () =>
+  denied(owner.set(SETTINGS_PATH, { mutedUntil: {}, note: 'x' })));
 
-test('a direct chat without a block accepts messages', () => allowed(direct.as('owner').set(NEW_MESSAGE_PATH, buildMessage())));
-test('a blocked member cannot send in the direct chat', () => denied(blockedDirect.as('owner').set(NEW_MESSAGE_PATH, buildMessage())));
-test('a blocked member cannot edit in the direct chat', () => denied(blockedDirect.as('owner').update(MESSAGE_PATH, EDIT)));
-test('a blocked member cannot react in the direct chat', () => denied(blockedDirect.as('owner').set(REACTION_PATH, REACTION)));
+test('a direct chat without a block accepts messages', () =>
+  allowed(direct.as('owner').set(NEW_MESSAGE_PATH, buildMessage())));
+test('a blocked member cannot send in the direct chat', () =>
+  denied(blockedDirect.as('owner').set(NEW_MESSAGE_PATH, buildMessage())));
+test('a blocked member cannot edit in the direct chat', () =>
+  denied(blockedDirect.as('owner').update(MESSAGE_PATH, EDIT)));
+test('a blocked member cannot react in the direct chat', () =>
+  denied(blockedDirect.as('owner').set(REACTION_PATH, REACTION)));
 test('the blocking member cannot send in the direct chat', () =>
-  denied(blockedDirect.as('member').set(`${CHANNEL_PATH}/messages/member_1`, buildMessage({ senderId: 'member' }))));
+  denied(
+    blockedDirect.as('member').set(`${CHANNEL_PATH}/messages/member_1`, buildMessage({ senderId: 'member' })),
+  ));
 
-test('a housemate reads the household chat', () => allowed(household.as('owner').list(queryMessagesByChannel('c'))));
+test('a housemate reads the household chat', () =>
+  allowed(household.as('owner').list(queryMessagesByChannel('c'))));
 test('a member who moved out cannot read the household chat that still lists them', () =>
   denied(household.as('member').list(queryMessagesByChannel('c'))));
 
 test('an added member lists messages from their history start', () =>
   allowed(lateJoin.as('member').list(queryMessagesByChannel('c', 2000))));
-test('an added member cannot list earlier messages', () => denied(lateJoin.as('member').list(queryMessagesByChannel('c', 1999))));
+test('an added member cannot list earlier messages', () =>
+  denied(lateJoin.as('member').list(queryMessagesByChannel('c', 1999))));
 test('an added member cannot get an earlier message', () => denied(lateJoin.as('member').get(MESSAGE_PATH)));
 
-test('sending needs the chat permission', () => denied(withheld.as('owner').set(NEW_MESSAGE_PATH, buildMessage())));
+test('sending needs the chat permission', () =>
+  denied(withheld.as('owner').set(NEW_MESSAGE_PATH, buildMessage())));
 test('editing needs the chat permission', () => denied(withheld.as('owner').update(MESSAGE_PATH, EDIT)));
 test('reacting needs the chat permission', () => denied(withheld.as('owner').set(REACTION_PATH, REACTION)));
 test('reading does not need the chat permission', () => allowed(withheld.as('owner').get(MESSAGE_PATH)));
-test('deleting does not need the chat permission', () => allowed(withheld.as('owner').update(MESSAGE_PATH, TOMBSTONE)));
+test('deleting does not need the chat permission', () =>
+  allowed(withheld.as('owner').update(MESSAGE_PATH, TOMBSTONE)));

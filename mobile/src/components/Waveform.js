@@ -24,7 +24,13 @@ export default function Waveform({ levels, color, progress = 1 }) {
 }
 
 const styles = StyleSheet.create({
-  waveform: { flex: 1, height: HEIGHT, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  waveform: {
+    flex: 1,
+    height: HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   bar: { width: '1.8%', maxWidth: 4, borderRadius: 2 },
   dimmed: { opacity: 0.45 },
 });

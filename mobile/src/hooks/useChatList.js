@@ -29,7 +29,8 @@ function useChannelsWithUnread() {
     const ignoredSenderIds = [myId, ...blockedIds];
     const docs = feed.docs.map((channel) => {
       const afterMs = readAtByChannel.get(channel.id) ?? getHistoryStart(channel, myId);
-      const unreadCount = readMarks.status === 'loading' ? 0 : getUnreadCount(channel, { afterMs, ignoredSenderIds });
+      const unreadCount =
+        readMarks.status === 'loading' ? 0 : getUnreadCount(channel, { afterMs, ignoredSenderIds });
       return { ...channel, unreadCount, isMuted: isChannelMuted(settings, channel.id, now) };
     });
     return { ...feed, docs };
@@ -44,7 +45,9 @@ export function useUnreadMessageCount() {
 
 /** Returns the preview of the newest message that is still in the outbox, or else the channel's `lastMessage`. */
 function getLatestPreview(channel, outboxEntries) {
-  const entry = outboxEntries.findLast(({ lane, writes }) => lane === getChannelLane(channel.id) && writes[0].set);
+  const entry = outboxEntries.findLast(
+    ({ lane, writes }) => lane === getChannelLane(channel.id) && writes[0].set,
+  );
   if (!entry) return channel.lastMessage ?? null;
   const preview = buildMessagePreview({ ...entry.writes[0].set, id: entry.id, sentAt: entry.order });
   return { ...preview, deliveryState: entry.refusal ? 'refused' : 'sending' };

@@ -19,7 +19,8 @@ export default function useMessageDraft(channelId) {
   const { draft, change } = useDraft(`chat ${channelId}`, EMPTY_DRAFT);
   const remainingCount = MESSAGE_ATTACHMENTS_MAX - draft.attachments.length;
 
-  const addAttachment = (attachment) => change(({ attachments }) => ({ attachments: [...attachments, attachment] }));
+  const addAttachment = (attachment) =>
+    change(({ attachments }) => ({ attachments: [...attachments, attachment] }));
 
   const attachMedia = useAttach(addAttachment, {
     room: remainingCount,
@@ -36,7 +37,9 @@ export default function useMessageDraft(channelId) {
   });
 
   const removeAttachment = useTask(async (attachment) => {
-    await change(({ attachments }) => ({ attachments: attachments.filter(({ id }) => id !== attachment.id) }));
+    await change(({ attachments }) => ({
+      attachments: attachments.filter(({ id }) => id !== attachment.id),
+    }));
     await dropAttachment(attachment);
   });
 

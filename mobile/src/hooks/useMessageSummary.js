@@ -18,7 +18,9 @@ export default function useMessageSummary(preview) {
 
   const { kind, text, senderId, event, call } = preview;
   if (event) {
-    const names = event.memberIds?.map((id) => (id === myId ? t('audience.you') : getSenderName(id))).join(', ');
+    const names = event.memberIds
+      ?.map((id) => (id === myId ? t('audience.you') : getSenderName(id)))
+      .join(', ');
     return t(`chat.event.${event.type}`, { actor: getSenderName(senderId), name: event.name, names });
   }
   if (call) return t(`chat.call.${call.kind}`, { context: senderId === myId ? undefined : call.outcome });

@@ -2,7 +2,11 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { getHistoryStart, getMessagePath } from '@porchlight/core/chat';
 import { thumbOf } from '@porchlight/core/media';
-import { queryMessageById, queryMessagesByChannel, queryReadMarksByChannel } from '@porchlight/core/queries/chat';
+import {
+  queryMessageById,
+  queryMessagesByChannel,
+  queryReadMarksByChannel,
+} from '@porchlight/core/queries/chat';
 import { buildThreadRows, isVisualMessage } from '@porchlight/core/threadRows';
 import { markChannelRead } from '../store/channels';
 import { showError } from '../store/slices/toasts';

@@ -28,7 +28,9 @@ export default function useVoiceNoteDraft({ onSend, onInterrupt }) {
   const start = useTask(recorder.start);
   const discard = useTask(recorder.cancel);
   const send = useTask(async () => onSend(await finishRecording()));
-  const interrupt = useTask(async () => onInterrupt(await finishRecording()), { done: t('chat.recordingKept') });
+  const interrupt = useTask(async () => onInterrupt(await finishRecording()), {
+    done: t('chat.recordingKept'),
+  });
 
   const shouldInterrupt = isRecording && (!isScreenVisible || durationMs >= VOICE_NOTE_MAX_MS);
   const handleInterrupt = useEffectEvent(() => interrupt.run());

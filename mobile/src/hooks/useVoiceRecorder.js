@@ -1,4 +1,9 @@
-import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import {
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+} from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Refusal, refuseUnless } from '@porchlight/core/refusal';
 import { convertDecibelsToLevel } from '@porchlight/core/waveform';

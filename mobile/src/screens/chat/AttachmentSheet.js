@@ -45,7 +45,11 @@ export default function AttachmentSheet({ visible, channel, onPickMedia, onPickF
     <>
       <MenuSheet visible={visible} title={t('chat.attach')} actions={actions} onClose={onClose} />
       {isLocationOpen && (
-        <LiveLocationSheet channel={channel} onStarted={(shareId) => sendLocation.run(channel.id, shareId)} onClose={() => setIsLocationOpen(false)} />
+        <LiveLocationSheet
+          channel={channel}
+          onStarted={(shareId) => sendLocation.run(channel.id, shareId)}
+          onClose={() => setIsLocationOpen(false)}
+        />
       )}
     </>
   );

@@ -32,14 +32,22 @@ export default function Bubble({ message, isOwn, isRead }) {
       {isOwn && <Gradient name="sent" style={StyleSheet.absoluteFill} />}
       {message.replyToId && <BubbleQuote key={message.id} messageId={message.replyToId} isOwn={isOwn} />}
       {isVisual && <MediaTile large message={message} onLongPress={handleLongPress} style={styles.media} />}
-      {kind === 'file' && <FileAttachment key={message.mediaId} message={message} color={color} onLongPress={handleLongPress} />}
+      {kind === 'file' && (
+        <FileAttachment key={message.mediaId} message={message} color={color} onLongPress={handleLongPress} />
+      )}
       {kind === 'audio' && <VoiceNote message={message} isOwn={isOwn} />}
       {isVisual && !message.text ? (
         <MediaStatus {...status} />
       ) : (
         <View style={[styles.body, !message.text && styles.statusOnly]}>
           {Boolean(message.text) && (
-            <LinkedText testID="message-text" text={message.text} size={15} color={color} style={styles.text} />
+            <LinkedText
+              testID="message-text"
+              text={message.text}
+              size={15}
+              color={color}
+              style={styles.text}
+            />
           )}
           <MessageStatus {...status} color={color} style={!isOwn && styles.receivedStatus} />
         </View>
@@ -49,9 +57,21 @@ export default function Bubble({ message, isOwn, isRead }) {
 }
 
 const useStyles = themed((colors) => ({
-  bubble: { flexShrink: 1, maxWidth: 340, marginVertical: 2, borderRadius: 22, overflow: 'hidden', cursor: 'auto' },
+  bubble: {
+    flexShrink: 1,
+    maxWidth: 340,
+    marginVertical: 2,
+    borderRadius: 22,
+    overflow: 'hidden',
+    cursor: 'auto',
+  },
   sent: { borderBottomRightRadius: 6, backgroundColor: gradients.sent[0] },
-  received: { borderBottomLeftRadius: 6, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.received },
+  received: {
+    borderBottomLeftRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.received,
+  },
   withAttachment: { width: 260 },
   media: { width: '100%', aspectRatio: 4 / 5 },
   body: {

@@ -12,7 +12,8 @@ function getGroupAppearance(channel) {
 
 export default function ChannelAvatar({ channel, size }) {
   const myId = useMe().id;
-  if (channel.type === 'direct') return <MemberAvatar memberId={getOtherMemberId(channel, myId)} size={size} />;
+  if (channel.type === 'direct')
+    return <MemberAvatar memberId={getOtherMemberId(channel, myId)} size={size} />;
   const { gradient, icon } = getGroupAppearance(channel);
   return (
     <Gradient name={gradient} style={[styles.tile, { width: size, height: size, borderRadius: size * 0.32 }]}>

@@ -37,7 +37,12 @@ export default function ChannelMembers({ channel }) {
 
   const actions = [
     { icon: 'person', title: t('chat.viewProfile'), onPress: () => openProfile(selected) },
-    { icon: 'person-remove', danger: true, title: t('chat.removeMember'), onPress: () => setOpenSheet('remove') },
+    {
+      icon: 'person-remove',
+      danger: true,
+      title: t('chat.removeMember'),
+      onPress: () => setOpenSheet('remove'),
+    },
   ];
 
   return (
@@ -48,15 +53,27 @@ export default function ChannelMembers({ channel }) {
             key={member.id}
             leading={<MemberAvatar memberId={member.id} size={34} />}
             title={member.displayName}
-            detail={[member.id === myId && t('chat.you'), member.id === ownerId && t('chat.owner')].filter(Boolean).join(' · ')}
+            detail={[member.id === myId && t('chat.you'), member.id === ownerId && t('chat.owner')]
+              .filter(Boolean)
+              .join(' · ')}
             onPress={() => handleRowPress(member)}
           />
         ))}
         {members.length > rowCount && (
-          <Row icon="chevron-down" title={t('chat.showMoreMembers')} trailing={null} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+          <Row
+            icon="chevron-down"
+            title={t('chat.showMoreMembers')}
+            trailing={null}
+            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+          />
         )}
       </RowGroup>
-      <MenuSheet visible={openSheet === 'menu'} title={selected?.displayName} actions={actions} onClose={closeSheet} />
+      <MenuSheet
+        visible={openSheet === 'menu'}
+        title={selected?.displayName}
+        actions={actions}
+        onClose={closeSheet}
+      />
       {openSheet === 'remove' && (
         <ConfirmSheet
           title={t('chat.removeMemberTitle', { name: selected.displayName })}

@@ -20,7 +20,8 @@ import MuteRow from './MuteRow';
 function ChannelSummary({ channel }) {
   const title = useChannelTitle(channel);
   const description =
-    (channel.id === FAMILY_CHANNEL_ID && t('chat.info.family')) || (channel.householdId && t('chat.info.household'));
+    (channel.id === FAMILY_CHANNEL_ID && t('chat.info.family')) ||
+    (channel.householdId && t('chat.info.household'));
   return (
     <Down center gap={8}>
       <ChannelAvatar channel={channel} size={90} />
@@ -40,7 +41,11 @@ function DirectDetails({ channel }) {
   return (
     <>
       <RowGroup>
-        <Row icon="person" title={t('chat.viewProfile')} onPress={() => navigation.navigate('Member', { memberId })} />
+        <Row
+          icon="person"
+          title={t('chat.viewProfile')}
+          onPress={() => navigation.navigate('Member', { memberId })}
+        />
         <MuteRow channelId={channel.id} />
       </RowGroup>
       <MemberSafetyRows memberId={memberId} />
@@ -56,15 +61,28 @@ function GroupDetails({ channel }) {
     <>
       <RowGroup>
         <MuteRow channelId={channel.id} />
-        {canEdit && <Row icon="pencil" color="link" title={t('chat.rename')} onPress={() => setOpenSheet('rename')} />}
         {canEdit && (
-          <Row icon="person-add" color="positive" title={t('chat.addMembers')} onPress={() => setOpenSheet('add')} />
+          <Row icon="pencil" color="link" title={t('chat.rename')} onPress={() => setOpenSheet('rename')} />
+        )}
+        {canEdit && (
+          <Row
+            icon="person-add"
+            color="positive"
+            title={t('chat.addMembers')}
+            onPress={() => setOpenSheet('add')}
+          />
         )}
       </RowGroup>
       <ChannelMembers channel={channel} />
       {isCustomGroup(channel) && (
         <RowGroup>
-          <Row danger icon="exit" title={t('chat.leave')} trailing={null} onPress={() => setOpenSheet('leave')} />
+          <Row
+            danger
+            icon="exit"
+            title={t('chat.leave')}
+            trailing={null}
+            onPress={() => setOpenSheet('leave')}
+          />
         </RowGroup>
       )}
       {openSheet === 'rename' && <RenameGroupSheet {...sheetProps} />}

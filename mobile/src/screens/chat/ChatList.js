@@ -26,24 +26,46 @@ const FILTERS = {
 };
 
 const renderItem = ({ item }) =>
-  item.member ? <ContactRow key={item.id} member={item.member} detail={t('chat.startWith')} /> : <ChatRow chat={item} />;
+  item.member ? (
+    <ContactRow key={item.id} member={item.member} detail={t('chat.startWith')} />
+  ) : (
+    <ChatRow chat={item} />
+  );
 
 /** Returns the chats whose title contains `searchText`, then the matching contacts who have no listed chat. */
 function searchByName(searchText, chats, contacts, myId) {
   const isMatch = (name) => fold(name).includes(fold(searchText));
   const hasChat = (member) => chats.some((chat) => chat.id === getDirectChannelId(myId, member.id));
   const newContacts = contacts.filter((member) => isMatch(member.displayName) && !hasChat(member));
-  return [...chats.filter((chat) => isMatch(chat.title)), ...newContacts.map((member) => ({ id: member.id, member }))];
+  return [
+    ...chats.filter((chat) => isMatch(chat.title)),
+    ...newContacts.map((member) => ({ id: member.id, member })),
+  ];
 }
 
 function EmptyList({ isSearching, filter, hasFamilyUnread, onNewChat }) {
-  if (isSearching) return <EmptyState icon="search" title={t('chat.noMatches')} text={t('chat.noMatchesText')} />;
+  if (isSearching)
+    return <EmptyState icon="search" title={t('chat.noMatches')} text={t('chat.noMatchesText')} />;
   if (filter === 'unread') {
     if (hasFamilyUnread) return null;
-    return <EmptyState icon="checkmark-done" color="positive" title={t('chat.noUnread')} text={t('chat.noUnreadText')} />;
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        color="positive"
+        title={t('chat.noUnread')}
+        text={t('chat.noUnreadText')}
+      />
+    );
   }
   const action = onNewChat && { title: t('chat.startWith'), onPress: onNewChat };
-  return <EmptyState icon="chatbubbles" title={t('chat.listEmpty')} text={t('chat.listEmptyText')} action={action} />;
+  return (
+    <EmptyState
+      icon="chatbubbles"
+      title={t('chat.listEmpty')}
+      text={t('chat.listEmptyText')}
+      action={action}
+    />
+  );
 }
 
 export default function ChatList({ navigation }) {
@@ -64,7 +86,10 @@ export default function ChatList({ navigation }) {
   const openNewChat = canChat ? () => navigation.navigate('NewChat') : null;
 
   const header = (
-    <Header back={false} actions={canChat && <IconButton icon="create-outline" label={t('chat.new')} onPress={openNewChat} />}>
+    <Header
+      back={false}
+      actions={canChat && <IconButton icon="create-outline" label={t('chat.new')} onPress={openNewChat} />}
+    >
       <Txt kind="title" role="heading" size={26} weight="900">
         {t('chat.title')}
       </Txt>

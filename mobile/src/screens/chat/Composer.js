@@ -37,11 +37,18 @@ export default function Composer({ channel, ref }) {
   return (
     <>
       {isTooLong && (
-        <Notice text={explain({ reason: 'tooLong', values: { limit: MESSAGE_TEXT_MAX } })} style={styles.notice} />
+        <Notice
+          text={explain({ reason: 'tooLong', values: { limit: MESSAGE_TEXT_MAX } })}
+          style={styles.notice}
+        />
       )}
-      {draft.replyToId && <ComposerQuote messageId={draft.replyToId} onCancel={() => change({ replyToId: null })} />}
+      {draft.replyToId && (
+        <ComposerQuote messageId={draft.replyToId} onCancel={() => change({ replyToId: null })} />
+      )}
       <AttachProgress attach={attachMedia} style={styles.notice} />
-      {draft.attachments.length > 0 && <AttachmentTray attachments={draft.attachments} onRemove={removeAttachment.run} />}
+      {draft.attachments.length > 0 && (
+        <AttachmentTray attachments={draft.attachments} onRemove={removeAttachment.run} />
+      )}
       {voiceNote.isRecording ? (
         <RecordingBar voiceNote={voiceNote} />
       ) : (
@@ -63,9 +70,7 @@ export default function Composer({ channel, ref }) {
               onPress={() => setIsSheetOpen(true)}
             />
           }
-          idle={
-            <IconButton icon="mic" size={40} label={t('chat.record')} onPress={voiceNote.start.run} />
-          }
+          idle={<IconButton icon="mic" size={40} label={t('chat.record')} onPress={voiceNote.start.run} />}
         />
       )}
       <AttachmentSheet

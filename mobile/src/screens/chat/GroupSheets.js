@@ -42,7 +42,12 @@ export function AddMembersSheet({ channel, onClose }) {
   const footer = (
     <>
       <Notice text={add.error} />
-      <Button title={t('chat.addMembersConfirm')} busy={add.busy} disabled={selectedIds.length === 0} onPress={handleAdd} />
+      <Button
+        title={t('chat.addMembersConfirm')}
+        busy={add.busy}
+        disabled={selectedIds.length === 0}
+        onPress={handleAdd}
+      />
     </>
   );
   return (

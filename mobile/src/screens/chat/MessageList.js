@@ -96,7 +96,11 @@ export default function MessageList({ channel, ref }) {
   if (rows.length === 0) {
     return (
       <FeedState feed={feed}>
-        <EmptyState icon="chatbubble-ellipses" title={t('chat.threadEmpty')} text={t('chat.threadEmptyText')} />
+        <EmptyState
+          icon="chatbubble-ellipses"
+          title={t('chat.threadEmpty')}
+          text={t('chat.threadEmptyText')}
+        />
       </FeedState>
     );
   }

@@ -20,7 +20,12 @@ export function MediaTile({ message, large, onLongPress, style }) {
       onLongPress={onLongPress}
       style={[styles.tile, style]}
     >
-      <MediaThumbnail holder={getMessagePath(message)} mediaId={message.mediaId} large={large} style={StyleSheet.absoluteFill} />
+      <MediaThumbnail
+        holder={getMessagePath(message)}
+        mediaId={message.mediaId}
+        large={large}
+        style={StyleSheet.absoluteFill}
+      />
     </Tap>
   );
 }

@@ -26,7 +26,10 @@ function MessageInfo({ channel, message, isOwn }) {
   const summary = useMessageSummary(buildMessagePreview(message));
   const getSenderName = useGetSenderName();
   const readerNames = useOtherReadMarks(channel)
-    .filter(({ memberId, readAt }) => readAt >= message.sentAt && getHistoryStart(channel, memberId) <= message.sentAt)
+    .filter(
+      ({ memberId, readAt }) =>
+        readAt >= message.sentAt && getHistoryStart(channel, memberId) <= message.sentAt,
+    )
     .map(({ memberId }) => getSenderName(memberId));
   return (
     <Down gap={2}>
@@ -34,11 +37,16 @@ function MessageInfo({ channel, message, isOwn }) {
         {summary}
       </Txt>
       <Txt kind="caption">
-        {t('chat.mediaCaption', { name: getSenderName(message.senderId), time: formatDayAndTime(message.sentAt, now) })}
+        {t('chat.mediaCaption', {
+          name: getSenderName(message.senderId),
+          time: formatDayAndTime(message.sentAt, now),
+        })}
       </Txt>
       {isOwn && (
         <Txt kind="caption">
-          {readerNames.length > 0 ? t('chat.readBy', { names: readerNames.join(', ') }) : t('chat.readByNobody')}
+          {readerNames.length > 0
+            ? t('chat.readBy', { names: readerNames.join(', ') })
+            : t('chat.readByNobody')}
         </Txt>
       )}
     </Down>
@@ -78,7 +86,12 @@ export default function MessageMenu({ channel, ref }) {
 
   const actions = [
     canWrite && { icon: 'arrow-undo', title: t('chat.reply'), onPress: () => startReply(message.id) },
-    message.text && { icon: 'copy', color: 'link', title: t('common.copyText'), onPress: () => copy(message.text) },
+    message.text && {
+      icon: 'copy',
+      color: 'link',
+      title: t('common.copyText'),
+      onPress: () => copy(message.text),
+    },
     message.mediaId && {
       icon: 'download',
       color: 'positive',
@@ -87,7 +100,12 @@ export default function MessageMenu({ channel, ref }) {
     },
     isOwn &&
       canWrite &&
-      !message.locationShareId && { icon: 'pencil', color: 'amber', title: t('chat.edit'), onPress: () => setOpenSheet('edit') },
+      !message.locationShareId && {
+        icon: 'pencil',
+        color: 'amber',
+        title: t('chat.edit'),
+        onPress: () => setOpenSheet('edit'),
+      },
     isOwn && { icon: 'trash', danger: true, title: t('chat.delete'), onPress: () => setOpenSheet('delete') },
     !isOwn && {
       icon: 'flag',
@@ -99,7 +117,12 @@ export default function MessageMenu({ channel, ref }) {
 
   return (
     <>
-      <MenuSheet visible={openSheet === 'menu'} title={t('chat.messageOptions')} actions={actions} onClose={closeSheet}>
+      <MenuSheet
+        visible={openSheet === 'menu'}
+        title={t('chat.messageOptions')}
+        actions={actions}
+        onClose={closeSheet}
+      >
         <MessageInfo channel={channel} message={message} isOwn={isOwn} />
         {canWrite && <ReactionDiscs value={message.reactions?.[myId]} onChange={handleReaction} />}
       </MenuSheet>

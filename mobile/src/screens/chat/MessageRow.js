@@ -94,7 +94,10 @@ export default memo(function MessageRow({ message, startsSequence, isGroup, isHi
 
   const showsSender = isGroup && !isOwn;
   return (
-    <View testID="message" style={[styles.row, startsSequence && styles.firstRow, isHighlighted && styles.highlighted]}>
+    <View
+      testID="message"
+      style={[styles.row, startsSequence && styles.firstRow, isHighlighted && styles.highlighted]}
+    >
       {showsSender && (
         <View style={styles.avatarSlot}>
           {startsSequence && <MemberAvatar memberId={message.senderId} size={AVATAR_SIZE} />}

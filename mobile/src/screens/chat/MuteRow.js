@@ -42,9 +42,19 @@ export default function MuteRow({ channelId }) {
           onPress={() => mute.run(0)}
         />
       ) : (
-        <Row icon="notifications-off" color="amber" title={t('chat.mute')} onPress={() => setIsSheetOpen(true)} />
+        <Row
+          icon="notifications-off"
+          color="amber"
+          title={t('chat.mute')}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
-      <MenuSheet visible={isSheetOpen} title={t('chat.muteTitle')} actions={actions} onClose={() => setIsSheetOpen(false)}>
+      <MenuSheet
+        visible={isSheetOpen}
+        title={t('chat.muteTitle')}
+        actions={actions}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <Txt>{t('chat.muteText')}</Txt>
       </MenuSheet>
     </>

@@ -23,7 +23,9 @@ export default function NameSearch({ value, onChange }) {
         onBlur={() => setIsFocused(false)}
         style={styles.input}
       />
-      {value !== '' && <IconButton icon="close" size={24} label={t('chat.clearSearch')} onPress={() => onChange('')} />}
+      {value !== '' && (
+        <IconButton icon="close" size={24} label={t('chat.clearSearch')} onPress={() => onChange('')} />
+      )}
     </Across>
   );
 }

@@ -43,7 +43,9 @@ export default function NewChat({ navigation }) {
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingBottom }}
             ListHeaderComponent={newGroupRow}
-            ListEmptyComponent={<EmptyState icon="search" title={t('chat.noMatches')} text={t('chat.noMatchesText')} />}
+            ListEmptyComponent={
+              <EmptyState icon="search" title={t('chat.noMatches')} text={t('chat.noMatchesText')} />
+            }
           />
         </Withheld>
       )}

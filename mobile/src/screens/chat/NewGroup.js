@@ -16,7 +16,9 @@ import { createGroup } from '../../store/channels';
 export default function NewGroup() {
   const contacts = useContacts();
   const startChat = useStartChat();
-  const form = useSchemaForm(newGroupSchema, { name: '', memberIds: [] }, (values) => startChat(createGroup(values)));
+  const form = useSchemaForm(newGroupSchema, { name: '', memberIds: [] }, (values) =>
+    startChat(createGroup(values)),
+  );
   const { field, fieldState } = useController({ control: form.control, name: 'memberIds' });
 
   const footer = (
@@ -29,7 +31,12 @@ export default function NewGroup() {
   return (
     <Screen title={t('chat.newGroup')} footer={footer}>
       <FormField form={form} name="name" icon="people" label={t('chat.groupName')} />
-      <MemberChoices label={t('chat.groupMembers')} members={contacts} value={field.value} onChange={field.onChange} />
+      <MemberChoices
+        label={t('chat.groupMembers')}
+        members={contacts}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Screen>
   );
 }

@@ -22,13 +22,22 @@ export default function RecordingBar({ voiceNote }) {
 
   return (
     <Across gap={4} style={styles.bar}>
-      <IconButton icon="trash" color="negative" size={40} label={t('chat.discardRecording')} onPress={voiceNote.discard.run} />
+      <IconButton
+        icon="trash"
+        color="negative"
+        size={40}
+        label={t('chat.discardRecording')}
+        onPress={voiceNote.discard.run}
+      />
       <Across grow style={styles.meter}>
         <View accessible role="img" aria-label={t('chat.recording')} style={styles.indicator} />
         <Txt weight="700" color="heading" role="timer" style={styles.time}>
           {formatVideoDuration(voiceNote.durationMs)}
         </Txt>
-        <Waveform levels={[...SILENT_LEVELS, ...voiceNote.levels].slice(-WAVEFORM_BAR_COUNT)} color="violet" />
+        <Waveform
+          levels={[...SILENT_LEVELS, ...voiceNote.levels].slice(-WAVEFORM_BAR_COUNT)}
+          color="violet"
+        />
       </Across>
       <IconButton
         icon="send"

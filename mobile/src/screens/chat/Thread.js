@@ -79,7 +79,11 @@ function Conversation({ channel }) {
         </VoicePlayback>
         <MessageMenu ref={menuRef} channel={channel} />
         {viewedMessageId && (
-          <ThreadViewer channel={channel} messageId={viewedMessageId} onClose={() => setViewedMessageId(null)} />
+          <ThreadViewer
+            channel={channel}
+            messageId={viewedMessageId}
+            onClose={() => setViewedMessageId(null)}
+          />
         )}
       </ThreadActionsContext>
     </ThreadChannelContext>

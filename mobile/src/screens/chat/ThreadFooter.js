@@ -21,7 +21,12 @@ export default function ThreadFooter({ channel, composerRef }) {
   if (restriction === 'blocked') {
     return (
       <Notice tone="info" icon="ban" text={t('chat.blockedNotice', { name })} style={styles.notice}>
-        <Button small look="outline" title={t('chat.manageBlocks')} onPress={() => navigation.navigate('BlockedMembers')} />
+        <Button
+          small
+          look="outline"
+          title={t('chat.manageBlocks')}
+          onPress={() => navigation.navigate('BlockedMembers')}
+        />
       </Notice>
     );
   }

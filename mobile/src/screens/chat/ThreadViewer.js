@@ -28,5 +28,7 @@ export default function ThreadViewer({ channel, messageId, onClose }) {
       time: formatDayAndTime(message.sentAt, now),
     }),
   }));
-  return <Lightbox items={items} start={messages.findIndex(({ id }) => id === messageId)} onClose={onClose} />;
+  return (
+    <Lightbox items={items} start={messages.findIndex(({ id }) => id === messageId)} onClose={onClose} />
+  );
 }

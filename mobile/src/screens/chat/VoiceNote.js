@@ -39,7 +39,11 @@ export default function VoiceNote({ message, isOwn }) {
         progress={isCurrent ? playback.positionMs / durationMs : 1}
       />
       {isPlaying ? (
-        <Tap label={t('chat.changePlaybackRate', { rate: playback.rate })} onPress={playback.cycleRate} style={styles.rate}>
+        <Tap
+          label={t('chat.changePlaybackRate', { rate: playback.rate })}
+          onPress={playback.cycleRate}
+          style={styles.rate}
+        >
           {time}
           <Txt size={12} weight="800" color={color}>
             {t('chat.playbackRate', { rate: playback.rate })}
