@@ -7,6 +7,7 @@ import { excerpt } from './text.js';
 import { MINUTE } from './time.js';
 
 export const MESSAGE_TEXT_MAX = 10_000;
+export const MESSAGE_PAGE_SIZE = 30;
 export const MESSAGE_ATTACHMENTS_MAX = 30;
 export const FILE_NAME_MAX = 255;
 export const WAVEFORM_BAR_COUNT = 32;

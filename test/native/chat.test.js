@@ -9,10 +9,21 @@ import renderApp from './support/renderApp';
 const { player, recorder } = jest.requireMock('expo-audio');
 
 const DIRECT_ID = 'direct-ann-ben';
-const buildMessage = (fields) => ({ channelId: 'siblings', senderId: 'ben', text: '', sentAt: 1000, ...fields });
+const buildMessage = (fields) => ({
+  channelId: 'siblings',
+  senderId: 'ben',
+  text: '',
+  sentAt: 1000,
+  ...fields,
+});
 const CHANNELS = {
   'channels/family': { type: 'group', name: null, memberIds: ['ann', 'ben'] },
-  'channels/siblings': { type: 'group', name: 'Siblings', memberIds: ['ann', 'ben'], recentSentTimes: { ben: [1000] } },
+  'channels/siblings': {
+    type: 'group',
+    name: 'Siblings',
+    memberIds: ['ann', 'ben'],
+    recentSentTimes: { ben: [1000] },
+  },
   [`channels/${DIRECT_ID}`]: { type: 'direct', memberIds: ['ann', 'ben'], createdBy: 'ben' },
 };
 
@@ -64,7 +75,9 @@ test('a new group needs another member', async () => {
 test('opening a thread marks it read at the server time of its newest message', async () => {
   const { api } = await renderThread();
   const readMark = { channelId: 'siblings', memberId: 'ann', readAt: { $time: 1000 } };
-  await waitFor(() => expect(api.write).toHaveBeenCalledWith([{ path: 'readMarks/ann_siblings', set: readMark }], 'f'));
+  await waitFor(() =>
+    expect(api.write).toHaveBeenCalledWith([{ path: 'readMarks/ann_siblings', set: readMark }], 'f'),
+  );
 });
 
 test('a long press starts a reply', async () => {
@@ -87,7 +100,9 @@ test('too long a text stays in the composer', async () => {
 });
 
 test('a picked file is sent with its name and size', async () => {
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///cache/a.pdf', name: 'Tickets.pdf', size: 2048 }] });
+  getDocumentAsync.mockResolvedValueOnce({
+    assets: [{ uri: 'file:///cache/a.pdf', name: 'Tickets.pdf', size: 2048 }],
+  });
   const { api } = await renderThread();
   await pressByLabel('Attach');
   await chooseMenuAction(/^File/);
@@ -99,7 +114,10 @@ test('a voice note is sent with its duration', async () => {
   const { api } = await renderThread();
   await pressByLabel('Record a voice note');
   await pressByLabel('Send voice note');
-  expect((await waitForCommit(api)).set).toMatchObject({ mediaId: expect.stringMatching(/\.audio$/), media: { durationMs: 3000 } });
+  expect((await waitForCommit(api)).set).toMatchObject({
+    mediaId: expect.stringMatching(/\.audio$/),
+    media: { durationMs: 3000 },
+  });
 });
 
 test('discarding a recording releases the microphone', async () => {
@@ -153,6 +171,9 @@ test('muting writes the member’s private chat settings', async () => {
   const { api } = await renderChat('chat/siblings/details');
   await pressByLabel('Mute');
   await chooseMenuAction('For a week');
-  const write = { path: 'members/ann/settings/chat', merge: { mutedUntil: { siblings: expect.any(Number) } } };
+  const write = {
+    path: 'members/ann/settings/chat',
+    merge: { mutedUntil: { siblings: expect.any(Number) } },
+  };
   await waitFor(() => expect(api.write).toHaveBeenCalledWith([write], 'f'));
 });

@@ -7,15 +7,28 @@ import { scene } from '../pictures.js';
 const RECIPE = {
   type: 'file',
   name: 'Abuela’s flan.txt',
-  content: Buffer.from('6 eggs, 1 tin condensed milk, 1 tin evaporated milk, vanilla.\nBake in a water bath for an hour.\n'),
+  content: Buffer.from(
+    '6 eggs, 1 tin condensed milk, 1 tin evaporated milk, vanilla.\nBake in a water bath for an hour.\n',
+  ),
 };
 
 const FAMILY_MESSAGES = [
   { by: 'yuki', minutesAgo: 1560, sceneName: 'party' },
   { by: 'yuki', minutesAgo: 1559, sceneName: 'meadow' },
-  { by: 'yuki', minutesAgo: 1558, text: 'Thank you all for coming. Kenji fell asleep holding a balloon.', reactions: { rosa: 'love', elena: 'love' } },
+  {
+    by: 'yuki',
+    minutesAgo: 1558,
+    text: 'Thank you all for coming. Kenji fell asleep holding a balloon.',
+    reactions: { rosa: 'love', elena: 'love' },
+  },
   { by: 'rosa', minutesAgo: 95, text: 'Lunch at ours on Sunday. Who is bringing dessert?' },
-  { by: 'elena', minutesAgo: 88, text: 'I will, if you finally give me the flan recipe.', isReply: true, reactions: { miguel: 'laugh' } },
+  {
+    by: 'elena',
+    minutesAgo: 88,
+    text: 'I will, if you finally give me the flan recipe.',
+    isReply: true,
+    reactions: { miguel: 'laugh' },
+  },
   { by: 'tomas', minutesAgo: 21, text: 'We can bring the folding table and four chairs.' },
   { by: 'miguel', minutesAgo: 12, text: 'Bring an appetite. She is already cooking.' },
 ];
@@ -34,8 +47,12 @@ async function seedMessages({ ctx, people }, channelId, messages) {
   for (const { by, minutesAgo, sceneName, isReply, reactions = {}, ...fields } of messages) {
     if (sceneName) fields.attachment = { type: 'image', content: await scene(sceneName, 2) };
     if (isReply) fields.replyToId = previous.id;
-    previous = await sendMessageAs(people[by], channelId, { ...fields, sentAt: ctx.now - minutesAgo * MINUTE });
-    for (const [key, name] of Object.entries(reactions)) await reactToMessageAs(people[key], previous, REACTIONS[name]);
+    previous = await sendMessageAs(people[by], channelId, {
+      ...fields,
+      sentAt: ctx.now - minutesAgo * MINUTE,
+    });
+    for (const [key, name] of Object.entries(reactions))
+      await reactToMessageAs(people[key], previous, REACTIONS[name]);
   }
   const { memberIds } = await ctx.family.get(`channels/${channelId}`);
   for (const person of Object.values(people)) {
@@ -52,6 +69,11 @@ export default async function seedChat(sample) {
   const direct = await rosa.act('channel.openDirect', { memberId: elena.uid });
   await seedMessages(sample, direct.channelId, DIRECT_MESSAGES);
 
-  const group = await tomas.act('channel.createGroup', { name: 'Anniversary surprise', memberIds: [elena.uid, yuki.uid] });
-  await sendMessageAs(tomas, group.channelId, { text: 'Fifty years in June. I say we take them back to the lake.' });
+  const group = await tomas.act('channel.createGroup', {
+    name: 'Anniversary surprise',
+    memberIds: [elena.uid, yuki.uid],
+  });
+  await sendMessageAs(tomas, group.channelId, {
+    text: 'Fifty years in June. I say we take them back to the lake.',
+  });
 }

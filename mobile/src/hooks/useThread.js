@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { getHistoryStart, getMessagePath } from '@porchlight/core/chat';
+import { MESSAGE_PAGE_SIZE, getHistoryStart, getMessagePath } from '@porchlight/core/chat';
 import { thumbOf } from '@porchlight/core/media';
 import {
   queryMessageById,
@@ -16,8 +16,6 @@ import useIsScreenVisible from './useIsScreenVisible';
 import useLive from './useLive';
 import { usePrimedPictures } from './usePicture';
 import { useOnline } from './useSession';
-
-export const MESSAGE_PAGE_SIZE = 30;
 
 /** Returns the paged feed of a channel's messages, newest first. */
 export function useMessages(channel) {
