@@ -120,6 +120,27 @@ service cloud.firestore {
         }[item.audience];
       }
 
+      function isAlbumTitle(title) {
+        return isText(title, 1, 100);
+      }
+
+      function hasValidAlbumCover(albumId) {
+        return incoming().coverId == resource.data.coverId
+          || get(here('media/' + incoming().coverId)).data.albumId == albumId;
+      }
+
+      // As with a post, the receipt of an album prevents reusing its id while its items are still being returned.
+      match /albums/{albumId} {
+        allow read: if isMember() && canSee(resource.data);
+        allow create: if may('post') && isOwnId(albumId) && !isSpent(albumId)
+          && hasExactly(['authorId', 'title', 'audience', 'audienceKey', 'coverId', 'createdAt'])
+          && hasOwnAudience(incoming()) && isAlbumTitle(incoming().title)
+          && incoming().coverId == null && incoming().createdAt == request.time;
+        allow update: if may('post') && resource.data.authorId == uid() && changesOnly(['title', 'coverId'])
+          && isAlbumTitle(incoming().title) && hasValidAlbumCover(albumId);
+        allow delete: if isSelf(resource.data.authorId) && isSpent(albumId);
+      }
+
       match /members/{memberId}/alerts/{alertId} {
         allow read: if isSelf(memberId);
       }
@@ -375,8 +396,9 @@ service cloud.firestore {
         allow read: if isSelf(memberId);
       }
 
+      // Only the server writes media records. Those with an `albumId` are the items of that album.
       match /media/{mediaId} {
-        allow read, write: if false;
+        allow list: if isMember() && canSee(get(here('albums/' + resource.data.albumId)).data);
       }
 
       match /usage/{usageId} {
@@ -576,6 +598,9 @@ service cloud.firestore {
         allow create: if may('comment') && seesPost(postId) && isOwnId(commentId)
           && hasExactly(['postId', 'authorId', 'text', 'createdAt'])
           && incoming().postId == postId && incoming().authorId == uid() && incoming().createdAt == request.time
+          && isText(incoming().text, 1, 2000);
+        allow update: if may('comment') && seesPost(postId) && resource.data.authorId == uid()
+          && changesOnly(['text', 'editedAt']) && incoming().editedAt == request.time
           && isText(incoming().text, 1, 2000);
         allow delete: if isSelf(resource.data.authorId);
       }

@@ -4,9 +4,11 @@ import { mediaHeldBy } from '@porchlight/core/queries/media';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { entitlementsOf } from '@porchlight/core/tiers';
 import { DAY } from '@porchlight/core/time';
+import { describeHolder } from './holders/index.js';
 
-// A file's key begins with its holder's path, so checking the holder is enough to sign a URL for it.
-export const objectKey = (family, holder, name) => `families/${family.id}/${holder}/${name}`;
+// Unless its kind has a `sharedKeyPrefix`, the key contains `holder`, so access to the holder implies access to the key.
+export const objectKey = (family, holder, name) =>
+  `families/${family.id}/${describeHolder(holder)?.sharedKeyPrefix ?? holder}/${name}`;
 
 /** The stored objects of a media record: the file, and its thumbnail if it has one. */
 export const objectsOf = (family, media) =>
@@ -22,14 +24,18 @@ export async function storageOf({ family, member, now }, tx) {
   return { usedBytes, quotaBytes: entitlementsOf(member, record, now).storageBytes };
 }
 
-/** Counts a file against the quota before any of it is sent. Asking again gives the same reservation. */
+/** Counts `file` against the quota before it is uploaded. A repeat call returns the existing reservation. */
 export const reserveMedia = (ctx, { id, ...file }) =>
   ctx.db.runTransaction(async (tx) => {
     const { family, uid, now } = ctx;
     const { usedBytes, quotaBytes } = await storageOf(ctx, tx);
-    const known = await family.get(`media/${id}`, tx);
-    refuseUnless(!known || known.holder === file.holder, 'notAllowed');
-    if (known && known.status !== 'removed') return known;
+    const existing = await family.get(`media/${id}`, tx);
+    refuseUnless(!existing || existing.holder === file.holder, 'notAllowed');
+    if (existing && existing.status !== 'removed') {
+      // A retry postpones the sweep, which could otherwise remove the file before its holder is written.
+      tx.update(family.ref(`media/${id}`), { dueAt: new Date(now + DAY) });
+      return existing;
+    }
 
     const total = usedBytes + file.bytes + file.thumbBytes;
     refuseUnless(total <= quotaBytes, 'storageFull');
@@ -58,6 +64,7 @@ export async function removeMedia(ctx, id) {
     const media = await family.get(`media/${id}`, tx);
     if (!media || media.status === 'removed') return media;
     const { holder, bytes, thumbBytes } = media;
+    if (media.status === 'stored') await describeHolder(holder).onRemove?.(ctx, media, tx);
     tx.set(family.ref(`media/${id}`), {
       holder,
       bytes,

@@ -7,6 +7,7 @@ import {
   MEDIA_MEGABYTES_MAX,
   THUMB_BYTES_MAX,
   URLS_MAX,
+  getMediaIdFromName,
   mediaTypeOf,
 } from '@porchlight/core/media';
 import { can } from '@porchlight/core/permissions';
@@ -21,14 +22,38 @@ const holderField = z.string().max(400).refine(describeHolder);
 const mediaIdField = idField.refine((id) => Object.hasOwn(CONTENT_TYPES, mediaTypeOf(id)));
 const measure = z.number().nonnegative().nullable().default(null);
 
-async function requireMayAdd({ family, member }, { id, holder }) {
+/** Returns the guard document of `holder`. Throws unless the caller may add the file `id` to it. */
+async function requireMayAdd({ family, member }, { id, holder }, tx) {
   const { guardPath, permission, canAdd } = describeHolder(holder);
   refuseUnless(!permission || can(member, permission), 'withheld', { permission });
-  refuseUnless(isOwnedBy(id, member.id) && canAdd(await family.get(guardPath), member, holder), 'notAllowed');
+  const guard = await family.get(guardPath, tx);
+  refuseUnless(isOwnedBy(id, member.id) && canAdd(guard, member, holder), 'notAllowed');
+  return guard;
 }
 
-const signRead = ({ family, services }, { holder, name, saveAs }) =>
-  services.objects.signRead(objectKey(family, holder, name), { seconds: READ_SECONDS, saveAs });
+const getRecordPath = (name) => `media/${getMediaIdFromName(name)}`;
+
+/** Returns the paths of the documents that decide who may read a file. */
+function getAccessPaths({ holder, name }) {
+  const { guardPath, sharedKeyPrefix } = describeHolder(holder);
+  return sharedKeyPrefix ? [guardPath, getRecordPath(name)] : [guardPath];
+}
+
+function canReadFile({ holder, name }, member, documentsByPath) {
+  const { guardPath, canRead, sharedKeyPrefix } = describeHolder(holder);
+  // With a shared key prefix, only the media record proves that the file belongs to `holder`.
+  if (sharedKeyPrefix && documentsByPath.get(getRecordPath(name))?.holder !== holder) return false;
+  return canRead(documentsByPath.get(guardPath), member);
+}
+
+/** Returns a signed URL. A generic file is always served as an attachment, so a browser never renders it. */
+function signRead({ family, services }, { holder, name, saveAs }) {
+  const fileName = saveAs || (mediaTypeOf(name) === 'file' ? name : undefined);
+  return services.objects.signRead(objectKey(family, holder, name), {
+    seconds: READ_SECONDS,
+    saveAs: fileName,
+  });
+}
 
 export default {
   'media.reserve': {
@@ -71,20 +96,21 @@ export default {
       const { holder, bytes } = await db.runTransaction(async (tx) => {
         const media = await family.get(`media/${id}`, tx);
         refuseUnless(media?.ownerId === ctx.uid, 'notFound');
-        await requireMayAdd(ctx, media);
-        if (media.status === 'stored') return media;
         for (const object of objectsOf(family, media)) {
           refuseUnless((await services.objects.sizeOf(object.key)) === object.bytes, 'uploadInterrupted');
         }
-        const fields = describeHolder(media.holder).fields?.(media, now);
-        tx.update(family.ref(`media/${id}`), { status: 'stored', uploadedAt: new Date(now), ...fields });
+        // Read in `tx`, so a file cannot be added to an album that is being deleted.
+        const guard = await requireMayAdd(ctx, media, tx);
+        if (media.status === 'stored') return media;
+        tx.update(family.ref(`media/${id}`), { status: 'stored', uploadedAt: new Date(now) });
+        describeHolder(media.holder).onStored?.(ctx, media, guard, tx);
         return media;
       });
       return { id, bytes, url: await signRead(ctx, { holder, name: id }) };
     },
   },
 
-  // One read for each holder, however many files it has. A file that the caller may not see gets null.
+  // Returns null in place of the URL of a file that the caller may not read.
   'media.urls': {
     access: 'member',
     input: z.object({
@@ -93,13 +119,12 @@ export default {
         .max(URLS_MAX),
     }),
     async run(ctx, { files }) {
-      const paths = [...new Set(files.map(({ holder }) => describeHolder(holder).guardPath))];
-      const guards = await ctx.family.getAll(paths);
-      const sign = (file) => {
-        const { guardPath, canRead } = describeHolder(file.holder);
-        return canRead(guards[paths.indexOf(guardPath)], ctx.member) ? signRead(ctx, file) : null;
-      };
-      return { urls: await Promise.all(files.map(sign)), seconds: READ_SECONDS };
+      const paths = [...new Set(files.flatMap(getAccessPaths))];
+      const documents = await ctx.family.getAll(paths);
+      const documentsByPath = new Map(paths.map((path, index) => [path, documents[index]]));
+      const signIfReadable = (file) =>
+        canReadFile(file, ctx.member, documentsByPath) ? signRead(ctx, file) : null;
+      return { urls: await Promise.all(files.map(signIfReadable)), seconds: READ_SECONDS };
     },
   },
 

@@ -3,6 +3,13 @@ import { expectSuccess, settingsFor } from './settings.js';
 
 const SETTINGS = ['S3_BUCKET_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
 
+// RFC 8187 also reserves ' ( ) and *, which `encodeURIComponent` leaves unescaped.
+const encodeHeaderParameter = (value) =>
+  encodeURIComponent(value.toWellFormed()).replace(
+    /['()*]/g,
+    (character) => `%${character.charCodeAt(0).toString(16)}`,
+  );
+
 /**
  * The object store, over the S3 protocol:
  * - `signUpload(key, {bytes, contentType, seconds})` gives `{url, headers}` for one PUT of exactly that file.
@@ -43,7 +50,7 @@ export function createObjects(env) {
     },
     signRead(key, { seconds, saveAs }) {
       const disposition = saveAs && {
-        'response-content-disposition': `attachment; filename*=UTF-8''${encodeURIComponent(saveAs)}`,
+        'response-content-disposition': `attachment; filename*=UTF-8''${encodeHeaderParameter(saveAs)}`,
       };
       return presign(key, { 'X-Amz-Expires': seconds, ...disposition }, { method: 'GET' });
     },

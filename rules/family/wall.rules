@@ -34,6 +34,9 @@ match /posts/{postId}/comments/{commentId} {
     && hasExactly(['postId', 'authorId', 'text', 'createdAt'])
     && incoming().postId == postId && incoming().authorId == uid() && incoming().createdAt == request.time
     && isText(incoming().text, 1, {{wall.COMMENT_TEXT_MAX}});
+  allow update: if may('comment') && seesPost(postId) && resource.data.authorId == uid()
+    && changesOnly(['text', 'editedAt']) && incoming().editedAt == request.time
+    && isText(incoming().text, 1, {{wall.COMMENT_TEXT_MAX}});
   allow delete: if isSelf(resource.data.authorId);
 }
 

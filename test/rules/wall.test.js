@@ -1,7 +1,7 @@
 import { test } from 'node:test';
 import { timeAt } from '@porchlight/core/stored';
 import { SIGNED_IN_AT, allowed, denied, familyWith, memberRecord } from './support/harness.js';
-import { EDIT, POST, comment, post } from './table/wall.js';
+import { COMMENT_EDIT, EDIT, POST, comment, post } from './table/wall.js';
 
 const photos = (count) => Array.from({ length: count }, (_, n) => `owner_${n}.image`);
 
@@ -69,4 +69,31 @@ test('a withheld permission and a sign-out everywhere apply at once', async () =
   await allowed(as('owner').get(POST));
   await seed({ 'members/owner': memberRecord('owner', { validSince: SIGNED_IN_AT + 1 }) });
   await denied(as('owner').get(POST));
+});
+
+const COMMENT_PATH = `${POST}/comments/owner_2`;
+const createFamilyWithComment = (postFields) =>
+  familyWith({ [POST]: post(postFields), [COMMENT_PATH]: comment() });
+
+for (const [description, fields] of Object.entries({
+  'a false edit time': { editedAt: timeAt(0) },
+  'empty text': { text: '' },
+  'text over the limit': { text: 'a'.repeat(2001) },
+  'a new author': { authorId: 'member' },
+})) {
+  test(`a comment edit with ${description} is denied`, async () => {
+    const { as } = await createFamilyWithComment();
+    await denied(as('owner').update(COMMENT_PATH, { ...COMMENT_EDIT, ...fields }));
+  });
+}
+
+test('a comment edit requires the comment permission', async () => {
+  const { as, withhold } = await createFamilyWithComment();
+  await withhold('owner', 'comment');
+  await denied(as('owner').update(COMMENT_PATH, COMMENT_EDIT));
+});
+
+test('a comment edit requires access to the post', async () => {
+  const { as } = await createFamilyWithComment({ authorId: 'member', audienceKey: 'member:member' });
+  await denied(as('owner').update(COMMENT_PATH, COMMENT_EDIT));
 });

@@ -9,7 +9,10 @@ import post from './post.js';
  * - `pattern`: matches its paths. The first group is the path of the `guard`, the document that decides access.
  * - `canRead(guard, member)` and `canAdd(guard, member, holder)`. The guard is null when it does not exist.
  * - `uses(ctx, media)`: whether the file is still wanted. Asked a day after upload.
- * - optionally, the `permission` that adding needs, and `fields(media, now)` to store once the upload is confirmed.
+ * - `permission` (optional): required to add a file.
+ * - `onStored(ctx, media, guard, tx)` and `onRemove(ctx, media, tx)` (optional): run in the transaction that confirms
+ *   or removes a stored file.
+ * - `sharedKeyPrefix` (optional): replaces the holder's path in object keys, so files can move between holders.
  */
 const KINDS = [post, member, album, message, person];
 

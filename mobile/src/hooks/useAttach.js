@@ -22,7 +22,8 @@ function describeErrors(errors) {
 /**
  * Picks up to `room` files of `mediaTypes`, compresses each and passes it to `onAttachment`. Files that fail are
  * reported by name and do not stop the others. Returns:
- * - `run({camera, assets, maxSeconds})`: `assets` skips the picker, and `maxSeconds` limits a video's duration.
+ * - `run({camera, mediaTypes, assets, maxSeconds})`: `mediaTypes` narrows the picker, `assets` skips it, and
+ *   `maxSeconds` limits a video's duration.
  * - `progress`: `{index, count, fraction}` while files are being compressed, else null.
  * - `cancel()`: discards the current file and those after it.
  */
@@ -58,10 +59,10 @@ export default function useAttach(onAttachment, { room = 1, limit = room, mediaT
     return errors;
   }
 
-  const task = useTask(async ({ camera, assets, maxSeconds } = {}) => {
+  const task = useTask(async ({ assets, maxSeconds, ...pickerOptions } = {}) => {
     setProgress(null);
     refuseUnless(room > 0, 'tooManyFiles', { limit });
-    const selection = assets ?? (await pickAssets({ camera, limit: room, mediaTypes }));
+    const selection = assets ?? (await pickAssets({ limit: room, mediaTypes, ...pickerOptions }));
     const errors = await attachAssets(selection.slice(0, room), maxSeconds);
     if (selection.length > room) errors.unshift(new Refusal('tooManyFiles', { limit }));
     if (errors.length > 0) dispatch(showToast(describeErrors(errors), 'error'));

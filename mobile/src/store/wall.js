@@ -68,6 +68,17 @@ export const addComment = asMe((me, postId, typed) => {
   });
 });
 
+export function editComment({ id, postId }, typedText) {
+  const text = checkedText(typedText, COMMENT_TEXT_MAX);
+  return send({
+    lane: `posts/${postId}`,
+    permission: 'comment',
+    deniedReason: 'notFound',
+    about: { what: t('unsent.commentEdit'), text },
+    writes: [{ path: `posts/${postId}/comments/${id}`, update: { text, editedAt: SERVER_TIME } }],
+  });
+}
+
 export const removeComment = asMe((me, { id, postId, authorId }) => {
   if (authorId !== me.id) return act('comment.removeAsAdmin', { postId, commentId: id });
   const writes = [{ path: `posts/${postId}/comments/${id}`, remove: true }];

@@ -21,6 +21,7 @@ export const comment = (fields) => ({
   ...fields,
 });
 export const EDIT = { text: 'Again', editedAt: SERVER_TIME, editedBy: 'owner' };
+export const COMMENT_EDIT = { text: 'Again', editedAt: SERVER_TIME };
 
 const OWNER = ['owner'];
 const AUDIENCES = [
@@ -55,6 +56,8 @@ export default AUDIENCES.flatMap(([audience, audienceKey, readers]) => {
       name: `a comment on a post for ${audience}`,
       path: `${POST}/comments/owner_2`,
       data: comment(),
+      change: COMMENT_EDIT,
+      update: OWNER,
       ...under,
     },
     {

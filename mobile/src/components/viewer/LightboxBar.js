@@ -10,7 +10,7 @@ import Txt from '../Txt';
 const BUTTON_PROPS = { color: 'onFill', fill: null, iconSize: 24 };
 
 /** The viewer's top bar. The result of saving is shown inline, because toasts are drawn beneath a Modal. */
-export default function LightboxBar({ item, position, isZoomed, onToggleZoom, onClose, children }) {
+export default function LightboxBar({ item, caption, position, isZoomed, onToggleZoom, onClose, children }) {
   const save = useSaveMedia({ inline: true });
   const [savedItemId, setSavedItemId] = useState(null);
 
@@ -20,7 +20,7 @@ export default function LightboxBar({ item, position, isZoomed, onToggleZoom, on
   }
 
   const saveStatus = save.busy ? t('viewer.saving') : (save.error ?? t('viewer.saved'));
-  const detail = savedItemId === item.id ? saveStatus : item.caption;
+  const detail = savedItemId === item.id ? saveStatus : caption;
 
   return (
     <View style={styles.bar}>

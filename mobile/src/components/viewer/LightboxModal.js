@@ -19,6 +19,7 @@ export default function LightboxModal({
   items,
   start = 0,
   totalCount = items.length,
+  getCaption = (item) => item.caption,
   renderActions,
   onEndReached,
   onClose,
@@ -74,6 +75,7 @@ export default function LightboxModal({
           <SafeAreaView style={styles.fill}>
             <LightboxBar
               item={currentItem}
+              caption={getCaption(currentItem)}
               position={formatPosition(index)}
               isZoomed={isZoomed}
               onToggleZoom={() => setZoomedId(isZoomed ? null : currentItem.id)}

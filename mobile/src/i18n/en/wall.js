@@ -26,6 +26,8 @@ export default {
   'post.edit': 'Edit post',
   'post.discardEdit': 'Discard changes',
   'post.adminEditNote': 'The post will say that an admin edited it.',
+  'post.readMore': 'Read more',
+  'post.report': 'Report post',
   'post.remove': 'Delete post',
   'post.removeTitle': 'Delete this post?',
   'post.removeText':
@@ -36,6 +38,8 @@ export default {
   'comment.write': 'Write a comment',
   'comment.send': 'Send comment',
   'comment.options': 'Comment options',
+  'comment.edit': 'Edit comment',
+  'comment.report': 'Report comment',
   'comment.remove': 'Delete comment',
   'comment.removeTitle': 'Delete this comment?',
   'comment.removeText': 'It will be gone for everyone.',
@@ -43,6 +47,7 @@ export default {
   'unsent.post': 'A post',
   'unsent.postEdit': 'A change to a post',
   'unsent.comment': 'A comment',
+  'unsent.commentEdit': 'A change to a comment',
 
   'refusal.audienceChanged':
     'Your household has changed since you wrote this. Copy the text and post it again.',

@@ -1,1 +1,6 @@
-export default {};
+export default {
+  routes: [
+    { name: 'Albums', path: 'albums', screen: () => require('./Albums').default },
+    { name: 'Album', path: 'album/:albumId', screen: () => require('./AlbumPage').default },
+  ],
+};

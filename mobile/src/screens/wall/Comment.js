@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { isAdmin } from '@porchlight/core/permissions';
+import { can, isAdmin } from '@porchlight/core/permissions';
+import { COMMENT_TEXT_MAX } from '@porchlight/core/wall';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import IconButton from '../../components/IconButton';
 import { Across, Down } from '../../components/Layout';
@@ -13,17 +15,28 @@ import Txt from '../../components/Txt';
 import useCopy from '../../hooks/useCopy';
 import { nameOf, useMe, useMember } from '../../hooks/useFamily';
 import { t } from '../../i18n';
-import { removeComment } from '../../store/wall';
+import { editComment, removeComment } from '../../store/wall';
+import EditTextSheet from './EditTextSheet';
 
 function CommentMenu({ comment }) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const me = useMe();
   const copy = useCopy();
   const [open, setOpen] = useState(null);
   const close = () => setOpen(null);
+  const isAuthor = comment.authorId === me.id;
   const actions = [
     { icon: 'copy', title: t('common.copyText'), onPress: () => copy(comment.text) },
-    (comment.authorId === me.id || isAdmin(me)) && {
+    isAuthor &&
+      can(me, 'comment') && { icon: 'create', title: t('comment.edit'), onPress: () => setOpen('edit') },
+    !isAuthor && {
+      icon: 'flag',
+      title: t('comment.report'),
+      onPress: () =>
+        navigation.navigate('Report', { targetPath: `posts/${comment.postId}/comments/${comment.id}` }),
+    },
+    (isAuthor || isAdmin(me)) && {
       icon: 'trash',
       danger: true,
       title: t('comment.remove'),
@@ -41,6 +54,15 @@ function CommentMenu({ comment }) {
         onPress={() => setOpen('menu')}
       />
       <MenuSheet visible={open === 'menu'} title={t('comment.options')} actions={actions} onClose={close} />
+      {open === 'edit' && (
+        <EditTextSheet
+          item={comment}
+          title={t('comment.edit')}
+          limit={COMMENT_TEXT_MAX}
+          onSave={(text) => dispatch(editComment(comment, text))}
+          onClose={close}
+        />
+      )}
       {open === 'remove' && (
         <ConfirmSheet
           title={t('comment.removeTitle')}
@@ -65,6 +87,7 @@ export default function Comment({ comment }) {
           </Txt>
           {' · '}
           <TimeAgo time={comment.createdAt} />
+          {Boolean(comment.editedAt) && ` · ${t('post.edited')}`}
         </Txt>
         <LinkedText selectable text={comment.text} />
         {comment.parcelId && <SendState parcelId={comment.parcelId} />}

@@ -10,7 +10,11 @@ import PostByline from './PostByline';
 import PostMedia from './PostMedia';
 import Reactions from './Reactions';
 
-const LINES_ON_WALL = 12;
+const PREVIEW_LINE_COUNT = 10;
+const PREVIEW_CHARACTERS_MAX = 700;
+
+const isLongText = (text) =>
+  text.length > PREVIEW_CHARACTERS_MAX || text.split('\n').length > PREVIEW_LINE_COUNT;
 
 /** A post on the Wall or, `opened`, at the top of its own page. */
 function PostCard({ post, opened }) {
@@ -18,6 +22,8 @@ function PostCard({ post, opened }) {
   const navigation = useNavigation();
   const arrived = post.parcelId !== post.id;
   const count = post.commentCount ?? 0;
+  const isTruncated = !opened && isLongText(post.text);
+  const openPost = () => navigation.navigate('Post', { postId: post.id });
 
   // The list reuses a card for another post, so parts with state of their own are keyed.
   return (
@@ -28,9 +34,12 @@ function PostCard({ post, opened }) {
           text={post.text}
           size={15}
           selectable
-          numberOfLines={opened ? undefined : LINES_ON_WALL}
+          numberOfLines={isTruncated ? PREVIEW_LINE_COUNT : undefined}
           style={styles.inset}
         />
+      )}
+      {isTruncated && (
+        <Button small look="quiet" title={t('post.readMore')} onPress={openPost} style={styles.readMore} />
       )}
       {post.mediaIds.length > 0 && <PostMedia key={`media ${post.id}`} post={post} />}
       {post.parcelId && <SendState parcelId={post.parcelId} style={styles.inset} />}
@@ -42,7 +51,7 @@ function PostCard({ post, opened }) {
               look="quiet"
               icon="chatbubble-outline"
               title={t('post.comments', { count })}
-              onPress={() => navigation.navigate('Post', { postId: post.id })}
+              onPress={openPost}
             />
           )}
         </Reactions>
@@ -55,5 +64,6 @@ export default memo(PostCard);
 
 const useStyles = themed((colors) => ({
   card: { paddingTop: 12, paddingBottom: 8, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  readMore: { alignSelf: 'flex-start', marginLeft: 4 },
   inset: { marginHorizontal: 16 },
 }));

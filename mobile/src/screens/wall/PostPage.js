@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import FeedState from '../../components/FeedState';
 import Screen from '../../components/Screen';
+import useMarkAlertsRead from '../../hooks/useMarkAlertsRead';
 import { usePost } from '../../hooks/useWall';
 import { t } from '../../i18n';
 import CommentBar from './CommentBar';
@@ -11,6 +12,7 @@ export default function PostPage({ route }) {
   const { postId } = route.params;
   const feed = usePost(postId);
   const post = feed.doc;
+  useMarkAlertsRead(`/post/${postId}`);
   return (
     <Screen title={t('post.title')} footer={post && <CommentBar key={postId} postId={postId} />}>
       {post ? (

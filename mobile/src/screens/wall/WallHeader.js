@@ -7,17 +7,21 @@ import Txt from '../../components/Txt';
 import { useMe } from '../../hooks/useFamily';
 import { t } from '../../i18n';
 import { useTextScale } from '../../theme';
+import AlertsButton from '../alerts/AlertsButton';
 
 export default function WallHeader() {
   const navigation = useNavigation();
   const actions = (
-    <Tap
-      label={t('wall.myProfile')}
-      onPress={() => navigation.navigate('Profile')}
-      style={{ alignItems: 'center' }}
-    >
-      <MemberAvatar memberId={useMe().id} size={32} />
-    </Tap>
+    <>
+      <AlertsButton />
+      <Tap
+        label={t('wall.myProfile')}
+        onPress={() => navigation.navigate('Profile')}
+        style={{ alignItems: 'center' }}
+      >
+        <MemberAvatar memberId={useMe().id} size={32} />
+      </Tap>
+    </>
   );
   return (
     <Header back={false} actions={actions}>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import Chip from '../../components/Chip';
 import Gradient from '../../components/Gradient';
 import Icon from '../../components/Icon';
 import { Across, Down } from '../../components/Layout';
@@ -9,6 +10,8 @@ import Withheld from '../../components/Withheld';
 import { useFamily, useMembers } from '../../hooks/useFamily';
 import { t } from '../../i18n';
 import { themed } from '../../theme';
+import FirstStepsCard from '../more/FirstStepsCard';
+import SparksStrip from '../sparks/SparksStrip';
 
 function FamilyBanner() {
   const styles = useStyles();
@@ -33,23 +36,35 @@ function FamilyBanner() {
   );
 }
 
-/** What stands above the posts. */
+/** The header of the Wall's list. */
 export default function WallIntro() {
   const styles = useStyles();
+  const navigation = useNavigation();
   return (
-    <Down gap={16} style={styles.intro}>
-      <FamilyBanner />
-      <Withheld permission="post" />
-      <Across>
-        <View style={styles.bar} />
-        <Txt kind="label">{t('wall.latest')}</Txt>
-      </Across>
-    </Down>
+    <>
+      <SparksStrip />
+      <Down gap={12} style={styles.intro}>
+        <FamilyBanner />
+        <FirstStepsCard />
+        <Withheld permission="post" />
+        <Across wrap style={styles.section}>
+          <Across>
+            <View style={styles.bar} />
+            <Txt kind="label">{t('wall.latest')}</Txt>
+          </Across>
+          <Across>
+            <Chip icon="flash" text={t('sparks.title')} onPress={() => navigation.navigate('Sparks')} />
+            <Chip icon="albums" text={t('albums.title')} onPress={() => navigation.navigate('Albums')} />
+          </Across>
+        </Across>
+      </Down>
+    </>
   );
 }
 
 const useStyles = themed((colors) => ({
-  intro: { padding: 16, paddingBottom: 4 },
+  intro: { padding: 16, paddingBottom: 0 },
+  section: { justifyContent: 'space-between' },
   banner: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 16, borderRadius: 20 },
   bar: { width: 4, height: 18, borderRadius: 2, backgroundColor: colors.fill },
 }));
