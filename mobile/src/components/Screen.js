@@ -44,7 +44,12 @@ export default function Screen({
         />
       )}
       {header === undefined ? <Header title={title} actions={actions} back={!onTab} /> : header}
-      <AboveKeyboard behavior="padding" enabled={!scroll || Boolean(footer)} style={styles.fill}>
+      <AboveKeyboard
+        behavior="padding"
+        enabled={!scroll || Boolean(footer)}
+        keyboardVerticalOffset={footer ? -clearance : 0}
+        style={styles.fill}
+      >
         {scroll ? (
           <FormScroll
             enabled={!footer}
