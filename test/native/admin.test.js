@@ -86,7 +86,7 @@ test('the only admin is told why they cannot step down', async () => {
 
 test('an admin renames the family', async () => {
   const { api } = await renderApp({ path: 'members' });
-  await pressControl('Rename the family');
+  await pressControl('Rename family');
   await fireEvent.changeText(screen.getByLabelText('Family name'), 'The Brights');
   await pressControl('Save');
   await expectAction(api, 'family.rename', { name: 'The Brights' });

@@ -5,7 +5,7 @@ export default {
   'members.noHousehold': 'No household',
   'members.noMatch': 'Nobody by that name',
   'members.noMatchText': 'Check the spelling, or try part of the name.',
-  'members.renameFamily': 'Rename the family',
+  'members.renameFamily': 'Rename family',
   'members.restricted': 'Limited',
 
   'memberRole.title': 'Role',

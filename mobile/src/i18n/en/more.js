@@ -1,5 +1,6 @@
 export default {
   'more.you': 'You',
+  'more.subscription': 'Subscription and storage',
   'more.family': 'Your family',
   'more.reports': 'Reported content',
   'more.shortcut.Members': 'Members',

@@ -12,7 +12,7 @@ export default {
   'benefit.forHousehold': 'For your household',
   'benefit.forSelf': 'For you, and your household once you have one',
 
-  'subscription.title': 'Subscription and storage',
+  'subscription.title': 'Subscription',
   'subscription.current': 'Your family’s plan',
   'subscription.benefits': 'What you have',
   'subscription.plans': 'Plans in your family',

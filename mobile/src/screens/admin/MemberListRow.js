@@ -21,8 +21,8 @@ function MemberListRow({ member }) {
   const isRestricted = useIsAdmin() && PERMISSIONS.some((permission) => !can(member, permission));
   const labelParts = [
     name,
-    t(`memberRole.${member.role}`),
     householdName,
+    t(`memberRole.${member.role}`),
     isRestricted && t('members.restricted'),
   ];
 

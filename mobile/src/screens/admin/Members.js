@@ -12,6 +12,7 @@ import { useMembers } from '../../hooks/useFamily';
 import { t } from '../../i18n';
 import FamilyCard from './FamilyCard';
 import MemberListRow from './MemberListRow';
+import RenameFamilyButton from './RenameFamilyButton';
 
 const MIN_MEMBERS_FOR_SEARCH = 10;
 
@@ -31,11 +32,14 @@ export default function Members({ navigation }) {
     <Down gap={16} style={styles.header}>
       <FamilyCard>
         {isAdmin && (
-          <Button
-            icon="person-add"
-            title={t('members.invite')}
-            onPress={() => navigation.navigate('Invites')}
-          />
+          <Down gap={8}>
+            <Button
+              icon="person-add"
+              title={t('members.invite')}
+              onPress={() => navigation.navigate('Invites')}
+            />
+            <RenameFamilyButton />
+          </Down>
         )}
       </FamilyCard>
       {(members.length >= MIN_MEMBERS_FOR_SEARCH || searchText !== '') && (

@@ -1,3 +1,5 @@
+import MembershipRecheck from './MembershipRecheck';
+
 export default {
   routes: [
     { name: 'Members', path: 'members', screen: () => require('./Members').default },
@@ -12,4 +14,5 @@ export default {
     },
     { name: 'AdminLog', path: 'admin-log', screen: () => require('./AdminLog').default },
   ],
+  Companion: MembershipRecheck,
 };

@@ -41,6 +41,6 @@ export default function Shortcuts() {
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'flex-start', rowGap: 14 },
-  shortcut: { alignItems: 'center', gap: 6 },
+  grid: { alignItems: 'flex-start' },
+  shortcut: { alignItems: 'center', gap: 6, paddingVertical: 7 },
 });

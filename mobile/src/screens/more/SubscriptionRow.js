@@ -9,7 +9,7 @@ export default function SubscriptionRow() {
       routeName="Subscription"
       icon="diamond"
       color="amber"
-      title={t('subscription.title')}
+      title={t('more.subscription')}
       detail={t('tier.fullName', { tier })}
     />
   );

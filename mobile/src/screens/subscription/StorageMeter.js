@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import Gradient from '../../components/Gradient';
 import { Down } from '../../components/Layout';
+import Notice from '../../components/Notice';
 import Txt from '../../components/Txt';
-import UpgradeNotice from '../../components/UpgradeNotice';
 import { useStorageUsage } from '../../hooks/useSubscription';
 import { t } from '../../i18n';
 import { PILL, themed } from '../../theme';
@@ -39,7 +39,10 @@ export default function StorageMeter() {
       </View>
       <Txt kind="caption">{t('storage.hint')}</Txt>
       {isNearlyFull && (
-        <UpgradeNotice text={usedBytes >= quotaBytes ? t('refusal.storageFull') : t('storage.nearlyFull')} />
+        <Notice
+          tone="warning"
+          text={usedBytes >= quotaBytes ? t('refusal.storageFull') : t('storage.nearlyFull')}
+        />
       )}
     </Down>
   );
