@@ -143,6 +143,30 @@ test('a share while open is renewed in the foreground and ends in the background
   await expect.poll(() => family.get(sharePath)).toMatchObject({ status: 'ended' });
 });
 
+test('a second share from a stationary browser gets a position @location', async ({ device }) => {
+  const { ben, family } = await makeFamily({ Ann: null, Ben: null });
+  const page = await device(ben, SHARER_DEVICE);
+  await page.clock.install();
+  await shareLocation(page, { mode: '1 hour', viewerNames: ['Ann'] });
+  await page.clock.fastForward(5 * MINUTE);
+  await button(page, 'Share with someone else').click();
+  await page.getByRole('checkbox', { name: 'Ann' }).click();
+  await button(page, 'Start sharing').click();
+  await expect.poll(() => family.count({ from: 'locationPositions' })).toBe(2);
+});
+
+test('signing out ends a share that was resumed after a reload @location', async ({ device }) => {
+  const { ben, family } = await makeFamily({ Ann: null, Ben: null });
+  const page = await device(ben, SHARER_DEVICE);
+  await shareLocation(page, { mode: '8 hours', viewerNames: ['Ann'] });
+  await page.goto('/settings');
+  await expect(getBannerStop(page)).toBeVisible();
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), /sign out/i).click();
+  await expect.poll(() => getOnlyShare(family, ben)).toMatchObject({ status: 'ended' });
+  expect(await family.count({ from: 'locationPositions' })).toBe(0);
+});
+
 test('the Share sheet says why it cannot start, and creates no share @location', async ({ device }) => {
   const { ben, family } = await makeFamily({ Ann: null, Ben: null });
   const page = await device(ben, { path: '/location', permissions: [] });

@@ -60,7 +60,13 @@ export const getCurrentFix = () =>
 /** Starts the foreground watcher and resolves to its subscription. Rejects if the permission was revoked. */
 export function watchFixes({ onFix }) {
   return Location.watchPositionAsync(
-    { accuracy: Location.Accuracy.High, timeInterval: FOREGROUND_INTERVAL_MS, distanceInterval: 0 },
+    {
+      accuracy: Location.Accuracy.High,
+      timeInterval: FOREGROUND_INTERVAL_MS,
+      distanceInterval: 0,
+      // On Android this dialog pauses the activity, which would end a whileOpen share.
+      mayShowUserSettingsDialog: false,
+    },
     (location) => onFix(convertToFix(location)),
     logFailure('Reading a location fix'),
   ).catch(throwUnavailable);

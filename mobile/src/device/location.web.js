@@ -1,3 +1,4 @@
+import { FOREGROUND_INTERVAL_MS } from '@porchlight/core/location';
 import { Refusal, refuseUnless } from '@porchlight/core/refusal';
 import { SECOND } from '@porchlight/core/time';
 
@@ -39,12 +40,29 @@ export async function requestLocationPermission() {
 
 /** Starts the watcher and resolves to its subscription. It recovers by itself from every error but a denial. */
 export async function watchFixes({ onFix, onDenied }) {
-  const watchId = navigator.geolocation.watchPosition(
-    (position) => onFix(convertToFix(position)),
-    (error) => isPermissionError(error) && onDenied(convertToRefusal(error)),
-    POSITION_OPTIONS,
-  );
-  return { remove: () => navigator.geolocation.clearWatch(watchId) };
+  let currentPosition = null;
+
+  function emitFix() {
+    if (currentPosition) onFix(convertToFix(currentPosition));
+  }
+  function handlePosition(position) {
+    currentPosition = position;
+    emitFix();
+  }
+  function handleError(error) {
+    currentPosition = null;
+    if (isPermissionError(error)) onDenied(convertToRefusal(error));
+  }
+
+  const watchId = navigator.geolocation.watchPosition(handlePosition, handleError, POSITION_OPTIONS);
+  // Unlike a phone, a browser reports only changes, so a position stays current until the next one or an error.
+  const timer = setInterval(emitFix, FOREGROUND_INTERVAL_MS);
+  return {
+    remove() {
+      navigator.geolocation.clearWatch(watchId);
+      clearInterval(timer);
+    },
+  };
 }
 
 // Browsers deliver no position to a hidden page, so there is no background task.

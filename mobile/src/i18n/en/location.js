@@ -19,6 +19,8 @@ export default {
   'location.sharingWith': 'Sharing with {{names}}',
   'location.namesAndMore': '{{names}} and {{count}} more',
   'location.duration': 'For how long',
+  'location.chooseViewers': 'Choose at least one person under “Who can see you”.',
+  'location.visibleTo': 'Visible to {{names}}',
   'location.viewers': 'Who can see you',
   'location.viewersHidden_one':
     '{{count}} member is not listed, because an admin has turned off seeing locations for them.',

@@ -1,8 +1,8 @@
-import useBlockedIds from '../../hooks/useBlockedIds';
-import { useMe, useMembers } from '../../hooks/useFamily';
+import { useMe } from '../../hooks/useFamily';
+import useSelectableMembers from '../../hooks/useSelectableMembers';
 
-/** Returns the active members except the signed-in member and those that they have blocked. */
+/** Returns the selectable members except the signed-in member. */
 export default function useOtherMembers() {
-  const excludedIds = [useMe().id, ...useBlockedIds()];
-  return useMembers().filter(({ id }) => !excludedIds.includes(id));
+  const { id: myId } = useMe();
+  return useSelectableMembers().filter(({ id }) => id !== myId);
 }

@@ -85,7 +85,8 @@ export default function createLocationTracker({ api, courier, session, store }) 
 
   function handleSensorFailure(member, error) {
     reportError(error);
-    stopShares(member, getIds(registry.listRunning())).catch(reportError);
+    // A start that was interrupted by leaving the app is retried in the next foreground instead.
+    if (isForeground()) stopShares(member, getIds(registry.listRunning())).catch(reportError);
   }
 
   // Sign-out clears the outbox, so these writes bypass it. Offline, the next sign-in resends them.
