@@ -40,7 +40,7 @@ const createTask = (options) => createTaskAs(ann, { title: 'Buy ice', assignee: 
 const setStatus = (person, task, status, options) =>
   person.act('task.setStatus', { taskId: task.id, status }, options);
 
-describe('event triggers', { concurrency: true }, () => {
+describe('event triggers', () => {
   test('an invitation alerts neither the creator nor an uninvited admin', async () => {
     const event = await createEvent();
     deepEqual([await listAlertsAbout(ann, event), await listAlertsAbout(cat, event)], [[], []]);
@@ -180,7 +180,7 @@ describe('reminders', () => {
   });
 });
 
-describe('tasks', { concurrency: true }, () => {
+describe('tasks', () => {
   test('the assignee is alerted with the unshifted due date', async () => {
     const task = await createTask({ dueAt: '2099-07-04' });
     await waitForAlert(ben, task, 'Ann gave you a task');

@@ -20,6 +20,7 @@ const DOCUMENTS = {
   'events/owner_cancelled': buildEvent({ status: 'cancelled' }),
   'events/admin_private': buildEvent({ creatorId: 'admin', inviteeIds: ['admin'] }),
   [TASK_PATH]: buildTask(),
+  'members/member/settings/other': { status: 'active' },
   'tasks/owner_linked': buildTask({ eventId: 'admin_private' }),
 };
 
@@ -136,6 +137,7 @@ testCases('denies a new task with', denied, createTask, {
   'an oversized title': { title: 'a'.repeat(TITLE_MAX + 1) },
   'a timestamp as dueAt': { dueAt: timeAt(0) },
   'a nonexistent due date': { dueAt: '2030-02-30' },
+  'a document path as assignee': { assigneeId: 'member/settings/other' },
   'a removed assignee': { assigneeId: 'removed' },
   'an assignee who blocked the creator': { assigneeId: 'admin' },
   'an event that the creator cannot see': { eventId: 'admin_private' },

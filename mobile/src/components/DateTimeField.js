@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { themed } from '../theme';
 import DateTimeInput from './DateTimeInput';
 import { Across, Down } from './Layout';
@@ -10,13 +11,14 @@ import Txt from './Txt';
  */
 export default function DateTimeField({ label, mode = 'date', error, trailing, style, ...inputProps }) {
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Down gap={6} style={style}>
       <Txt kind="label" aria-hidden>
         {label}
       </Txt>
-      <Across style={[styles.frame, Boolean(error) && styles.invalid]}>
-        <DateTimeInput label={label} mode={mode} {...inputProps} />
+      <Across style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        <DateTimeInput label={label} mode={mode} onFocusChange={setIsFocused} {...inputProps} />
         {trailing}
       </Across>
       <Notice text={error} />
@@ -34,5 +36,6 @@ const useStyles = themed((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.panel,
   },
+  focused: { borderColor: colors.violet },
   invalid: { borderColor: colors.negative },
 }));

@@ -69,9 +69,9 @@ function useMonthEvents({ startDate, endDate }, today) {
 
 /**
  * Returns the Plan tab's data: the `entries` and `feed` state of `view` ('upcoming', 'mine' or 'past'), and
- * `entriesByDate` for the calendar `month` ('YYYY-MM').
+ * `entriesByDate` for the calendar `month` ('YYYY-MM'). A `selectedDate` in `month` limits `entries` to it.
  */
-export default function useAgenda({ view, month, now }) {
+export default function useAgenda({ view, month, selectedDate, now }) {
   const memberId = useMe().id;
   const today = formatDateKey(now);
   const isPastView = view === 'past';
@@ -108,12 +108,17 @@ export default function useAgenda({ view, month, now }) {
 
   const entriesByDate = useMemo(() => groupEntriesByDate(plan, monthRange), [monthRange, plan]);
 
-  const entries = useMemo(() => {
+  const viewEntries = useMemo(() => {
     if (!isPastView) return listUpcomingEntries(plan, now);
     const cutoffDate = getPagingCutoff(archivedEvents, archivedTasks);
     return listPastEntries(plan, now).filter((entry) => entry.section >= cutoffDate);
   }, [archivedEvents, archivedTasks, isPastView, now, plan]);
 
-  const feed = combineFeeds(isPastView ? [archivedEvents, archivedTasks] : [currentEvents, currentTasks]);
-  return { entries, entriesByDate, feed };
+  const viewFeeds = isPastView ? [archivedEvents, archivedTasks] : [currentEvents, currentTasks];
+  const isPastDateSelected = selectedDate !== null && selectedDate < today;
+  return {
+    entries: selectedDate ? entriesByDate.get(selectedDate) : viewEntries,
+    entriesByDate,
+    feed: combineFeeds(isPastDateSelected ? [...viewFeeds, monthEvents] : viewFeeds),
+  };
 }

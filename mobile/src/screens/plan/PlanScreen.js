@@ -49,7 +49,7 @@ export default function PlanScreen() {
   const [month, setMonth] = useState(getMonthKey(today));
   const [selectedDate, setSelectedDate] = useState(null);
   const [openSheet, setOpenSheet] = useState(null);
-  const { entries, entriesByDate, feed } = useAgenda({ view, month, now });
+  const { entries, entriesByDate, feed } = useAgenda({ view, month, selectedDate, now });
 
   const closeSheet = () => setOpenSheet(null);
 
@@ -113,7 +113,7 @@ export default function PlanScreen() {
       <AgendaList
         key={view}
         feed={feed}
-        entries={selectedDate ? entriesByDate.get(selectedDate) : entries}
+        entries={entries}
         now={now}
         header={view === 'past' ? null : calendar}
         empty={emptyState}

@@ -37,7 +37,7 @@ function TaskDetails({ task }) {
   const pill = getTaskPill(task, now);
   return (
     <>
-      <SummaryCard icon="checkbox" color={ENTRY_COLORS.task} title={task.title}>
+      <SummaryCard icon="clipboard" color={ENTRY_COLORS.task} title={task.title}>
         <Txt kind="row" center>
           {formatDueDate(task, now)}
         </Txt>

@@ -1,4 +1,7 @@
+import PlanPrefetcher from './PlanPrefetcher';
+
 export default {
+  Companion: PlanPrefetcher,
   tab: { name: 'Plan', path: 'plan', icon: 'calendar', screen: () => require('./PlanScreen').default },
   routes: [
     { name: 'Event', path: 'event/:eventId', screen: () => require('./EventScreen').default },
