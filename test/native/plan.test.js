@@ -1,4 +1,4 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildAllDaySchedule } from '@porchlight/core/plan/events';
@@ -40,9 +40,7 @@ async function pickDate(label, date) {
     await fireEvent(screen.getByLabelText(label), 'change', { nativeEvent: { timestamp: date.getTime() } });
     return;
   }
-  jest
-    .spyOn(DateTimePickerAndroid, 'open')
-    .mockImplementationOnce(({ onValueChange }) => onValueChange({}, date));
+  mockAndroidDialogDateChange(date);
   await pressControl(label);
 }
 

@@ -12,7 +12,15 @@ const BASE_STYLE = {
 };
 
 /** The browser control of `DateTimeField`. An empty or incomplete entry is reported as null. */
-export default function DateTimeInput({ label, mode, value, onChange, onFocusChange, minimumDate, maximumDate }) {
+export default function DateTimeInput({
+  label,
+  mode,
+  value,
+  onChange,
+  onFocusChange,
+  minimumDate,
+  maximumDate,
+}) {
   const colors = useColors();
   const fontSize = 15 * useTextScale();
   return (
