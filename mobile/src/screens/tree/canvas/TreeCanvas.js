@@ -1,0 +1,99 @@
+import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { CARD_HEIGHT, CARD_WIDTH, personOf, viewFinder } from '@porchlight/core/tree';
+import { getVisibleRectangle } from '@porchlight/core/tree/viewport';
+import useCanvasCamera, { OVERSCAN_PX } from '../../../hooks/useCanvasCamera';
+import { t } from '../../../i18n';
+import { formatOwnKinship } from '../../../utils/persons';
+import PersonCard from './PersonCard';
+import VectorLayer from './VectorLayer';
+
+const FULL_CARD_ZOOM_MIN = 0.62;
+const COMPACT_CARD_ZOOM_MIN = 0.16;
+const MOUNTED_CARDS_MAX = 400;
+// The layout area per card, gaps included, where cards are packed most densely.
+const CARD_AREA = 2 * CARD_WIDTH * CARD_HEIGHT;
+// Browsers send a click to the card under the pointer when a drag ends.
+const CLICK_AFTER_DRAG_MS = 250;
+const NO_CARDS = [];
+
+/** Returns 'full', 'compact' or 'marker'. It depends on the zoom but not the position, so panning never changes it. */
+function getDetailLevel({ left, top, right, bottom }, zoom, totalCardCount) {
+  if (zoom >= FULL_CARD_ZOOM_MIN) return 'full';
+  const cardCapacity = Math.min(totalCardCount, ((right - left) * (bottom - top)) / CARD_AREA);
+  return zoom >= COMPACT_CARD_ZOOM_MIN && cardCapacity <= MOUNTED_CARDS_MAX ? 'compact' : 'marker';
+}
+
+/**
+ * The pannable, zoomable drawing of `layout`. It fills its parent, and centres `camera` in the area of `size` that
+ * starts `size.top` below the parent's top. Only what is near the view is mounted.
+ */
+export default function TreeCanvas({ treeState, layout, camera, size, highlight, onMoveEnd, onPressPerson }) {
+  const { bounds } = layout;
+  const { elementRef, gesture, transformStyle, renderCamera, lastDragTimeMs } = useCanvasCamera({
+    targetCamera: camera,
+    bounds,
+    size,
+    onMoveEnd,
+  });
+  const findVisible = useMemo(() => viewFinder(layout), [layout]);
+  const rectangle = useMemo(() => getVisibleRectangle(renderCamera, size, OVERSCAN_PX), [renderCamera, size]);
+  const { cards, lines } = useMemo(() => findVisible(rectangle), [findVisible, rectangle]);
+  const detailLevel = getDetailLevel(rectangle, renderCamera.zoom, layout.cards.length);
+
+  const handlePress = useCallback(
+    (personId) => {
+      if (Date.now() - lastDragTimeMs.get() > CLICK_AFTER_DRAG_MS) onPressPerson(personId);
+    },
+    [lastDragTimeMs, onPressPerson],
+  );
+
+  const renderCard = (card) => (
+    <PersonCard
+      key={card.id}
+      card={card}
+      person={personOf(treeState.tree, card.id)}
+      kinshipText={formatOwnKinship(treeState, card.id)}
+      isCompact={detailLevel === 'compact'}
+      isOwn={card.id === treeState.ownPersonId}
+      isHighlighted={highlight.personIds.has(card.id)}
+      onPress={handlePress}
+    />
+  );
+
+  return (
+    <View
+      ref={elementRef}
+      testID="tree-canvas"
+      role="group"
+      aria-label={t('tree.canvas')}
+      style={StyleSheet.absoluteFill}
+    >
+      <GestureHandlerRootView>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.clip}>
+            <Animated.View
+              style={[styles.content, { width: bounds.right, height: bounds.bottom }, transformStyle]}
+            >
+              <VectorLayer
+                rectangle={rectangle}
+                zoom={renderCamera.zoom}
+                lines={lines}
+                markerCards={detailLevel === 'marker' ? cards : NO_CARDS}
+                highlight={highlight}
+              />
+              {detailLevel !== 'marker' && cards.map(renderCard)}
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { flex: 1, overflow: 'hidden' },
+  content: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
+});
