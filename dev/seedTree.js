@@ -27,4 +27,3 @@ export async function seedTree(admin, { persons, relations = [] }) {
     return { ...records, deletedPersonIds };
   });
 }
-

@@ -1,14 +1,12 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { queryDueTreeChunks, queryDueTreeEdits } from '@porchlight/core/queries/tree';
-import { removeMedia } from '../models/media.js';
+import { removePhotoIfUnused } from '../models/tree/photos.js';
 import { MANIFEST_PATH } from '../models/tree/storage.js';
 
 /** Deletes an undo record, and the replaced photos that were kept so that it could restore them. */
 async function expireEdit(ctx, edit) {
-  for (const { id, before } of JSON.parse(edit.diffJson).persons) {
-    if (!before?.photoId) continue;
-    const person = await ctx.family.get(`persons/${id}`);
-    if (person?.photoId !== before.photoId) await removeMedia(ctx, before.photoId);
+  for (const { before } of JSON.parse(edit.diffJson).persons) {
+    if (before?.photoId) await removePhotoIfUnused(ctx, before.photoId);
   }
   await ctx.family.ref(`treeEdits/${edit.id}`).delete();
 }

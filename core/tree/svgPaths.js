@@ -1,6 +1,6 @@
 // Builds SVG path data for part of a layout, in pixels from the top left corner of `rectangle` at `zoom`.
 
-const CORNER_RADIUS = 12;
+const CORNER_RADIUS = 7;
 const CARD_RADIUS = 18;
 // Smaller details are not visible, and are omitted.
 const DETAIL_MIN_PX = 1;

@@ -1,9 +1,25 @@
 // `[givenName, surname, sex, birthDate, otherFields]` by person id. The ids of members are their keys in people.js.
 const PERSONS = {
-  ignacio: ['Ignacio', 'Alvarez', 'm', '1921-02-11', { birthPlace: 'Oviedo, Spain', deathDate: '1998-10-03' }],
+  ignacio: [
+    'Ignacio',
+    'Alvarez',
+    'm',
+    '1921-02-11',
+    { birthPlace: 'Oviedo, Spain', deathDate: '1998-10-03' },
+  ],
   pilar: ['Pilar', 'Alvarez', 'f', '1925~', { birthName: 'Soto', deathDate: '2011' }],
   joaquin: ['Joaquín', 'Reyes', 'm', '1924-06', { birthPlace: 'Veracruz, Mexico', deathDate: '1987-01-19' }],
-  carmen: ['Carmen', 'Reyes', 'f', '1928-07-16', { birthName: 'Luna', deathDate: '2019-11-02', notes: 'Ran the bakery on Calle Cinco for forty years. The Christmas buñuelos are her recipe.' }],
+  carmen: [
+    'Carmen',
+    'Reyes',
+    'f',
+    '1928-07-16',
+    {
+      birthName: 'Luna',
+      deathDate: '2019-11-02',
+      notes: 'Ran the bakery on Calle Cinco for forty years. The Christmas buñuelos are her recipe.',
+    },
+  ],
   lucia: ['Lucía', 'Marín', 'f', '1951-09-30'],
   miguel: ['Miguel', 'Alvarez', 'm', '1949-03-08', { birthPlace: 'Oviedo, Spain' }],
   rosa: ['Rosa', 'Alvarez', 'f', '1952-05-21', { birthName: 'Reyes', birthPlace: 'Veracruz, Mexico' }],
@@ -47,7 +63,10 @@ function listRelations({ parentIds, unionKind, childIds, childKind = 'birth' }) 
     childIds.map((toPersonId) => ({ type: 'parent', kind: childKind, fromPersonId, toPersonId })),
   );
   if (!unionKind) return parentRelations;
-  return [{ type: 'spouse', kind: unionKind, fromPersonId: parentIds[0], toPersonId: parentIds[1] }, ...parentRelations];
+  return [
+    { type: 'spouse', kind: unionKind, fromPersonId: parentIds[0], toPersonId: parentIds[1] },
+    ...parentRelations,
+  ];
 }
 
 /** Returns a blended family of 25 as `{persons, relations}`. `members` maps person ids to the `{uid}` to link. */
@@ -63,6 +82,9 @@ export function buildSampleTree(members) {
       memberId: members[id]?.uid ?? null,
       ...otherFields,
     })),
-    relations: PARTNERSHIPS.flatMap(listRelations).map((relation, index) => ({ id: `relation-${index}`, ...relation })),
+    relations: PARTNERSHIPS.flatMap(listRelations).map((relation, index) => ({
+      id: `relation-${index}`,
+      ...relation,
+    })),
   };
 }

@@ -8,12 +8,17 @@ import { makeFamily, refused, scene, sweep, uploadAs } from '../support/world.js
 
 const { ann, ben, cat, family } = await makeFamily({ Ann: null, Ben: null, Cat: null });
 await family.ref(`members/${cat.uid}`).update({ 'permissions.editTree': false });
-await seedTree(ann, { persons: [ann, ben, cat].map(({ name, uid }) => ({ id: name, givenName: name, memberId: uid })) });
+await seedTree(ann, {
+  persons: [ann, ben, cat].map(({ name, uid }) => ({ id: name, givenName: name, memberId: uid })),
+});
 
 const buildRelative = (givenName) => ({ profile: { givenName } });
-const addPerson = async (givenName = 'Person') => (await runTreeEdit(ben, 'addPerson', buildRelative(givenName))).personId;
-const addChild = (personId, relative, fields) => runTreeEdit(ben, 'addChild', { personId, relative, ...fields });
-const addParents = (personId, names, fields) => runTreeEdit(ben, 'addParents', { personId, relatives: names.map(buildRelative), ...fields });
+const addPerson = async (givenName = 'Person') =>
+  (await runTreeEdit(ben, 'addPerson', buildRelative(givenName))).personId;
+const addChild = (personId, relative, fields) =>
+  runTreeEdit(ben, 'addChild', { personId, relative, ...fields });
+const addParents = (personId, names, fields) =>
+  runTreeEdit(ben, 'addParents', { personId, relatives: names.map(buildRelative), ...fields });
 const getPerson = (personId) => family.get(`persons/${personId}`);
 const undoEdit = ({ editId }, author = ben) => author.act('tree.undo', { editId });
 const listRelatives = async (listGroup, personId) => listGroup((await readTree(ann)).tree, personId);
@@ -42,7 +47,10 @@ describe('adding relatives', () => {
 
   test('a stepchild is a birth child of the other parent', async () => {
     const personId = await addPerson('Step');
-    const { personId: otherParentId } = await runTreeEdit(ben, 'addPartner', { personId, relative: buildRelative('Mum') });
+    const { personId: otherParentId } = await runTreeEdit(ben, 'addPartner', {
+      personId,
+      relative: buildRelative('Mum'),
+    });
     const child = await addChild(personId, buildRelative('Child'), { kind: 'step', otherParentId });
     deepEqual(await describeRelatives(parentsOf, child.personId), ['Mum birth', 'Step step']);
   });
@@ -63,17 +71,25 @@ describe('adding relatives', () => {
   test('a sibling gets only the chosen parents', async () => {
     const personId = await addPerson();
     const { personId: fatherId } = await addParents(personId, ['Mum', 'Dad']);
-    const sibling = await runTreeEdit(ben, 'addSibling', { personId, relative: buildRelative('Half'), parentIds: [fatherId] });
+    const sibling = await runTreeEdit(ben, 'addSibling', {
+      personId,
+      relative: buildRelative('Half'),
+      parentIds: [fatherId],
+    });
     deepEqual(await describeRelatives(parentsOf, sibling.personId), ['Dad birth']);
   });
 
   test('a duplicate partnership is refused in either direction', async () => {
     const personId = await addPerson();
     const partner = await runTreeEdit(ben, 'addPartner', { personId, relative: buildRelative('Partner') });
-    await refused(runTreeEdit(ben, 'addPartner', { personId: partner.personId, relative: { personId } }), 'alreadyRelated');
+    await refused(
+      runTreeEdit(ben, 'addPartner', { personId: partner.personId, relative: { personId } }),
+      'alreadyRelated',
+    );
   });
 
-  test('a relation to a missing person is refused', () => refused(addChild('missing', buildRelative('Child')), 'personGone'));
+  test('a relation to a missing person is refused', () =>
+    refused(addChild('missing', buildRelative('Child')), 'personGone'));
 
   test('repeating an editId returns the first result', async () => {
     const input = { editId: ben.newId(), ...buildRelative('Once') };
@@ -81,7 +97,9 @@ describe('adding relatives', () => {
   });
 
   test('a typed date is stored as a life date', async () => {
-    const { personId } = await runTreeEdit(ben, 'addPerson', { profile: { surname: 'Old', birthDate: 'about 1890' } });
+    const { personId } = await runTreeEdit(ben, 'addPerson', {
+      profile: { surname: 'Old', birthDate: 'about 1890' },
+    });
     equal((await getPerson(personId)).birthDate, '1890~');
   });
 });
@@ -91,12 +109,18 @@ describe('ancestor cycles', () => {
     const grandparentId = await addPerson('Gran');
     const parent = await addChild(grandparentId, buildRelative('Parent'));
     const child = await addChild(parent.personId, buildRelative('Child'));
-    await rejects(addChild(child.personId, { personId: grandparentId }), { reason: 'ownAncestor', values: { name: 'Gran' } });
+    await rejects(addChild(child.personId, { personId: grandparentId }), {
+      reason: 'ownAncestor',
+      values: { name: 'Gran' },
+    });
   });
 
   test('of two racing edits that form a cycle, exactly one is refused', async () => {
     const [firstId, secondId] = [await addPerson(), await addPerson()];
-    const results = await Promise.allSettled([addChild(firstId, { personId: secondId }), addChild(secondId, { personId: firstId })]);
+    const results = await Promise.allSettled([
+      addChild(firstId, { personId: secondId }),
+      addChild(secondId, { personId: firstId }),
+    ]);
     deepEqual(results.map(({ reason: error }) => error?.reason ?? 'saved').sort(), ['ownAncestor', 'saved']);
   });
 
@@ -111,7 +135,8 @@ describe('ancestor cycles', () => {
 });
 
 describe('permissions', () => {
-  test('a member without editTree cannot add a person', () => refused(runTreeEdit(cat, 'addPerson', buildRelative('No')), 'withheld'));
+  test('a member without editTree cannot add a person', () =>
+    refused(runTreeEdit(cat, 'addPerson', buildRelative('No')), 'withheld'));
 
   test('a member without editTree cannot edit an unlinked person', async () => {
     await refused(editProfile(cat, await addPerson(), { surname: 'No' }), 'profileLocked');
@@ -122,7 +147,8 @@ describe('permissions', () => {
     equal((await getPerson('Cat')).surname, 'Own');
   });
 
-  test('a member cannot edit another member’s profile', () => refused(editProfile(ben, 'Cat', { surname: 'No' }), 'profileLocked'));
+  test('a member cannot edit another member’s profile', () =>
+    refused(editProfile(ben, 'Cat', { surname: 'No' }), 'profileLocked'));
 
   test('a member cannot upload a photo to another member’s profile', async () => {
     await refused(uploadAs(ben, 'persons/Cat', await scene('lake', 0, 64)), 'notAllowed');
@@ -150,10 +176,14 @@ describe('concurrent profile edits', () => {
   }
 
   test('edits of different fields are both kept', async () => {
-    partialDeepStrictEqual(await editFromSameBase({ surname: 'Roy' }, { birthPlace: 'Lyon' }), { surname: 'Roy', birthPlace: 'Lyon' });
+    partialDeepStrictEqual(await editFromSameBase({ surname: 'Roy' }, { birthPlace: 'Lyon' }), {
+      surname: 'Roy',
+      birthPlace: 'Lyon',
+    });
   });
 
-  test('the second edit of the same field is refused', () => refused(editFromSameBase({ surname: 'Roy' }, { surname: 'Rey' }), 'profileConflict'));
+  test('the second edit of the same field is refused', () =>
+    refused(editFromSameBase({ surname: 'Roy' }, { surname: 'Rey' }), 'profileConflict'));
 });
 
 describe('undo', () => {

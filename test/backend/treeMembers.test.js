@@ -3,13 +3,22 @@ import { before, describe, test } from 'node:test';
 import { queryPersonByMember } from '@porchlight/core/queries/tree';
 import { childrenOf } from '@porchlight/core/tree';
 import { editProfile, readTree, runTreeEdit } from '../support/tree.js';
-import { createPerson, listAlerts, makeFamily, refused, waitUntil } from '../support/world.js';
+import {
+  createPerson,
+  listAlerts,
+  makeFamily,
+  refused,
+  scene,
+  uploadAs,
+  waitUntil,
+} from '../support/world.js';
 
 const { ann, family } = await makeFamily({ Ann: null });
 
 const getPerson = (personId) => family.get(`persons/${personId}`);
 const addPerson = async (profile) => (await runTreeEdit(ann, 'addPerson', { profile })).personId;
-const hasAlert = async (member, text) => (await listAlerts(member, 'request')).some(({ body }) => body.includes(text));
+const hasAlert = async (member, text) =>
+  (await listAlerts(member, 'request')).some(({ body }) => body.includes(text));
 
 function waitForLinkedPerson(member) {
   return waitUntil(async () => {
@@ -58,7 +67,8 @@ describe('a pending claim', () => {
 
   test('does not link the member', async () => equal((await getPerson(personId)).memberId, undefined));
   test('alerts the admins', async () => ok(await hasAlert(ann, 'says they are Pending')));
-  test('cannot be approved by the claimant', () => refused(ben.act('tree.answerClaim', { memberId: ben.uid, personId, isApproved: true }), 'adminOnly'));
+  test('cannot be approved by the claimant', () =>
+    refused(ben.act('tree.answerClaim', { memberId: ben.uid, personId, isApproved: true }), 'adminOnly'));
 
   test('is deleted when an admin declines it', async () => {
     await ann.act('tree.answerClaim', { memberId: ben.uid, personId, isApproved: false });
@@ -71,8 +81,12 @@ describe('an approved claim', () => {
   let personId;
   before(async () => {
     cat = await addMember('Cat');
-    await runTreeEdit(cat, 'addChild', { personId: cat.personId, relative: { profile: { givenName: 'Kit' } } });
-    await editProfile(cat, cat.personId, { birthPlace: 'Lyon' });
+    await runTreeEdit(cat, 'addChild', {
+      personId: cat.personId,
+      relative: { profile: { givenName: 'Kit' } },
+    });
+    const photoId = await uploadAs(cat, `persons/${cat.personId}`, await scene('lake', 0, 64));
+    await editProfile(cat, cat.personId, { birthPlace: 'Lyon', photoId });
     personId = await addPerson({ givenName: 'Catherine' });
     await cat.act('tree.claim', { personId });
     await ann.act('tree.answerClaim', { memberId: cat.uid, personId, isApproved: true });
@@ -85,16 +99,29 @@ describe('an approved claim', () => {
     partialDeepStrictEqual(await getPerson(personId), { givenName: 'Catherine', birthPlace: 'Lyon' });
   });
 
+  test('keeps the previous person’s photo readable', async () => {
+    const file = { holder: `persons/${personId}`, name: (await getPerson(personId)).photoId };
+    const { urls } = await ann.act('media.urls', { files: [file] });
+    equal((await fetch(urls[0])).status, 200);
+  });
+
   test('moves the previous person’s relations', async () => {
     const children = childrenOf((await readTree(ann)).tree, personId);
-    deepEqual(children.map(({ person }) => person.givenName), ['Kit']);
+    deepEqual(
+      children.map(({ person }) => person.givenName),
+      ['Kit'],
+    );
   });
 });
 
-test('a linked person cannot be claimed', () => refused(ann.act('tree.claim', { personId: ben.personId }), 'personNotClaimable'));
+test('a linked person cannot be claimed', () =>
+  refused(ann.act('tree.claim', { personId: ben.personId }), 'personNotClaimable'));
 
 test('a member cannot unlink another member', async () => {
-  await refused(ben.act('tree.unlinkMember', { personId: (await waitForLinkedPerson(ann)).id }), 'notAllowed');
+  await refused(
+    ben.act('tree.unlinkMember', { personId: (await waitForLinkedPerson(ann)).id }),
+    'notAllowed',
+  );
 });
 
 test('deathEnteredBy survives an undo', async () => {
@@ -115,8 +142,10 @@ describe('a person that an admin unlinked', () => {
   });
 
   test('alerts the member', async () => ok(await hasAlert(dan, 'unlinked your account')));
-  test('cannot be deleted', () => refused(runTreeEdit(ann, 'deletePerson', { personId: dan.personId }), 'memberPersonKept'));
-  test('cannot be marked dead by a member', () => refused(editProfile(ben, dan.personId, { deceased: true }), 'memberDeathAdminOnly'));
+  test('cannot be deleted', () =>
+    refused(runTreeEdit(ann, 'deletePerson', { personId: dan.personId }), 'memberPersonKept'));
+  test('cannot be marked dead by a member', () =>
+    refused(editProfile(ben, dan.personId, { deceased: true }), 'memberDeathAdminOnly'));
 
   test('is not linked by the admin’s own claim', async () => {
     deepEqual(await ann.act('tree.claim', { personId: dan.personId }), { status: 'pending' });
@@ -131,5 +160,7 @@ describe('a person that an admin unlinked', () => {
 test('a deleted member’s person stays, unlinked', async () => {
   const eve = await addMember('Eve');
   await family.ref(`members/${eve.uid}`).update({ status: 'deleted' });
-  await waitUntil(async () => partialDeepStrictEqual(await getPerson(eve.personId), { memberId: null, linkedMemberIds: [eve.uid] }));
+  await waitUntil(async () =>
+    partialDeepStrictEqual(await getPerson(eve.personId), { memberId: null, linkedMemberIds: [eve.uid] }),
+  );
 });

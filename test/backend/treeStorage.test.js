@@ -12,7 +12,8 @@ const readChunkIds = async () => (await ctx.family.get('tree/manifest')).chunkId
 
 await publishTreeChanges(ctx, () => generateFamily({ size: 5000 }));
 
-test('loadTree returns every published person', async () => equal((await loadTree(ctx)).persons.length, 5000));
+test('loadTree returns every published person', async () =>
+  equal((await loadTree(ctx)).persons.length, 5000));
 
 test('5,000 people fit in fewer than 30 documents', async () => ok((await readChunkIds()).length + 1 < 30));
 
@@ -29,7 +30,10 @@ test('a written document is not in the tree until it is published', async () => 
 
 test('a change that exceeds PERSONS_MAX is refused', async () => {
   const persons = Array.from({ length: PERSONS_MAX - 4999 }, (_, index) => ({ id: `extra${index}` }));
-  await refused(publishTreeChanges(ctx, () => ({ persons })), 'treeFull');
+  await refused(
+    publishTreeChanges(ctx, () => ({ persons })),
+    'treeFull',
+  );
 });
 
 test('the sweep deletes only the staged chunks that the manifest does not reference', async () => {

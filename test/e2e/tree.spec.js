@@ -1,6 +1,19 @@
 import { buildSampleTree } from '../../dev/sample/tree.js';
 import { editProfile, runTreeEdit, seedTree } from '../support/tree.js';
-import { button, expect, field, inspect, makeFamily, matchName, pickFiles, readyForOffline, scene, shown, tab, test } from './support/journey.js';
+import {
+  button,
+  expect,
+  field,
+  inspect,
+  makeFamily,
+  matchName,
+  pickFiles,
+  readyForOffline,
+  scene,
+  shown,
+  tab,
+  test,
+} from './support/journey.js';
 
 const TREE = { tag: '@tree' };
 
@@ -19,7 +32,7 @@ async function createSampleFamily(cast = { Elena: null }) {
 function getSettledBox(page, name) {
   return getCard(page, name).evaluate(async (element) => {
     const readBox = () => JSON.stringify(element.getBoundingClientRect());
-    for (let stableFrameCount = 0; stableFrameCount < 10; ) {
+    for (let stableFrameCount = 0; stableFrameCount < 10;) {
       const previousBox = readBox();
       await new Promise(requestAnimationFrame);
       stableFrameCount = readBox() === previousBox ? stableFrameCount + 1 : 0;
@@ -30,7 +43,11 @@ function getSettledBox(page, name) {
 }
 
 async function expectCardAt(page, name, { x, y, width }) {
-  const expected = { x: expect.closeTo(x, -0.5), y: expect.closeTo(y, -0.5), width: expect.closeTo(width, 0) };
+  const expected = {
+    x: expect.closeTo(x, -0.5),
+    y: expect.closeTo(y, -0.5),
+    width: expect.closeTo(width, 0),
+  };
   await expect.poll(() => getSettledBox(page, name)).toEqual(expected);
 }
 
@@ -94,7 +111,10 @@ test('wheel, pinch and drag move the camera', TREE, async ({ device }) => {
     const { width } = await readBox();
     const session = await page.context().newCDPSession(page);
     const sendTouches = (type, offsets) =>
-      session.send('Input.dispatchTouchEvent', { type, touchPoints: offsets.map((offset, id) => ({ id, x: 195 + offset, y: 400 })) });
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: offsets.map((offset, id) => ({ id, x: 195 + offset, y: 400 })),
+      });
     await sendTouches('touchStart', [-40, 40]);
     for (let offset = 50; offset <= 100; offset += 10) await sendTouches('touchMove', [-offset, offset]);
     await sendTouches('touchEnd', []);
@@ -120,7 +140,10 @@ test('a remote edit keeps the person in view in position', TREE, async ({ device
   const { elena } = await createSampleFamily();
   const page = await device(elena, { path: '/tree' });
   const expected = await getSettledBox(page, 'Elena Okafor');
-  await runTreeEdit(elena, 'addParents', { personId: 'carmen', relatives: [{ profile: { givenName: 'Luz' } }] });
+  await runTreeEdit(elena, 'addParents', {
+    personId: 'carmen',
+    relatives: [{ profile: { givenName: 'Luz' } }],
+  });
   await expect(shown(page, '26 people')).toBeVisible();
   await expectCardAt(page, 'Elena Okafor', expected);
 });
@@ -220,7 +243,9 @@ test('a conflicting profile edit asks which value to keep', TREE, async ({ devic
   const { elena, family } = await createSampleFamily();
   const page = await device(elena, { path: '/person/carmen' });
   await button(page, 'Edit profile').click();
-  await pickFiles(button(page, 'Add a photo'), [{ name: 'carmen.jpg', mimeType: 'image/jpeg', buffer: await scene('lake', 0, 300) }]);
+  await pickFiles(button(page, 'Add a photo'), [
+    { name: 'carmen.jpg', mimeType: 'image/jpeg', buffer: await scene('lake', 0, 300) },
+  ]);
   await button(page, 'Remove photo').waitFor();
   await field(page, 'Place of birth').fill('Puebla');
   await inspect(page, 'tree-edit-person');
@@ -232,7 +257,11 @@ test('a conflicting profile edit asks which value to keep', TREE, async ({ devic
   await button(page, 'Save').click();
 
   await expect(shown(page, 'Updated Carmen Reyes')).toBeVisible();
-  expect(await family.get('persons/carmen')).toMatchObject({ birthPlace: 'Puebla', deathPlace: 'Toledo', photoId: expect.stringMatching(/\.image$/) });
+  expect(await family.get('persons/carmen')).toMatchObject({
+    birthPlace: 'Puebla',
+    deathPlace: 'Toledo',
+    photoId: expect.stringMatching(/\.image$/),
+  });
 });
 
 test('the relationship finder names the term and highlights the path', TREE, async ({ device }) => {

@@ -5,7 +5,10 @@ import { VIEWPORT, VIEWPORT_PATH } from './table/tree.js';
 
 const REMOVED_VIEWPORT_PATH = 'members/removed/settings/tree';
 
-const family = await familyWith({ 'treeClaims/removed': { personId: 'a' }, [REMOVED_VIEWPORT_PATH]: VIEWPORT });
+const family = await familyWith({
+  'treeClaims/removed': { personId: 'a' },
+  [REMOVED_VIEWPORT_PATH]: VIEWPORT,
+});
 const saveViewport = (fields) => family.as('owner').set(VIEWPORT_PATH, { ...VIEWPORT, ...fields });
 
 test('a viewport may have a side filter', () => allowed(saveViewport({ sideParentId: 'mother' })));
@@ -26,6 +29,9 @@ for (const [description, fields] of Object.entries(INVALID_FIELDS)) {
   test(`a viewport with ${description} is denied`, () => denied(saveViewport(fields)));
 }
 
-test('a removed member cannot read their viewport', () => denied(family.as('removed').get(REMOVED_VIEWPORT_PATH)));
-test('a removed member cannot write their viewport', () => denied(family.as('removed').set(REMOVED_VIEWPORT_PATH, VIEWPORT)));
-test('a removed member cannot read their claim', () => denied(family.as('removed').get('treeClaims/removed')));
+test('a removed member cannot read their viewport', () =>
+  denied(family.as('removed').get(REMOVED_VIEWPORT_PATH)));
+test('a removed member cannot write their viewport', () =>
+  denied(family.as('removed').set(REMOVED_VIEWPORT_PATH, VIEWPORT)));
+test('a removed member cannot read their claim', () =>
+  denied(family.as('removed').get('treeClaims/removed')));

@@ -9,9 +9,9 @@ import {
   isClaimable,
 } from '@porchlight/core/tree/access';
 import { EMPTY_PROFILE, splitDisplayName } from '@porchlight/core/tree/person';
-import { removeMediaHeldBy } from '../media.js';
 import { notifyClaimAnswered, notifyClaimRequested, notifyMemberUnlinked } from './alerts.js';
 import { editTree } from './editTree.js';
+import { transferMergedPhoto } from './photos.js';
 import { mergePersons } from './profiles.js';
 
 async function getClaimablePerson(draft, personId, memberId) {
@@ -91,7 +91,7 @@ export async function claimPerson(ctx, { personId }) {
     draft.tx.delete(claimRef);
     return { status: 'linked', mergedId: previousId };
   });
-  if (mergedId) await removeMediaHeldBy(ctx, `persons/${mergedId}`);
+  if (mergedId) await transferMergedPhoto(ctx, { sourceId: mergedId, targetId: personId });
   if (status === 'pending') await notifyClaimRequested(ctx, person);
   return { status };
 }
@@ -111,7 +111,7 @@ export async function answerClaim(ctx, { memberId, personId, isApproved }) {
     draft.tx.delete(family.ref(`treeClaims/${memberId}`));
     return { person: claimed, mergedId: previousId };
   });
-  if (mergedId) await removeMediaHeldBy(ctx, `persons/${mergedId}`);
+  if (mergedId) await transferMergedPhoto(ctx, { sourceId: mergedId, targetId: personId });
   await notifyClaimAnswered(ctx, person, { memberId, isApproved });
 }
 

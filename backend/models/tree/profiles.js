@@ -45,7 +45,7 @@ const HISTORY_FIELDS = ['linkedMemberIds', 'deathEnteredBy', 'sourceKeys', 'merg
 
 /**
  * Moves the relations, member link and history of `sourceId` to `targetId`, fills the target's empty fields, and
- * deletes the source. The source's photo is stored under its own path and is not moved.
+ * deletes the source. Call `transferMergedPhoto` after the commit.
  */
 export async function mergePersons(draft, { sourceId, targetId }) {
   refuseUnless(sourceId !== targetId, 'samePerson');
@@ -55,7 +55,6 @@ export async function mergePersons(draft, { sourceId, targetId }) {
 
   const fields = {
     ...getProfile(source),
-    photoId: null,
     memberId: target.memberId ?? source.memberId ?? null,
   };
   const targetProfile = getProfile(target);

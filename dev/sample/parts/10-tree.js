@@ -23,6 +23,11 @@ export default async function seedSampleTree({ people }) {
   for (const person of tree.persons.filter(({ id }) => PORTRAITS[id])) {
     const photoId = await uploadAs(elena, `persons/${person.id}`, await portrait(PORTRAITS[person.id]));
     const base = getProfile(person);
-    await elena.act('tree.updatePerson', { editId: elena.newId(), personId: person.id, base, edited: { ...base, photoId } });
+    await elena.act('tree.updatePerson', {
+      editId: elena.newId(),
+      personId: person.id,
+      base,
+      edited: { ...base, photoId },
+    });
   }
 }

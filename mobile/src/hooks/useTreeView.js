@@ -16,7 +16,7 @@ import { useTextScale } from '../theme';
 import { useMe } from './useFamily';
 import useLive from './useLive';
 
-const READABLE_ZOOM_MIN = 0.7;
+const READABLE_ZOOM_MIN = 0.9;
 
 /** Fits the tree if it stays readable; otherwise centres on the viewer. */
 function getDefaultCamera({ layout, size, ownPersonId, textScale }) {

@@ -3,7 +3,9 @@ import { refuseUnless } from '@porchlight/core/refusal';
 import { logFailure } from '../utils/log';
 import { act, asMe, send } from './act';
 import { selectFamilyId, selectOnline } from './slices/session';
-import { treeEditSaved, treeEditUndone } from './slices/treeEdits';
+import { treeEditRemoved, treeEditSaved } from './slices/treeEdits';
+
+const RETRYABLE_REASONS = ['offline', 'unreachable', 'tooFast'];
 
 /** Runs an undoable action and pushes it on the undo stack. `input` includes its `editId`. */
 export const saveTreeEdit = (actionName, input, description) => async (dispatch) => {
@@ -12,9 +14,15 @@ export const saveTreeEdit = (actionName, input, description) => async (dispatch)
   return result;
 };
 
+/** An edit that can never be undone also leaves the stack, so that it does not block earlier ones. */
 export const undoTreeEdit = (editId) => async (dispatch) => {
-  await dispatch(act('tree.undo', { editId }));
-  dispatch(treeEditUndone(editId));
+  try {
+    await dispatch(act('tree.undo', { editId }));
+    dispatch(treeEditRemoved(editId));
+  } catch (error) {
+    if (!RETRYABLE_REASONS.includes(error.reason)) dispatch(treeEditRemoved(editId));
+    throw error;
+  }
 };
 
 export const uploadPersonPhoto =

@@ -7,7 +7,7 @@ const slice = createSlice({
   initialState: [],
   reducers: {
     treeEditSaved: (edits, { payload: edit }) => [...edits, edit],
-    treeEditUndone: (edits, { payload: editId }) => edits.filter((edit) => edit.editId !== editId),
+    treeEditRemoved: (edits, { payload: editId }) => edits.filter((edit) => edit.editId !== editId),
     treeEditsDismissed: () => [],
   },
   extraReducers: (builder) =>
@@ -15,6 +15,6 @@ const slice = createSlice({
   selectors: { selectLastTreeEdit: (edits) => edits.at(-1) },
 });
 
-export const { treeEditSaved, treeEditUndone, treeEditsDismissed } = slice.actions;
+export const { treeEditSaved, treeEditRemoved, treeEditsDismissed } = slice.actions;
 export const { selectLastTreeEdit } = slice.selectors;
 export default slice.reducer;

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import Monogram from '../../../components/Monogram';
 import Picture from '../../../components/Picture';
 import Tap from '../../../components/Tap';
 import { PILL, themed, tint, useColors } from '../../../theme';
@@ -17,6 +18,7 @@ function PersonCard({ card, person, kinshipText, isCompact, isOwn, isHighlighted
   const { holder, photoId } = usePersonPhoto(person);
   const generationColors = getGenerationColors(colors, card.generation);
   const name = formatPersonName(person);
+  const nameLines = person.givenName && person.surname ? [person.givenName, person.surname] : [name];
   const lifespan = formatLifespan(person);
 
   const borderColor = isHighlighted ? colors.aqua : generationColors.fill;
@@ -48,20 +50,22 @@ function PersonCard({ card, person, kinshipText, isCompact, isOwn, isHighlighted
           { backgroundColor: tint(generationColors.fill, 0.16) },
         ]}
       >
-        <CardText
-          style={[styles.initial, isCompact && styles.largeInitial, { color: generationColors.text }]}
-        >
-          {person.unknown ? '?' : [...name][0].toUpperCase()}
-        </CardText>
+        <Monogram
+          letter={person.unknown ? '?' : [...name][0].toUpperCase()}
+          fontSize={isCompact ? 32 : 22}
+          color={generationColors.text}
+        />
         {photoId && <Picture holder={holder} id={photoId} style={StyleSheet.absoluteFill} />}
       </View>
       {isCompact ? (
         <CardText style={styles.largeName}>{formatShortName(person).split(' ')[0]}</CardText>
       ) : (
         <>
-          <CardText numberOfLines={2} style={styles.name}>
-            {name}
-          </CardText>
+          {nameLines.map((line, index) => (
+            <CardText key={index} numberOfLines={nameLines.length === 1 ? 2 : 1} style={styles.name}>
+              {line}
+            </CardText>
+          ))}
           {kinshipText !== '' && (
             <CardText numberOfLines={2} style={[styles.kinship, { color: generationColors.text }]}>
               {capitalizeText(kinshipText)}
@@ -82,6 +86,8 @@ const useStyles = themed((colors) => ({
   card: {
     position: 'absolute',
     alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingTop: 7,
     paddingHorizontal: 3,
     borderRadius: 18,
     borderWidth: 1.5,
@@ -91,7 +97,7 @@ const useStyles = themed((colors) => ({
   portrait: {
     width: 52,
     height: 52,
-    marginBottom: 3,
+    marginBottom: 2,
     borderRadius: PILL,
     overflow: 'hidden',
     alignItems: 'center',
@@ -99,11 +105,9 @@ const useStyles = themed((colors) => ({
     // Prevents the browser from starting an image drag instead of a pan.
     pointerEvents: 'none',
   },
-  largePortrait: { width: 70, height: 70, marginBottom: 6 },
-  initial: { fontSize: 22, fontWeight: '800' },
-  largeInitial: { fontSize: 32 },
-  name: { ...TEXT, fontSize: 11, lineHeight: 13, fontWeight: '700', color: colors.heading },
+  largePortrait: { width: 70, height: 70, marginTop: 4, marginBottom: 6 },
+  name: { ...TEXT, fontSize: 11, lineHeight: 12.5, fontWeight: '700', color: colors.heading },
   largeName: { ...TEXT, fontSize: 17, lineHeight: 22, fontWeight: '700', color: colors.heading },
-  kinship: { ...TEXT, fontSize: 9.5, lineHeight: 11, fontWeight: '600' },
+  kinship: { ...TEXT, fontSize: 9.5, lineHeight: 10.5, fontWeight: '600' },
   lifespan: { ...TEXT, fontSize: 9, lineHeight: 11, color: colors.supporting },
 }));

@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { CARD_HEIGHT, CARD_WIDTH, personOf, viewFinder } from '@porchlight/core/tree';
+import { personOf, viewFinder } from '@porchlight/core/tree';
 import { getVisibleRectangle } from '@porchlight/core/tree/viewport';
 import useCanvasCamera, { OVERSCAN_PX } from '../../../hooks/useCanvasCamera';
 import { t } from '../../../i18n';
@@ -11,19 +11,18 @@ import PersonCard from './PersonCard';
 import VectorLayer from './VectorLayer';
 
 const FULL_CARD_ZOOM_MIN = 0.62;
-const COMPACT_CARD_ZOOM_MIN = 0.16;
-const MOUNTED_CARDS_MAX = 400;
-// The layout area per card, gaps included, where cards are packed most densely.
-const CARD_AREA = 2 * CARD_WIDTH * CARD_HEIGHT;
+const COMPACT_CARD_ZOOM_MIN = 0.28;
+// A tree this small is cheap to mount whole, so it keeps its cards further out.
+const SMALL_TREE_CARDS_MAX = 200;
+const SMALL_TREE_CARD_ZOOM_MIN = 0.16;
 // Browsers send a click to the card under the pointer when a drag ends.
 const CLICK_AFTER_DRAG_MS = 250;
 const NO_CARDS = [];
 
-/** Returns 'full', 'compact' or 'marker'. It depends on the zoom but not the position, so panning never changes it. */
-function getDetailLevel({ left, top, right, bottom }, zoom, totalCardCount) {
+function getDetailLevel(zoom, totalCardCount) {
   if (zoom >= FULL_CARD_ZOOM_MIN) return 'full';
-  const cardCapacity = Math.min(totalCardCount, ((right - left) * (bottom - top)) / CARD_AREA);
-  return zoom >= COMPACT_CARD_ZOOM_MIN && cardCapacity <= MOUNTED_CARDS_MAX ? 'compact' : 'marker';
+  const minZoom = totalCardCount <= SMALL_TREE_CARDS_MAX ? SMALL_TREE_CARD_ZOOM_MIN : COMPACT_CARD_ZOOM_MIN;
+  return zoom >= minZoom ? 'compact' : 'marker';
 }
 
 /**
@@ -41,7 +40,7 @@ export default function TreeCanvas({ treeState, layout, camera, size, highlight,
   const findVisible = useMemo(() => viewFinder(layout), [layout]);
   const rectangle = useMemo(() => getVisibleRectangle(renderCamera, size, OVERSCAN_PX), [renderCamera, size]);
   const { cards, lines } = useMemo(() => findVisible(rectangle), [findVisible, rectangle]);
-  const detailLevel = getDetailLevel(rectangle, renderCamera.zoom, layout.cards.length);
+  const detailLevel = getDetailLevel(renderCamera.zoom, layout.cards.length);
 
   const handlePress = useCallback(
     (personId) => {

@@ -7,66 +7,89 @@ import Txt from '../../../components/Txt';
 import { useCan } from '../../../hooks/useFamily';
 import { t } from '../../../i18n';
 import { PILL, themed, useTextScale } from '../../../theme';
-import { formatPersonName, formatShortName } from '../../../utils/persons';
+import { formatPersonName } from '../../../utils/persons';
 import PersonAvatar from '../PersonAvatar';
 import { listRelativeGroups } from './relativeGroups';
 
 const AVATAR_SIZE = 68;
 const TILE_WIDTH = 80;
 
-function RelativeGroup({ personId, group: { name, addRouteName, relatives }, canAdd }) {
+function Tile({ label, title, subtitle, color = 'heading', onPress, children }) {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const tileStyle = [styles.tile, { width: TILE_WIDTH * Math.max(1, useTextScale()) }];
+  const width = TILE_WIDTH * Math.max(1, useTextScale());
+  return (
+    <Tap label={label} style={[styles.tile, { width }]} onPress={onPress}>
+      {children}
+      <Txt size={13} weight="600" color={color} center numberOfLines={2} style={styles.name}>
+        {title}
+      </Txt>
+      {subtitle && (
+        <Txt size={11} color="supporting" center>
+          {subtitle}
+        </Txt>
+      )}
+    </Tap>
+  );
+}
 
+function TileRow({ heading, children }) {
+  const styles = useStyles();
   return (
     <Down gap={8}>
       <Txt kind="label" role="heading" aria-level={2} style={styles.heading}>
-        {t(`relative.group.${name}`)}
+        {heading}
       </Txt>
       <ScrollView horizontal contentContainerStyle={styles.tiles}>
-        {relatives.map(({ person, termText }) => (
-          <Tap
-            key={person.id}
-            label={`${formatPersonName(person)}, ${termText}`}
-            style={tileStyle}
-            onPress={() => navigation.push('Person', { personId: person.id })}
-          >
-            <PersonAvatar ring person={person} size={AVATAR_SIZE} />
-            <Txt size={13} weight="600" color="heading" center numberOfLines={1} style={styles.name}>
-              {formatShortName(person)}
-            </Txt>
-            <Txt size={11} color="supporting" center>
-              {termText}
-            </Txt>
-          </Tap>
-        ))}
-        {canAdd && (
-          <Tap
-            label={t(`relative.add.${name}`)}
-            style={tileStyle}
-            onPress={() => navigation.navigate(addRouteName, { personId })}
-          >
-            <View style={styles.addSlot}>
-              <Icon name="add" size={26} color="violet" />
-            </View>
-            <Txt size={13} weight="600" color="violet" center style={styles.name}>
-              {t('relative.addShort')}
-            </Txt>
-          </Tap>
-        )}
+        {children}
       </ScrollView>
     </Down>
   );
 }
 
-export default function Relatives({ person, tree }) {
+export default function Relatives({ person: { id: personId }, tree }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
   const canEditTree = useCan('editTree');
-  return listRelativeGroups(tree, person.id)
-    .filter(({ relatives }) => canEditTree || relatives.length > 0)
-    .map((group) => (
-      <RelativeGroup key={group.name} personId={person.id} group={group} canAdd={canEditTree} />
-    ));
+  const groups = listRelativeGroups(tree, personId);
+
+  const renderAddSlot = ({ name, addRouteName }) => (
+    <Tile
+      key={name}
+      color="violet"
+      label={t(`relative.add.${name}`)}
+      title={t(`relative.add.${name}`)}
+      onPress={() => navigation.navigate(addRouteName, { personId })}
+    >
+      <View style={styles.addSlot}>
+        <Icon name="add" size={26} color="violet" />
+      </View>
+    </Tile>
+  );
+
+  const renderRelative = ({ person, termText }) => (
+    <Tile
+      key={person.id}
+      label={`${formatPersonName(person)}, ${termText}`}
+      title={formatPersonName(person)}
+      subtitle={termText}
+      onPress={() => navigation.push('Person', { personId: person.id })}
+    >
+      <PersonAvatar ring person={person} size={AVATAR_SIZE} />
+    </Tile>
+  );
+
+  return (
+    <>
+      {canEditTree && <TileRow heading={t('tree.add')}>{groups.map(renderAddSlot)}</TileRow>}
+      {groups
+        .filter(({ relatives }) => relatives.length > 0)
+        .map(({ name, relatives }) => (
+          <TileRow key={name} heading={t(`relative.group.${name}`)}>
+            {relatives.map(renderRelative)}
+          </TileRow>
+        ))}
+    </>
+  );
 }
 
 const useStyles = themed((colors) => ({

@@ -1,0 +1,30 @@
+import { equal } from 'node:assert/strict';
+import { test } from 'node:test';
+import { boxAround } from '@porchlight/core/tree/layout/lines';
+import { buildLinesPath, buildMarkersPath } from '@porchlight/core/tree/svgPaths';
+
+const RECTANGLE = { left: 0, top: 0, right: 1000, bottom: 1000 };
+
+function buildLine(...coordinates) {
+  const points = coordinates.map(([x, y]) => ({ x, y }));
+  return { points, box: boxAround(points) };
+}
+
+test('a corner is rounded', () => {
+  equal(
+    buildLinesPath([buildLine([0, 0], [0, 100], [100, 100])], RECTANGLE, 1),
+    'M0 0L0 93Q0 100 7 100L100 100',
+  );
+});
+
+test('a long line is clipped just outside the rectangle', () => {
+  equal(buildLinesPath([buildLine([-1e6, 100], [1e6, 100])], RECTANGLE, 0.5), 'M-40 50L540 50');
+});
+
+test('a line shorter than a pixel is omitted', () =>
+  equal(buildLinesPath([buildLine([0, 0], [24, 0])], RECTANGLE, 0.01), ''));
+
+test('cards less than a pixel apart share one marker', () => {
+  const cards = [100, 220, 340].map((x) => ({ x, y: 62, width: 90, height: 124 }));
+  equal(buildMarkersPath(cards, RECTANGLE, 0.001).match(/M/g).length, 1);
+});
