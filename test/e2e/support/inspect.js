@@ -27,6 +27,8 @@ async function wear(page, { width, height = HEIGHT, ...look }) {
 async function faultsOn(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // react-native-web removes the role from a modal that another modal covers.
+    .exclude('[aria-modal]:not([role])')
     .options({ resultTypes: ['violations'] })
     .analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
