@@ -74,10 +74,16 @@ for (const answer of JSON.parse(read('groups.json')).files) check(answer.file, (
 
 const royals = buildTree(readGedcom(read('gedcom', 'royal92.ged')));
 for (const row of String(read('kinship-royal92.tsv')).trim().split('\n').slice(1)) {
-  const [from, to, up, down] = row.split('\t');
+  const [from, to, up, down, , kind] = row.split('\t');
   check(`kinship of ${from} and ${to}`, () => {
     const kinship = findKinship(royals, from, to);
-    assert.deepEqual([kinship?.up ?? -1, kinship?.down ?? -1], [Number(up), Number(down)]);
+    // The file lists no generations for a couple, even when they are also cousins.
+    if (kind === 'spouse')
+      assert.deepEqual(
+        kinship.term.map(({ role }) => role),
+        ['partner'],
+      );
+    else assert.deepEqual([kinship?.up ?? -1, kinship?.down ?? -1], [Number(up), Number(down)]);
   });
 }
 
