@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { FAMILY_CHANNEL_ID, getHouseholdChannelId, getReadMarkPath } from '@porchlight/core/chat';
+import { FAMILY_CHANNEL_ID, getHouseholdChannelId, getReadMarkPath, isCustomGroup } from '@porchlight/core/chat';
 import { isActive } from '@porchlight/core/permissions';
 import { queryChannelsByMember } from '@porchlight/core/queries/chat';
 import { runAll } from '../lib/runAll.js';
@@ -14,8 +14,13 @@ export function removeChannelMember({ family }, tx, channelId, memberId) {
   tx.delete(family.ref(getReadMarkPath(memberId, channelId)));
 }
 
-export const deleteChannelAlerts = (ctx, channelId, memberId) =>
-  deleteAlertsBySource(ctx, `channels/${channelId}`, [memberId]);
+/** Deletes a departed member's alerts about the channel, and deletes a custom group that has no members left. */
+export async function cleanUpAfterDeparture(ctx, channelId, memberId) {
+  const path = `channels/${channelId}`;
+  await deleteAlertsBySource(ctx, path, [memberId]);
+  const channel = await ctx.family.get(path);
+  if (channel?.memberIds.length === 0 && isCustomGroup(channel)) await ctx.db.recursiveDelete(ctx.family.ref(path));
+}
 
 // Merges without reading the channel, so that members who join at the same time do not contend for it.
 function joinManagedChannel({ family }, tx, memberId, householdId) {
@@ -45,5 +50,5 @@ export async function syncMemberChannels(ctx, memberId) {
     }
     return channelsToLeave;
   });
-  await runAll(leftChannels, (channel) => deleteChannelAlerts(ctx, channel.id, memberId));
+  await runAll(leftChannels, (channel) => cleanUpAfterDeparture(ctx, channel.id, memberId));
 }

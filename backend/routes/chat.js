@@ -9,7 +9,7 @@ import {
 } from '@porchlight/core/chat';
 import { idField } from '@porchlight/core/fields';
 import { refuseUnless } from '@porchlight/core/refusal';
-import { deleteChannelAlerts, removeChannelMember } from '../models/channelMembership.js';
+import { cleanUpAfterDeparture, removeChannelMember } from '../models/channelMembership.js';
 import {
   createServerMessage,
   ensureDirectChannel,
@@ -46,7 +46,7 @@ async function removeFromGroup(ctx, channelId, memberId) {
       isLeaving ? { type: 'left' } : { type: 'removed', memberIds: [memberId] },
     );
   });
-  await deleteChannelAlerts(ctx, channelId, memberId);
+  await cleanUpAfterDeparture(ctx, channelId, memberId);
 }
 
 export default {

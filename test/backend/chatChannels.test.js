@@ -82,6 +82,13 @@ test('ownership passes to the next member when the owner leaves', async () => {
   deepEqual(await getMemberIds(channelId), [ben.uid]);
 });
 
+test('a group is deleted with its messages when its last member leaves', async () => {
+  const channelId = await createGroupChat(ann, [ben]);
+  for (const person of [ann, ben]) await person.act('channel.leave', { channelId });
+  equal(await family.get(`channels/${channelId}`), null);
+  deepEqual(await listMessages(family, channelId), []);
+});
+
 test('a household move changes both household chats', async () => {
   await family.ref(`members/${dan.uid}`).update({ householdId: 'north' });
   await waitForMembership('household-north', dan, true);

@@ -4,6 +4,7 @@ import {
   listMessages,
   listTextsInOrder,
   loadWithLostWriteResponse,
+  markReadAs,
   openDirectChat,
   openThread,
   sendMessageAs,
@@ -14,6 +15,7 @@ import {
   expect,
   inspect,
   makeFamily,
+  pickFiles,
   readyForOffline,
   scene,
   shown,
@@ -25,6 +27,15 @@ async function createDirectChat() {
   const channelId = await openDirectChat(ann, ben);
   const listTexts = async () => (await listMessages(family, channelId)).map(({ text }) => text);
   return { ann, ben, family, channelId, listTexts };
+}
+
+/** Sends `count` numbered messages one millisecond apart, and returns the time of the first. */
+async function sendNotes(person, channelId, count) {
+  const startMs = Date.now() - 60_000;
+  for (let index = 0; index < count; index += 1) {
+    await sendMessageAs(person, channelId, { text: `Note ${index}.`, sentAt: startMs + index });
+  }
+  return startMs;
 }
 
 test('a message sent in airplane mode shows "Sending", then is delivered @check-10', async ({ device }) => {
@@ -143,10 +154,7 @@ test('readers in Tokyo and Los Angeles see their own days and one order @chat', 
 
 test('paged history keeps its scroll position @chat', async ({ device }) => {
   const { ann, ben, channelId } = await createDirectChat();
-  const startMs = Date.now() - 60_000;
-  for (let index = 0; index < 45; index += 1) {
-    await sendMessageAs(ann, channelId, { text: `Note ${index}.`, sentAt: startMs + index });
-  }
+  await sendNotes(ann, channelId, 45);
   const page = await device(ann);
   await openThread(page, 'Ben');
   await expect(getMessageRow(page, 'Note 44.')).toBeInViewport();
@@ -171,4 +179,35 @@ test('paged history keeps its scroll position @chat', async ({ device }) => {
     await button(page, 'Go to the latest message').click();
     await expect(getMessageRow(page, 'Meanwhile')).toBeInViewport();
   });
+});
+
+test('a thread opens at its first unread message, even on an earlier page @chat', async ({ device }) => {
+  const { ann, ben, channelId } = await createDirectChat();
+  const startMs = await sendNotes(ben, channelId, 40);
+  await markReadAs(ann, channelId, startMs + 6);
+  const page = await device(ann);
+  await openThread(page, 'Ben');
+  await expect(shown(page, 'New messages')).toBeInViewport();
+  await expect(getMessageRow(page, 'Note 7.')).toBeInViewport();
+});
+
+test('a slow upload shows its progress and does not delay another chat @chat', async ({ device }) => {
+  const { ann, listTexts } = await createDirectChat();
+  const page = await device(ann);
+  const upload = Promise.withResolvers();
+  await page.route(/\.file/, (route) => upload.promise.then(() => route.continue()));
+  await openThread(page, 'The Lamplighters');
+  await button(page, 'Attach').click();
+  await pickFiles(button(page, 'File'), [{ name: 'plan.txt', mimeType: 'text/plain', buffer: Buffer.from('Go') }]);
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Sending 0%')).toBeVisible();
+  await inspect(page, 'chat-uploading');
+
+  await button(page, 'Back').click();
+  await button(page, 'Ben').click();
+  await sendText(page, 'Meanwhile');
+  await expect.poll(listTexts).toEqual(['Meanwhile']);
+  upload.resolve();
+  await button(page, 'Back').click();
+  await expect(button(page, 'The Lamplighters')).toContainText('You: File · plan.txt');
 });

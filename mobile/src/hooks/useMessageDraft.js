@@ -5,6 +5,7 @@ import { dropAttachment } from '../device/attachments';
 import { pickDocuments, prepareDocument } from '../device/documents';
 import { sendDraft } from '../store/messages';
 import { showError } from '../store/slices/toasts';
+import { newId } from '../utils/ids';
 import useAttach from './useAttach';
 import useDraft from './useDraft';
 import { useUid } from './useSession';
@@ -19,8 +20,9 @@ export default function useMessageDraft(channelId) {
   const { draft, change } = useDraft(`chat ${channelId}`, EMPTY_DRAFT);
   const remainingCount = MESSAGE_ATTACHMENTS_MAX - draft.attachments.length;
 
+  // The message id is assigned here, so that a draft that is submitted again cannot send the file twice.
   const addAttachment = (attachment) =>
-    change(({ attachments }) => ({ attachments: [...attachments, attachment] }));
+    change(({ attachments }) => ({ attachments: [...attachments, { ...attachment, messageId: newId(uid) }] }));
 
   const attachMedia = useAttach(addAttachment, {
     room: remainingCount,

@@ -8,6 +8,7 @@ import {
   queryReadMarksByChannel,
 } from '@porchlight/core/queries/chat';
 import { buildThreadRows, isVisualMessage } from '@porchlight/core/threadRows';
+import { UNREAD_COUNT_MAX } from '@porchlight/core/unread';
 import { markChannelRead } from '../store/channels';
 import { showError } from '../store/slices/toasts';
 import { useOwnReadMarks } from './useChatList';
@@ -51,6 +52,27 @@ function useUnreadMessages(channel, feed) {
   return feed.docs.filter(({ senderId, sentAt }) => senderId !== myId && sentAt > readAt);
 }
 
+/**
+ * Returns the id of the oldest message that was unread when the thread opened, loading earlier pages to find it.
+ * Returns undefined until it is known, and null if there is none within UNREAD_COUNT_MAX messages.
+ */
+function useFirstUnreadId({ docs, hasMore, loadMore }, unreadMessages) {
+  const [firstUnreadId, setFirstUnreadId] = useState();
+  const isSearching = firstUnreadId === undefined && unreadMessages !== null;
+  const mayBeEarlier = hasMore && unreadMessages?.at(-1) === docs.at(-1);
+  const needsEarlierPage = isSearching && mayBeEarlier && docs.length < UNREAD_COUNT_MAX;
+
+  useEffect(() => {
+    if (needsEarlierPage) loadMore();
+  }, [loadMore, needsEarlierPage]);
+
+  if (isSearching && !needsEarlierPage) {
+    const firstUnread = mayBeEarlier ? null : unreadMessages.findLast((message) => !message.event);
+    setFirstUnreadId(firstUnread?.id ?? null);
+  }
+  return firstUnreadId;
+}
+
 /** Moves the member's read mark forward to `readAt`. Does nothing while `readAt` is undefined. */
 function useReadMarkUpdate(channelId, readAt) {
   const dispatch = useDispatch();
@@ -68,13 +90,9 @@ export function useThread(channel, { isAtEnd }) {
   const feed = useMessages(channel);
   const unreadMessages = useUnreadMessages(channel, feed);
   const isScreenVisible = useIsScreenVisible();
-  useReadMarkUpdate(channel.id, isScreenVisible && isAtEnd ? unreadMessages?.[0]?.sentAt : undefined);
-
-  // Set once, so that the divider stays in place after the messages below it are marked as read.
-  const [firstUnreadId, setFirstUnreadId] = useState();
-  if (firstUnreadId === undefined && unreadMessages) {
-    setFirstUnreadId(unreadMessages.findLast((message) => !message.event)?.id ?? null);
-  }
+  const firstUnreadId = useFirstUnreadId(feed, unreadMessages);
+  const isReading = isScreenVisible && isAtEnd && firstUnreadId !== undefined;
+  useReadMarkUpdate(channel.id, isReading ? unreadMessages?.[0]?.sentAt : undefined);
 
   const rows = useMemo(
     () => buildThreadRows(feed.docs.toReversed(), { firstUnreadId, hasEarlier: feed.hasMore }),

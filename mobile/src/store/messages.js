@@ -21,8 +21,7 @@ function buildMediaFields({ id, bytes, name, durationMs, waveform }) {
 }
 
 const enqueueMessage = asMe((me, channelId, { text = '', attachment, replyToId, locationShareId }) => {
-  // A message takes its attachment's id, so a draft that is submitted again cannot send the file twice.
-  const id = attachment ? attachment.id.split('.')[0] : newId(me.id);
+  const id = attachment?.messageId ?? newId(me.id);
   const path = getMessagePath({ channelId, id });
   const message = { channelId, senderId: me.id, text, sentAt: SERVER_TIME };
   if (attachment) Object.assign(message, buildMediaFields(attachment));

@@ -43,13 +43,7 @@ export default function ChatRow({ chat }) {
   const primaryColor = isCard ? 'onFill' : 'heading';
   const secondaryColor = isCard ? 'onFill' : 'supporting';
   const time = lastMessage && formatActivityTime(lastMessage.sentAt, now);
-  const labelParts = [
-    title,
-    isUnread && t('chat.unreadCount', { count: unreadCount }),
-    isMuted && t('chat.muted'),
-    previewText,
-    time,
-  ];
+  const labelParts = [title, time, previewText, isUnread && t('chat.unreadCount', { count: unreadCount }), isMuted && t('chat.muted')];
 
   return (
     <Tap
@@ -72,7 +66,7 @@ export default function ChatRow({ chat }) {
             size={isCard ? 16 : 15}
             weight={isUnread || isCard ? '800' : '600'}
             color={primaryColor}
-            numberOfLines={isCard ? 2 : 1}
+            numberOfLines={1}
             style={styles.fill}
           >
             {title}

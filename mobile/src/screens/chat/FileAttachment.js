@@ -18,9 +18,10 @@ export default function FileAttachment({ message, color, onLongPress }) {
   const colors = useColors();
   const save = useSaveMedia();
   const name = message.media.name || t('chat.kind.file');
+  const size = formatFileSize(message.media.bytes);
   return (
     <Tap
-      label={t('chat.openFile', { name })}
+      label={t('chat.openFile', { name, size })}
       disabled={save.busy || Boolean(message.parcelId)}
       onPress={() => save.run({ holder: getMessagePath(message), name: message.mediaId, saveAs: name })}
       onLongPress={onLongPress}
@@ -32,7 +33,7 @@ export default function FileAttachment({ message, color, onLongPress }) {
           {name}
         </Txt>
         <Txt size={12} color={color}>
-          {formatFileSize(message.media.bytes)}
+          {size}
         </Txt>
       </Down>
       {save.busy ? (

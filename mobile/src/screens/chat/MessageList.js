@@ -130,7 +130,7 @@ export default function MessageList({ channel, ref }) {
           fill="fill"
           color="onFill"
           badge={unreadCount}
-          label={t('chat.scrollToLatest')}
+          label={t('chat.scrollToLatest', { count: unreadCount })}
           onPress={() => listRef.current.scrollToEnd({ animated: false })}
           style={styles.scrollButton}
         />

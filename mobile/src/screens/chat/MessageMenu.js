@@ -84,8 +84,14 @@ export default function MessageMenu({ channel, ref }) {
     react.run(message, emoji);
   }
 
+  function handleReply() {
+    // Unmounts the menu now. In a browser, its later unmount would take the focus back from the composer.
+    setMessageId(null);
+    startReply(message.id);
+  }
+
   const actions = [
-    canWrite && { icon: 'arrow-undo', title: t('chat.reply'), onPress: () => startReply(message.id) },
+    canWrite && { icon: 'arrow-undo', title: t('chat.reply'), onPress: handleReply },
     message.text && {
       icon: 'copy',
       color: 'link',

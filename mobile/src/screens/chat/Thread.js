@@ -25,10 +25,11 @@ import VoicePlayback from './VoicePlayback';
 function ThreadHeader({ channel }) {
   const navigation = useNavigation();
   const title = useChannelTitle(channel);
+  const subtitle = channel.type === 'group' && t('member.count', { count: channel.memberIds.length });
   return (
     <Header actions={<CallButtons channel={channel} />}>
       <Tap
-        label={t('chat.openInfo', { title })}
+        label={[title, subtitle, t('chat.info')].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('ChatDetails', { channelId: channel.id })}
         style={styles.identity}
       >
@@ -37,9 +38,9 @@ function ThreadHeader({ channel }) {
           <Txt size={16} weight="700" color="heading" numberOfLines={1}>
             {title}
           </Txt>
-          {channel.type === 'group' && (
+          {subtitle && (
             <Txt kind="caption" numberOfLines={1}>
-              {t('member.count', { count: channel.memberIds.length })}
+              {subtitle}
             </Txt>
           )}
         </Down>

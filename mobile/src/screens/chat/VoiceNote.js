@@ -16,9 +16,10 @@ export default function VoiceNote({ message, isOwn }) {
   const color = getBubbleTextColor(isOwn);
   const isCurrent = playback.messageId === message.id;
   const isPlaying = isCurrent && playback.isPlaying;
+  const timeText = formatVideoDuration(isCurrent ? playback.positionMs : durationMs);
   const time = (
     <Txt size={12} weight="600" color={color} style={styles.time}>
-      {formatVideoDuration(isCurrent ? playback.positionMs : durationMs)}
+      {timeText}
     </Txt>
   );
 
@@ -40,7 +41,7 @@ export default function VoiceNote({ message, isOwn }) {
       />
       {isPlaying ? (
         <Tap
-          label={t('chat.changePlaybackRate', { rate: playback.rate })}
+          label={t('chat.changePlaybackRate', { time: timeText, rate: playback.rate })}
           onPress={playback.cycleRate}
           style={styles.rate}
         >
