@@ -1,5 +1,10 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { FAMILY_CHANNEL_ID, getHouseholdChannelId, getReadMarkPath, isCustomGroup } from '@porchlight/core/chat';
+import {
+  FAMILY_CHANNEL_ID,
+  getHouseholdChannelId,
+  getReadMarkPath,
+  isCustomGroup,
+} from '@porchlight/core/chat';
 import { isActive } from '@porchlight/core/permissions';
 import { queryChannelsByMember } from '@porchlight/core/queries/chat';
 import { runAll } from '../lib/runAll.js';
@@ -19,7 +24,8 @@ export async function cleanUpAfterDeparture(ctx, channelId, memberId) {
   const path = `channels/${channelId}`;
   await deleteAlertsBySource(ctx, path, [memberId]);
   const channel = await ctx.family.get(path);
-  if (channel?.memberIds.length === 0 && isCustomGroup(channel)) await ctx.db.recursiveDelete(ctx.family.ref(path));
+  if (channel?.memberIds.length === 0 && isCustomGroup(channel))
+    await ctx.db.recursiveDelete(ctx.family.ref(path));
 }
 
 // Merges without reading the channel, so that members who join at the same time do not contend for it.

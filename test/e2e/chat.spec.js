@@ -1,6 +1,7 @@
 import { readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { MESSAGE_TEXT_MAX } from '@porchlight/core/chat';
 import { MEDIA_BYTES_MAX } from '@porchlight/core/media';
+import { generateVideo } from '../support/videos.js';
 import {
   chooseMessageAction,
   getComposer,
@@ -181,7 +182,7 @@ test('a group is created, renamed, joined and left @chat', async ({ device }) =>
   });
 });
 
-test('photos, files and voice notes arrive @chat', async ({ device }, testInfo) => {
+test('photos, videos, files and voice notes arrive @chat', async ({ browser, device }, testInfo) => {
   const { ann, ben } = await makeFamily({ Ann: null, Ben: null });
   await syncChannels(ann, ben);
   const [annPage, benPage] = await Promise.all([device(ann, { permissions: ['microphone'] }), device(ben)]);
@@ -221,6 +222,17 @@ test('photos, files and voice notes arrive @chat', async ({ device }, testInfo) 
     await button(benPage, 'Play voice note').click();
     await expect(button(benPage, 'Pause voice note')).toBeVisible();
     await inspect(benPage, 'chat-attachments');
+  });
+
+  await test.step('a video plays in the viewer', async () => {
+    const buffer = await generateVideo(browser, await scene('party', 0, 320));
+    await attachFiles(annPage, 'Photos and videos', [{ name: 'party.mp4', mimeType: 'video/mp4', buffer }]);
+    await expect(button(annPage, 'Remove party.mp4')).toBeVisible();
+    await sendText(annPage, 'The candles');
+    await expect(getMessageRow(benPage, 'The candles').locator('img')).toBeVisible();
+    await inspect(benPage, 'chat-video');
+    await button(benPage, 'Play video').click();
+    await expect(benPage.getByRole('dialog').locator('video')).toHaveJSProperty('videoWidth', 180);
   });
 
   await test.step('too large a file is refused with the limit', async () => {

@@ -198,7 +198,9 @@ test('a slow upload shows its progress and does not delay another chat @chat', a
   await page.route(/\.file/, (route) => upload.promise.then(() => route.continue()));
   await openThread(page, 'The Lamplighters');
   await button(page, 'Attach').click();
-  await pickFiles(button(page, 'File'), [{ name: 'plan.txt', mimeType: 'text/plain', buffer: Buffer.from('Go') }]);
+  await pickFiles(button(page, 'File'), [
+    { name: 'plan.txt', mimeType: 'text/plain', buffer: Buffer.from('Go') },
+  ]);
   await button(page, 'Send').click();
   await expect(shown(page, 'Sending 0%')).toBeVisible();
   await inspect(page, 'chat-uploading');

@@ -56,7 +56,7 @@ beforeEach(() => {
 
 test('the list shows a chat’s unread count', async () => {
   await renderChat('chat');
-  expect(await screen.findByLabelText(/^Siblings, 1 unread/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Siblings, .*1 unread$/)).toBeOnTheScreen();
 });
 
 test('an existing direct chat opens without a server call', async () => {
@@ -147,8 +147,12 @@ test('a denied microphone permission is explained', async () => {
 
 test('a voice note plays from its signed URL', async () => {
   await renderThread({ mediaId: 'ben_1.audio', media: { bytes: 1, durationMs: 3000 } });
-  await pressByLabel('Play voice note');
-  await waitFor(() => expect(player.play).toHaveBeenCalled());
+  const playbackStarted = new Promise((resolve) => player.play.mockImplementationOnce(resolve));
+  const playButton = await screen.findByLabelText('Play voice note');
+  await act(async () => {
+    await fireEvent.press(playButton);
+    await playbackStarted;
+  });
   expect(player.replace).toHaveBeenCalledWith({ uri: 'http://127.0.0.1/ben_1.audio' });
 });
 

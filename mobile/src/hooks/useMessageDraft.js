@@ -22,7 +22,9 @@ export default function useMessageDraft(channelId) {
 
   // The message id is assigned here, so that a draft that is submitted again cannot send the file twice.
   const addAttachment = (attachment) =>
-    change(({ attachments }) => ({ attachments: [...attachments, { ...attachment, messageId: newId(uid) }] }));
+    change(({ attachments }) => ({
+      attachments: [...attachments, { ...attachment, messageId: newId(uid) }],
+    }));
 
   const attachMedia = useAttach(addAttachment, {
     room: remainingCount,

@@ -43,7 +43,13 @@ export default function ChatRow({ chat }) {
   const primaryColor = isCard ? 'onFill' : 'heading';
   const secondaryColor = isCard ? 'onFill' : 'supporting';
   const time = lastMessage && formatActivityTime(lastMessage.sentAt, now);
-  const labelParts = [title, time, previewText, isUnread && t('chat.unreadCount', { count: unreadCount }), isMuted && t('chat.muted')];
+  const labelParts = [
+    title,
+    time,
+    previewText,
+    isUnread && t('chat.unreadCount', { count: unreadCount }),
+    isMuted && t('chat.muted'),
+  ];
 
   return (
     <Tap
