@@ -1,35 +1,13 @@
-import { DIGEST_RETENTION_MS } from '@porchlight/core/digest';
 import { isActive } from '@porchlight/core/permissions';
 import { isAudienceReduced } from '@porchlight/core/postActivity';
 import { queryDigestsByActor, queryDigestsByMember } from '@porchlight/core/queries/digests';
 import { deleteDocuments } from '../lib/batches.js';
 import { runAll } from '../lib/runAll.js';
+import { syncPostResponse } from '../models/digests/postResponses.js';
 import { redactDigest, redactInaccessibleItems, revokeSource } from '../models/digests/redaction.js';
 import { syncDigestSchedule } from '../models/digests/schedule.js';
 
 const SCHEDULE_SETTINGS = ['digest', 'timeZone'];
-
-/**
- * Mirrors the existence of a comment or reaction in `postResponses`. The sources are in one subcollection per post,
- * which no single-family query can search by time.
- */
-function syncPostResponse({ db, family, now }, { type, postId, sourcePath }) {
-  const recordPath = `postResponses/${sourcePath.replaceAll('/', '_')}`;
-  return db.runTransaction(async (tx) => {
-    const [source, record] = await family.getAll([sourcePath, recordPath], tx);
-    if (!source) {
-      tx.delete(family.ref(recordPath));
-    } else if (!record) {
-      tx.create(family.ref(recordPath), {
-        type,
-        postId,
-        actorId: type === 'comment' ? source.authorId : source.memberId,
-        recordedAt: new Date(now),
-        expiresAt: new Date(now + DIGEST_RETENTION_MS),
-      });
-    }
-  });
-}
 
 const handleCommentChange = (ctx, { params: { postId, commentId } }) =>
   syncPostResponse(ctx, { type: 'comment', postId, sourcePath: `posts/${postId}/comments/${commentId}` });
