@@ -50,7 +50,7 @@ test('a busy chat is one inbox row that opens the thread @alerts', async ({ devi
 
   const channelId = await openDirectChat(ben, ann);
   for (const text of ['Hello', 'Are you up?', 'Call me']) await sendMessageAs(ben, channelId, { text });
-  await expect(button(page, /3 new$/)).toBeVisible();
+  await expect(button(page, /, 3 new,/)).toBeVisible();
   await button(page, 'Ben').click();
   await expect(page).toHaveURL(`/chat/${channelId}`);
 });
@@ -63,7 +63,7 @@ test('marking everything read clears the bell @alerts', async ({ device }) => {
   const page = await device(ann);
 
   await button(page, 'Alerts, 3 unread').click();
-  await expect(button(page, /, New$/)).toHaveCount(3);
+  await expect(button(page, /, New,/)).toHaveCount(3);
   await inspect(page, 'alerts');
   await page.getByRole('radio', { name: 'Unread' }).click();
   await button(page, 'Mark all read').click();

@@ -6,7 +6,7 @@ export default {
   'digests.emptyAction': 'Choose how often',
 
   'digest.title': 'Your digest',
-  'digest.since': 'Since: {{day}}, {{time}}',
+  'digest.since': 'Since {{time}}',
   'digest.more': 'And {{count}} more',
   'digest.aiWritten': 'Written by AI',
   'digest.aiDisclaimer': 'The AI can make mistakes, and it never sees your chats. The full list is below.',

@@ -4,19 +4,21 @@ import ActivityAvatar from '../../components/ActivityAvatar';
 import { Across, Down } from '../../components/Layout';
 import Pill from '../../components/Pill';
 import Tap from '../../components/Tap';
-import TimeAgo from '../../components/TimeAgo';
 import Txt from '../../components/Txt';
+import useNow from '../../hooks/useNow';
 import useOpenLink from '../../hooks/useOpenLink';
 import useThunk from '../../hooks/useThunk';
 import { t } from '../../i18n';
 import { markAlertsRead } from '../../store/alerts';
 import { themed, tint } from '../../theme';
+import { timeAgo } from '../../utils/dates';
 import alertIcons from './alertIcons';
 
 function AlertRow({ alert }) {
   const styles = useStyles();
   const openLink = useOpenLink();
   const markRead = useThunk(markAlertsRead).run;
+  const timeText = timeAgo(alert.createdAt, useNow());
   const unreadText = isUnread(alert) && t('alerts.newCount', { count: alert.unreadCount });
 
   function handlePress() {
@@ -26,7 +28,7 @@ function AlertRow({ alert }) {
 
   return (
     <Tap
-      label={[alert.title, alert.body, unreadText].filter(Boolean).join(', ')}
+      label={[alert.title, alert.body, unreadText, timeText].filter(Boolean).join(', ')}
       onPress={handlePress}
       style={[styles.row, isUnread(alert) && styles.unread]}
     >
@@ -42,9 +44,7 @@ function AlertRow({ alert }) {
         )}
         <Across wrap style={styles.footer}>
           {unreadText && <Pill text={unreadText} />}
-          <Txt kind="caption">
-            <TimeAgo time={alert.createdAt} />
-          </Txt>
+          <Txt kind="caption">{timeText}</Txt>
         </Across>
       </Down>
     </Tap>

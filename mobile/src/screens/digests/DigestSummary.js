@@ -1,13 +1,17 @@
+import { intlFormat } from 'date-fns/intlFormat';
 import { View } from 'react-native';
-import { formatSectionHeading } from '@porchlight/core/digest';
+import { formatHeadline, formatSectionHeading } from '@porchlight/core/digest';
 import { Across, Down } from '../../components/Layout';
 import MediaThumbnail from '../../components/MediaThumbnail';
 import Pill from '../../components/Pill';
+import Tap from '../../components/Tap';
 import Txt from '../../components/Txt';
 import useNow from '../../hooks/useNow';
 import { t } from '../../i18n';
 import { PILL, themed, tint } from '../../theme';
-import { clockTime, dayName } from '../../utils/dates';
+import { dayName } from '../../utils/dates';
+
+const PERIOD_START_FORMAT = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' };
 
 const findCoverItem = (sections) =>
   sections.find(({ kind }) => kind === 'posts')?.items.find(({ mediaId }) => mediaId);
@@ -28,13 +32,16 @@ function HeadingList({ sections }) {
   );
 }
 
-/** A digest's card: its first picture, its period, and the AI's text or the list of counts. */
-export default function DigestSummary({ digest, numberOfLines }) {
+/** A digest's card: its first picture, its period, and the AI's text or the list of counts. `onPress` is optional. */
+export default function DigestSummary({ digest, onPress }) {
   const styles = useStyles();
   const now = useNow();
   const { aiWritten, body, sections, periodStart, periodEnd } = digest;
   const coverItem = findCoverItem(sections);
-  return (
+  const title = dayName(periodEnd, now);
+  const periodText = t('digest.since', { time: intlFormat(periodStart, PERIOD_START_FORMAT) });
+
+  const card = (
     <View style={styles.card}>
       {coverItem && (
         <MediaThumbnail holder={coverItem.sourcePath} mediaId={coverItem.mediaId} style={styles.cover} />
@@ -43,23 +50,25 @@ export default function DigestSummary({ digest, numberOfLines }) {
         <Down gap={2}>
           <Across wrap style={styles.titleRow}>
             <Txt size={17} weight="700" color="heading">
-              {dayName(periodEnd, now)}
+              {title}
             </Txt>
             {aiWritten && <Pill icon="sparkles" color="pink" text={t('digest.aiWritten')} />}
           </Across>
-          <Txt kind="caption">
-            {t('digest.since', { day: dayName(periodStart, now), time: clockTime(periodStart) })}
-          </Txt>
+          <Txt kind="caption">{periodText}</Txt>
         </Down>
-        {aiWritten ? (
-          <Txt size={15} numberOfLines={numberOfLines}>
-            {body}
-          </Txt>
-        ) : (
-          <HeadingList sections={sections} />
-        )}
+        {aiWritten ? <Txt size={15}>{body}</Txt> : <HeadingList sections={sections} />}
       </Down>
     </View>
+  );
+  if (!onPress) return card;
+
+  const labelParts = aiWritten
+    ? [title, t('digest.aiWritten'), periodText, body]
+    : [title, periodText, formatHeadline(sections)];
+  return (
+    <Tap label={labelParts.join(', ')} onPress={onPress}>
+      {card}
+    </Tap>
   );
 }
 
