@@ -1,4 +1,5 @@
 import { queryPurchasesDueForCheck } from '@porchlight/core/queries/subscription';
+import { getNextCheckTime } from '@porchlight/core/subscription';
 import { MINUTE } from '@porchlight/core/time';
 import { runAll } from '../lib/runAll.js';
 import { applyReceipt, saveGrant } from '../models/plans.js';
@@ -11,7 +12,9 @@ async function refreshPurchase(ctx, purchase) {
     if (purchase.source === 'store') await applyReceipt(ctx, purchase.payerId, purchase.receipt);
     else await saveGrant(ctx, purchase.payerId, purchase);
   } catch (error) {
-    await ctx.root.ref(purchase.path).update({ nextCheckAt: new Date(ctx.now + RETRY_DELAY_MS) });
+    const canStillRenew = getNextCheckTime(purchase.expiresAt, ctx.now) !== null;
+    const nextCheckAt = canStillRenew ? new Date(ctx.now + RETRY_DELAY_MS) : null;
+    await ctx.root.ref(purchase.path).update({ nextCheckAt });
     throw error;
   }
 }

@@ -12,7 +12,7 @@ import { writePlans } from './plans.js';
  * Makes the caller a member of `ctx.family`. `prepare(tx)` does the rest of the same transaction, so that an
  * account is in one family however many requests race.
  */
-export async function enrol(
+export async function enrollMember(
   { db, auth, root, family, uid, account, now },
   { displayName, role, invitedAsPersonId = null },
   prepare,
@@ -84,8 +84,9 @@ async function deactivateMember(ctx, tx, memberId, status) {
     const isLastMember = (await family.count(activeMembers(), tx)) === 1;
     refuseUnless(isLastMember, 'lastAdmin');
   }
-  // A removed member could redeem a shared invite again from a new account, so a removal revokes those too.
-  const isRevoked = (invite) => invite.createdBy === memberId || (status === 'removed' && invite.shared);
+  // A removed member could rejoin from a new account, so a removal also revokes every code that they could know.
+  const isCodeExposed = (invite) => status === 'removed' && (invite.shared || isAdmin(member));
+  const isRevoked = (invite) => invite.createdBy === memberId || isCodeExposed(invite);
   const revokeInvites = await prepareInviteRevocation(ctx, tx, isRevoked);
   const deleteRequests = await prepareRequestDeletion(ctx, tx, (request) => request.requestedBy === memberId);
   const exitHousehold = await prepareHouseholdExit(ctx, tx, member);

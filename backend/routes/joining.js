@@ -16,7 +16,7 @@ import { deliver } from '../lib/deliver.js';
 import { withinRate } from '../lib/rates.js';
 import { logAdminAction, runAdminTransaction } from '../models/adminActions.js';
 import { createInvite, findInvite, requireUsable } from '../models/invites.js';
-import { enrol } from '../models/membership.js';
+import { enrollMember } from '../models/membership.js';
 
 const GUESSING = { name: 'invite guesses', limit: 20, minutes: 60, failuresOnly: true };
 const INVITES_PER_ADDRESS = { limit: 3, minutes: 60 };
@@ -43,7 +43,7 @@ export default {
     rate: { limit: 10, minutes: 24 * 60 },
     run(base, { name, displayName }) {
       const ctx = inFamily(base, base.root.newId());
-      return enrol(ctx, { displayName, role: 'admin' }, (tx) => {
+      return enrollMember(ctx, { displayName, role: 'admin' }, (tx) => {
         const createdAt = new Date(ctx.now);
         tx.create(ctx.family.ref(), { name, createdAt, planTier: 'free', planPayerId: null, plans: [] });
         tx.create(ctx.family.ref('usage/storage'), { usedBytes: 0 });
@@ -125,7 +125,7 @@ export default {
       const { id, familyId, personId } = await findInvite(base, code);
       const ctx = inFamily(base, familyId);
       const { family, uid, now } = ctx;
-      return enrol(ctx, { displayName, role: 'member', invitedAsPersonId: personId }, async (tx) => {
+      return enrollMember(ctx, { displayName, role: 'member', invitedAsPersonId: personId }, async (tx) => {
         const [invite, former] = await family.getAll([`invites/${id}`, `members/${uid}`], tx);
         requireUsable(invite, now);
         refuseUnless(mayReturn(former, invite), 'needsPersonalInvite');

@@ -4,7 +4,7 @@ import { createAiStandIn } from './ai.js';
 import { mailboxStandIn } from './mailbox.js';
 import { objectsStandIn } from './objects.js';
 import { createPushStandIn } from './push.js';
-import { receiptsStandIn } from './receipts.js';
+import { createReceiptsStandIn } from './receipts.js';
 
 export const createStandIns = () => ({
   ...createServices({ ...process.env, WEB_URL: stack.urls.web }),
@@ -12,6 +12,6 @@ export const createStandIns = () => ({
   mail: mailboxStandIn('mail'),
   objects: objectsStandIn(),
   push: createPushStandIn(),
-  receipts: receiptsStandIn(),
+  receipts: createReceiptsStandIn(),
   sms: mailboxStandIn('sms'),
 });

@@ -12,6 +12,12 @@ import { endMembership } from '../../backend/models/membership.js';
 const setRole = (admin, person, role) => admin.act('member.setRole', { memberId: person.uid, role });
 const readFamily = (client, family) => getDocFromServer(doc(client.db, `families/${family.id}`));
 
+async function createTwoAdmins() {
+  const fixture = await makeFamily({ Dan: null, Eve: null });
+  await setRole(fixture.dan, fixture.eve, 'admin');
+  return fixture;
+}
+
 let ann, ben, cat, family;
 before(async () => {
   ({ ann, ben, cat, family } = await makeFamily({ Ann: null, Ben: 'north', Cat: 'north' }));
@@ -141,6 +147,13 @@ describe('member.remove', () => {
   });
 });
 
+test("removing an admin revokes the other admins' personal invites", async () => {
+  const { dan, eve } = await createTwoAdmins();
+  const { code } = await dan.act('invite.create');
+  await dan.act('member.remove', { memberId: eve.uid });
+  await refused(stranger().act('invite.preview', { code }), 'inviteRevoked');
+});
+
 describe('session.revokeAll', () => {
   let client;
   before(async () => {
@@ -158,12 +171,6 @@ describe('session.revokeAll', () => {
 });
 
 describe('two admins acting at once', { concurrency: true }, () => {
-  async function createTwoAdmins() {
-    const fixture = await makeFamily({ Dan: null, Eve: null });
-    await setRole(fixture.dan, fixture.eve, 'admin');
-    return fixture;
-  }
-
   const races = {
     'demote each other': (actor, other) => setRole(actor, other, 'member'),
     'both step down': (actor) => setRole(actor, actor, 'member'),

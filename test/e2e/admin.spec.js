@@ -60,6 +60,7 @@ test('an admin mails an invite and then revokes it @admin', async ({ device }) =
   expect((await lettersTo(email))[0].subject).toBe('Ann has invited you to The Lamplighters');
 
   await button(page, 'Revoke invite').click();
+  await inspect(page, 'invite-revoke');
   await button(page, 'Revoke').click();
   await expect(shown(page, 'Invite revoked')).toBeVisible();
   await button(page, 'Back').click();
@@ -114,6 +115,7 @@ test('an admin creates, fills, renames and deletes a household, and the log list
   await field(page, 'Household name').fill('Maple Court');
   await button(page, 'Save').click();
   await button(page, 'Delete household').click();
+  await inspect(page, 'household-delete');
   await button(page, 'Delete').click();
   await expect(button(page, 'New household')).toBeVisible();
   await button(page, 'Back').click();
@@ -141,6 +143,7 @@ test('a withheld permission, a promotion and a removal reach an open app at once
 
   await test.step('promotion', async () => {
     await getRadio(annPage, 'Admin').click();
+    await inspect(annPage, 'member-role');
     await button(annPage, 'Make admin').click();
     await tab(benPage, 'More').click();
     await expect(button(benPage, 'Invites')).toBeVisible();

@@ -99,6 +99,14 @@ test('leaving an edited profile asks for confirmation', async () => {
   await expectText('Discard your changes?');
 });
 
+test('discarding profile edits leaves the screen', async () => {
+  await renderApp({ path: 'settings/profile' });
+  await fireEvent.changeText(await screen.findByLabelText('Your name'), 'Annie');
+  await pressControl('Back');
+  await pressControl('Discard');
+  await waitFor(() => expect(screen.queryByLabelText('Your name')).toBeNull());
+});
+
 test('signing out warns of unsent items', async () => {
   const { api, courier } = await renderApp({ path: 'settings' });
   await pressControl('Sign out');

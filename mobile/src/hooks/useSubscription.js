@@ -31,7 +31,7 @@ async function fetchOffers(billing, isOnline) {
   }
 }
 
-/** Loads the store's offers. Returns `{offers, error, retry}`; `offers` and `error` are both null while loading. */
+/** Loads the store's offers. Returns `{offers, error, reloadOffers}`; `offers` and `error` are both null while loading. */
 export function useOffers() {
   const { billing } = useRuntime();
   const isOnline = useOnline();
@@ -50,10 +50,10 @@ export function useOffers() {
     };
   }, [attemptCount, billing, hasOffers, isOnline]);
 
-  function retry() {
+  function reloadOffers() {
     setResult(LOADING);
     setAttemptCount(attemptCount + 1);
   }
 
-  return { ...result, retry };
+  return { ...result, reloadOffers };
 }

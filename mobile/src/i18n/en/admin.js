@@ -32,6 +32,8 @@ export default {
   'memberDetail.removeTitle': 'Remove {{name}}?',
   'memberDetail.removeText':
     '{{name}} loses access to everything at once, and can come back only with a new personal invite. What they shared stays. Group invite links stop working too.',
+  'memberDetail.removeText_admin':
+    '{{name}} loses access to everything at once, and can come back only with a new personal invite. What they shared stays. All open invites stop working too, because admins can see their codes.',
   'memberDetail.removeConfirm': 'Remove',
   'memberDetail.removed': '{{name}} was removed',
 

@@ -33,7 +33,7 @@ export default function RemoveMemberRow({ member }) {
       {isConfirming && (
         <ConfirmSheet
           title={t('memberDetail.removeTitle', { name })}
-          text={t('memberDetail.removeText', { name })}
+          text={t('memberDetail.removeText', { name, context: member.role })}
           confirm={t('memberDetail.removeConfirm')}
           onConfirm={removeAndGoBack}
           onClose={() => setIsConfirming(false)}

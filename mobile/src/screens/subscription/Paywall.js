@@ -40,7 +40,7 @@ function StoreUnavailable({ error, onRetry }) {
 
 export default function Paywall({ navigation }) {
   const goBack = useGoBack();
-  const { offers, error, retry } = useOffers();
+  const { offers, error, reloadOffers } = useOffers();
   const restore = useThunk(restorePurchase, { inline: true, done: t('paywall.restored') });
 
   // The store can answer after the member has already left this screen.
@@ -56,7 +56,7 @@ export default function Paywall({ navigation }) {
     <Screen glow title={t('paywall.title')}>
       <TierHeading title={t('paywall.headline')} subtitle={t('paywall.subtitle')} />
       {offers && <OfferForm offers={offers} onPurchased={closePaywall} />}
-      {error && <StoreUnavailable error={error} onRetry={retry} />}
+      {error && <StoreUnavailable error={error} onRetry={reloadOffers} />}
       {!offers && !error && <Skeleton />}
       <Notice text={restore.error} />
       <Across wrap gap={0} style={styles.links}>
