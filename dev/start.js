@@ -36,6 +36,7 @@ Porchlight is ready.
   App            ${stack.urls.web}
   Mailbox        ${stack.urls.server}/mailbox   (sign-in codes and invites arrive here)
   Support desk   ${stack.urls.server}/support/   (sign in as ${AGENT_EMAIL})
+  App store      ${stack.urls.server}/store   (renew, expire or refund a test purchase)
   Backend log    ${backend.logFile}
 
 ${describeLogins()}
