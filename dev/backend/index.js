@@ -1,7 +1,6 @@
 import { createBackend } from '../../backend/app.js';
-import { stack } from '../stack/current.js';
 import { createBareCallable } from './bareCallable.js';
 import { createStandIns } from './standIns.js';
 
 export const porchlight = createBackend(createStandIns);
-export const benchmark = stack.name === 'bench' ? { write: createBareCallable() } : {};
+export const benchmark = { write: createBareCallable() };

@@ -1,7 +1,10 @@
-import { Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import { RING_TIMEOUT_MS } from '@porchlight/core/calls';
+import { SECOND } from '@porchlight/core/time';
 
-const VIBRATION_PATTERN_MS = [0, 800, 1600];
+// The tone and the vibration are bounded natively, because Android suspends JavaScript timers in the background.
+const RING_TIMEOUT_SECONDS = RING_TIMEOUT_MS / SECOND;
+const VIBRATION_PATTERN_MS = [0, ...Array(RING_TIMEOUT_SECONDS).fill(SECOND)];
 
 export const CAN_SELECT_SPEAKER = true;
 
@@ -18,12 +21,8 @@ export function startAudioSession(kind) {
 
 /** Plays the incoming-call tone. Returns a function that stops it. */
 export function playRingtone() {
-  InCallManager.startRingtone('_DEFAULT_');
-  Vibration.vibrate(VIBRATION_PATTERN_MS, true);
-  return () => {
-    InCallManager.stopRingtone();
-    Vibration.cancel();
-  };
+  InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RING_TIMEOUT_SECONDS);
+  return () => InCallManager.stopRingtone();
 }
 
 /** Plays the tone that a caller hears while waiting. Returns a function that stops it. */

@@ -3,6 +3,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import FeedState from '../../components/FeedState';
 import { useOpenCall } from '../../hooks/useCalls';
+import { useMe } from '../../hooks/useFamily';
 import useLive from '../../hooks/useLive';
 import { t } from '../../i18n';
 import CallPortrait from './CallPortrait';
@@ -12,11 +13,15 @@ import useMemberNames from './useMemberNames';
 
 function JoinOptions({ call }) {
   const openCall = useOpenCall();
-  const names = useMemberNames(call.participants);
+  const memberId = useMe().id;
+  // The member can still hold a seat, from another device or from before a restart.
+  const seatedIds = call.participants.filter((id) => id !== memberId);
+  const otherIds = seatedIds.length > 0 ? seatedIds : call.ringingIds;
+  const names = useMemberNames(otherIds);
   return (
     <>
       <CallPortrait
-        memberId={call.participants[0]}
+        memberId={otherIds[0]}
         title={call.channelName ?? t('call.inProgress')}
         status={t('call.with', { names })}
       />

@@ -140,10 +140,10 @@ export default function createCallSession({ api, store }, request, onChange) {
     await localMedia.enableMicrophone();
     if (hasEnded()) return;
     audioSession = startAudioSession(request.kind);
-    const [{ call, seatNumber, iceConfiguration }] = await Promise.all([
-      store.dispatch(act(request.callId ? 'call.join' : 'call.start', request)),
-      request.kind === 'video' && localMedia.enableCamera(),
-    ]);
+    // Not awaited, so that an unanswered camera prompt does not delay the audio.
+    if (request.kind === 'video') localMedia.enableCamera();
+    const action = request.callId ? 'call.join' : 'call.start';
+    const { call, seatNumber, iceConfiguration } = await store.dispatch(act(action, request));
     seat = { callId: call.id, seatNumber };
     if (hasEnded()) return releaseSeat();
     setState({ status: 'active', call, iceConfiguration });
