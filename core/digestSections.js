@@ -11,7 +11,7 @@ import { summarizePost } from './postActivity.js';
 const ITEM_DEFAULTS = { sourcePath: null, actorId: null, detail: '', mediaId: null, count: 1 };
 
 const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-const formatDate = (dateKey) => format(new TZDate(getUtcMidnight(dateKey), 'UTC'), 'EEE d MMM');
+const formatDate = (dateKey) => format(new TZDate(getUtcMidnight(dateKey), 'UTC'), 'EEE, MMM d');
 const getName = ({ membersById }, memberId) => membersById.get(memberId)?.displayName || 'Former member';
 
 function buildPostReference(post) {
@@ -73,7 +73,7 @@ function listChatItems(_, { unreadCounts }) {
 function describeEvent(event, timeZone) {
   if (isCancelled(event)) return 'Cancelled';
   if (event.allDay) return formatDate(event.startDate);
-  return format(new TZDate(event.startsAt, timeZone), 'EEE d MMM, p');
+  return format(new TZDate(event.startsAt, timeZone), 'EEE, MMM d, p');
 }
 
 function listEventItems({ events }, { member, timeZone }, isInPeriod) {

@@ -24,6 +24,7 @@ import {
 } from '../support/world.js';
 import digestJobs from '../../backend/jobs/digests.js';
 import { notifyMembers } from '../../backend/models/alerts.js';
+import { revokeSource } from '../../backend/models/digests/redaction.js';
 import { listActiveChannels } from '../../backend/models/unreadCounts.js';
 import { createEventAs, createTaskAs } from '../../dev/plan.js';
 
@@ -219,6 +220,23 @@ describe('stored digests follow access', () => {
       aiWritten: false,
       body: '• 1 new post\n  - Dan: Kept',
     });
+  });
+
+  test('a post that is deleted after the sweep has read it is not left in a digest', async () => {
+    const post = await calendar.addPost(dan, 'Deleted mid-sweep');
+    const ctx = serverContext({ familyId: family.id, now: calendar.getNow() + 2 * HOUR });
+    async function listThenDeletePost(query) {
+      const documents = await family.list(query);
+      if (query.from !== 'posts') return documents;
+      await family.ref(post.path).delete();
+      await waitUntil(async () => ok(await family.get(`revocations/posts_${post.id}`)));
+      // The trigger recorded the real time, so the revocation is repeated on the simulated clock.
+      await revokeSource(ctx, post.path);
+      return documents;
+    }
+    const schedule = await family.get(`digestSchedules/${cat.uid}`);
+    await digestJobs.digests.run({ ...ctx, family: { ...family, list: listThenDeletePost } }, [schedule]);
+    doesNotMatch(JSON.stringify(await listDigests(cat)), /Deleted mid-sweep/);
   });
 
   test('uninviting a member removes the event from their digests', async () => {

@@ -114,12 +114,12 @@ test('a full section caps its items and keeps the total count', () => {
 
 test("an event's time is in the reader's zone", () => {
   const { sections } = buildContent({ events: [{ ...EVENT, startsAt: Date.parse('2027-07-04T02:00Z') }] });
-  equal(sections[0].items[0].detail, 'Sat 3 Jul, 7:00 PM');
+  equal(sections[0].items[0].detail, 'Sat, Jul 3, 7:00 PM');
 });
 
 test("a task's due date does not shift with the reader's zone", () => {
   const { sections } = buildContent({ tasks: [{ ...TASK, dueAt: '2027-07-04' }] });
-  equal(sections[0].items[0].detail, 'Yours, due Sun 4 Jul');
+  equal(sections[0].items[0].detail, 'Yours, due Sun, Jul 4');
 });
 
 const EXCLUSIONS = [

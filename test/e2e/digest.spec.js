@@ -87,7 +87,7 @@ test('a member opts in to a weekly AI-written digest by mail @digest', async ({ 
 
   await runDigestJob(family, Date.now() + 8 * DAY);
   await button(page, 'Back').click();
-  await button(page, /1 new post/).click();
+  await button(page, /Written by AI/).click();
   await expect(shown(page, 'The AI can make mistakes')).toBeVisible();
   await expect(shown(page, 'Written by AI')).toBeVisible();
   await expect(shown(page, 'In short: Ben: The pears are ripe')).toBeVisible();

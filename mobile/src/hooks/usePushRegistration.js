@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { logFailure } from '../utils/log';
 import { useMe } from './useFamily';
 import useIsForeground from './useIsForeground';
 import useRuntime from './useRuntime';
@@ -21,7 +22,10 @@ export default function usePushRegistration({ promptOnMount = false } = {}) {
     (prompt) =>
       notifier.register({ familyId, prompt }).then(
         (status) => setRegistration({ status }),
-        (error) => setRegistration({ status: 'failed', error }),
+        (error) => {
+          logFailure('Registering for push')(error);
+          setRegistration({ status: 'failed', error });
+        },
       ),
     [familyId, notifier],
   );
