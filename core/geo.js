@@ -52,7 +52,7 @@ export function fitCamera(circles, sizePx) {
   const right = Math.max(...projected.map(({ x, radius }) => x + radius));
   const top = Math.min(...projected.map(({ y, radius }) => y - radius));
   const bottom = Math.max(...projected.map(({ y, radius }) => y + radius));
-  const zoom = Math.floor(Math.log2(sizePx / Math.max(right - left, bottom - top)));
+  const zoom = Math.log2(sizePx / Math.max(right - left, bottom - top));
   return {
     ...unprojectPoint({ x: (left + right) / 2, y: (top + bottom) / 2 }, 0),
     zoom: Math.max(0, Math.min(STREET_ZOOM, zoom)),

@@ -7,7 +7,7 @@ const PIN_WIDTH_PX = 200;
 const AVATAR_PX = 48;
 const DOT_PX = 20;
 
-/** Draws `pin` centred on its `x` and `y`, with its label below. */
+/** Draws `pin` centred on its `x` and `y`. */
 export default function DrawnPin({ pin, onPress }) {
   const styles = useStyles();
   const isMember = pin.kind === 'member';
@@ -26,7 +26,7 @@ export default function DrawnPin({ pin, onPress }) {
       ) : (
         <View style={styles.dot} />
       )}
-      <View style={styles.tag}>
+      <View style={[styles.tag, !isMember && styles.placeTag]}>
         <Txt size={12} weight="700" color="heading" numberOfLines={1}>
           {pin.label}
         </Txt>
@@ -60,6 +60,8 @@ const useStyles = themed((colors) => ({
     borderColor: colors.onFill,
     backgroundColor: colors.fill,
   },
+  // Above the pin, so that a member at the place does not cover it.
+  placeTag: { position: 'absolute', bottom: (AVATAR_PX + DOT_PX) / 2 + 4 },
   tag: {
     maxWidth: '100%',
     alignItems: 'center',

@@ -93,6 +93,8 @@ button {
 .pin[data-kind='place'] .initial {
   display: none;
 }
+/* Above the pin, so that a member at the place does not cover it. */
 .pin[data-kind='place'] .tag {
-  top: 38px;
+  top: auto;
+  bottom: 50px;
 }

@@ -106,6 +106,7 @@ test('a share shows on every tab until an offline Stop, which reaches the viewer
   await benPage.context().setOffline(false);
   await expect(shown(annPage, 'Stopped sharing')).toBeVisible();
   expect(await family.count({ from: 'locationPositions' })).toBe(0);
+  expect(requestBodies.join()).toContain('ended');
   expect(requestBodies.join()).not.toContain('48.858844');
 });
 

@@ -4,9 +4,11 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, Linking, Platform } from 'react-native';
+import { Provider } from 'react-redux';
 import { TIMED_MODES, getInitialEndsAt } from '@porchlight/core/location';
 import { Refusal } from '@porchlight/core/refusal';
 import { HOUR, MINUTE, SECOND } from '@porchlight/core/time';
+import LiveLocationSheet from '../../mobile/src/screens/location/LiveLocationSheet';
 import YandexMap from '../../mobile/src/services/map/YandexMap';
 import { startShare, stopShares } from '../../mobile/src/store/location/shares';
 import startApp from '../../mobile/startApp';
@@ -32,7 +34,7 @@ function mockLocationActions(api, clockOffsetMs = 0) {
   let shareCount = 0;
   api.act.mockImplementation(async (name, input) => {
     const now = Date.now() + clockOffsetMs;
-    if (name !== 'location.start') return { now };
+    if (!name.startsWith('location.start')) return { now };
     shareCount += 1;
     return {
       ...input,
@@ -384,6 +386,40 @@ describe('the screens', () => {
       }),
     );
     expect(await screen.findByText(/5 min ago · within 40 m/)).toBeOnTheScreen();
+  });
+
+  test('the chat sheet reports the id of the share that it starts', async () => {
+    const { api, store, locationTracker } = await renderApp({ path: 'places' });
+    mockLocationActions(api);
+    await screen.findByLabelText('Add a place');
+    const onStarted = jest.fn();
+    await render(
+      <Provider store={store}>
+        <LiveLocationSheet channel={{ id: 'family' }} onStarted={onStarted} onClose={jest.fn()} />
+      </Provider>,
+    );
+    await fireEvent.press(screen.getByLabelText('Start sharing'));
+    await waitFor(() => expect(onStarted).toHaveBeenCalledWith('ann_1'));
+    // Clears the share's 15-minute timer, which would keep the process alive.
+    await act(() => locationTracker.stopShares({ id: 'ann' }, ['ann_1']));
+  });
+
+  test('a chat bubble shows an expired share as stopped before any job has run', async () => {
+    const documents = {
+      'channels/family': { type: 'group', name: null, memberIds: ['ann', 'ben'] },
+      'channels/family/messages/ben_2': {
+        channelId: 'family',
+        senderId: 'ben',
+        text: '',
+        sentAt: 1000,
+        locationShareId: 'ben_1',
+      },
+    };
+    const { api } = await renderApp({ path: 'chat/family', documents });
+    mockLocationActions(api);
+    const expiredShare = { sharerId: 'ben', viewerIds: ['ann'], mode: 'm15', status: 'active', endsAt: 2000 };
+    await act(async () => api.put({ 'locationShares/ben_1': expiredShare }));
+    expect(await screen.findByText('Stopped sharing')).toBeOnTheScreen();
   });
 
   test('a place can be saved at the device’s position', async () => {
