@@ -103,6 +103,7 @@ test('two relatives hold a conversation @chat', async ({ device }) => {
 
   await test.step('a deletion removes the text from the message and its quote', async () => {
     await chooseMessageAction(annPage, 'Lunch', 'Delete message');
+    await inspect(annPage, 'chat-delete');
     await button(annPage, 'Delete').click();
     await expect(shown(benPage, 'This message was deleted')).toHaveCount(2);
     await expect(benPage.getByText('Lunch')).toHaveCount(0);
@@ -123,6 +124,18 @@ test('two relatives hold a conversation @chat', async ({ device }) => {
     await tab(benPage, 'Chat').click();
     await expect(button(benPage, 'The Lamplighters')).toHaveAccessibleName(/1 unread, Muted$/);
     await expect(tab(benPage, 'Chat')).toHaveAccessibleName('Chat');
+  });
+
+  await test.step('blocking from the details screen closes the composer', async () => {
+    await button(benPage, 'Ann').click();
+    await button(benPage, /Chat details$/).click();
+    await expect(button(benPage, 'Block Ann')).toBeVisible();
+    await inspect(benPage, 'chat-direct-details');
+    await button(benPage, 'Block Ann').click();
+    await button(benPage, 'Block').click();
+    await button(benPage, 'Back').click();
+    await expect(shown(benPage, 'You blocked Ann')).toBeVisible();
+    await expect(getComposer(benPage)).toHaveCount(0);
   });
 });
 
@@ -170,13 +183,16 @@ test('a group is created, renamed, joined and left @chat', async ({ device }) =>
 
   await test.step('a removed member loses the open thread', async () => {
     await button(benPage, 'Ann').click();
+    await inspect(benPage, 'chat-member-menu');
     await button(benPage, 'Remove from group').click();
+    await inspect(benPage, 'chat-remove-member');
     await button(benPage, 'Remove').click();
     await expect(shown(adminPage, 'You are not in this chat')).toBeVisible();
   });
 
   await test.step('leaving removes it from the list', async () => {
     await button(benPage, 'Leave group').click();
+    await inspect(benPage, 'chat-leave');
     await button(benPage, 'Leave').click();
     await expect(shown(benPage, 'No other chats yet')).toBeVisible();
   });

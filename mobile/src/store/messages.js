@@ -6,11 +6,14 @@ import { t } from '../i18n';
 import { newId } from '../utils/ids';
 import { asMe, send } from './act';
 
-/** Returns the outbox lane of a channel. Writes keep their order within it, and other channels do not wait for it. */
+/**
+ * Returns the outbox lane that keeps a channel's new messages in order. A change to a delivered message uses the
+ * message's path as its lane instead, so that a deletion never waits for an upload.
+ */
 export const getChannelLane = (channelId) => `channels/${channelId}`;
 
-const enqueueInChannel = (channelId, outboxEntry) =>
-  send({ lane: getChannelLane(channelId), permission: 'chat', deniedReason: 'chatClosed', ...outboxEntry });
+const enqueueChatWrite = (lane, outboxEntry) =>
+  send({ lane, permission: 'chat', deniedReason: 'chatClosed', ...outboxEntry });
 
 function buildMediaFields({ id, bytes, name, durationMs, waveform }) {
   const media = { bytes };
@@ -27,7 +30,7 @@ const enqueueMessage = asMe((me, channelId, { text = '', attachment, replyToId, 
   if (attachment) Object.assign(message, buildMediaFields(attachment));
   if (replyToId) message.replyToId = replyToId;
   if (locationShareId) message.locationShareId = locationShareId;
-  return enqueueInChannel(channelId, {
+  return enqueueChatWrite(getChannelLane(channelId), {
     id,
     about: { what: t('chat.unsentMessage'), text },
     files: attachment ? [{ ...attachment, holder: path }] : [],
@@ -53,14 +56,14 @@ export const editMessage = (message, typedText) => async (dispatch) => {
   if (text === message.text) return;
   const writes = [{ path: getMessagePath(message), update: { text, editedAt: SERVER_TIME } }];
   await dispatch(
-    enqueueInChannel(message.channelId, { about: { what: t('chat.unsentEdit'), text }, writes }),
+    enqueueChatWrite(getMessagePath(message), { about: { what: t('chat.unsentEdit'), text }, writes }),
   );
 };
 
 export function deleteMessage(message) {
   const tombstone = { text: '', mediaId: null, media: null, deletedAt: SERVER_TIME };
   return send({
-    lane: getChannelLane(message.channelId),
+    lane: getMessagePath(message),
     about: { what: t('unsent.removal') },
     writes: [{ path: getMessagePath(message), update: tombstone }],
   });
@@ -70,7 +73,7 @@ export function deleteMessage(message) {
 export const reactToMessage = asMe((me, message, emoji) => {
   const messagePath = getMessagePath(message);
   const change = emoji ? { set: { memberId: me.id, emoji } } : { remove: true };
-  return enqueueInChannel(message.channelId, {
+  return enqueueChatWrite(getMessagePath(message), {
     deniedReason: 'notFound',
     writes: [{ path: `${messagePath}/reactions/${me.id}`, ...change }],
     shows: [{ path: messagePath, update: { reactions: { [me.id]: emoji } } }],
