@@ -5,7 +5,7 @@ import { launchOptions } from '../../test/support/browser.js';
 import { generateVideo } from '../../test/support/videos.js';
 import { scene } from './pictures.js';
 
-const CLIP_OPTIONS = { width: 360, height: 640, seconds: 6, frameRate: 20, bitrate: 90_000 };
+const CLIP_OPTIONS = { width: 432, height: 768, seconds: 5, frameRate: 20, bitrate: 200_000 };
 
 const browser = await chromium.launch(launchOptions());
 try {

@@ -141,7 +141,7 @@ test('deleting an album returns a contributor’s photo as a private album @medi
   await expect(getViewer(benPage).locator('img').last()).toHaveJSProperty('naturalWidth', 1000);
 });
 
-test('the viewer swipes, zooms and saves @media', async ({ device }) => {
+test('the viewer swipes, zooms, rotates and saves @media', async ({ device }) => {
   const { ann } = await makeFamily({ Ann: null });
   const album = await createAlbumAs(ann);
   await seedAlbumItems(ann, album, { count: 2, getTakenAt: (index) => Date.UTC(2020 - index, 5, 15) });
@@ -161,6 +161,9 @@ test('the viewer swipes, zooms and saves @media', async ({ device }) => {
   await expect.poll(async () => (await secondPhoto.boundingBox()).width).toBeGreaterThan(600);
   await button(page, 'Zoom out').click();
   await expect.poll(async () => (await secondPhoto.boundingBox()).width).toBe(390);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(() => secondPhoto.boundingBox()).toMatchObject({ x: 0, width: 844 });
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),

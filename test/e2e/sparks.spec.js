@@ -69,6 +69,8 @@ test('one Spark plays at a time, the next is preloaded, and mute carries over @m
     await createSparkAs(ann, { video, poster, text: `At the ${name}` });
   }
   const page = await device(ann);
+  await expect(button(page, 'Play the Spark by Ann')).toHaveCount(3);
+  await inspect(page, 'wall-sparks');
   await button(page, 'Sparks').click();
   await expect.poll(() => getVideoStates(page)).toEqual(['playing', 'preloaded']);
 

@@ -165,3 +165,20 @@ test('a refused post says why, keeps its words, and can be sent again @wall', as
   await expect(shown(page, 'Everything is sent')).toBeVisible();
   expect(await family.count({ from: 'posts' })).toBe(1);
 });
+
+test('a member edits their own comment, and it is marked as edited @wall', async ({ device }) => {
+  const { ann, family } = await makeFamily({ Ann: null });
+  const post = await postAs(ann, { text: 'Dinner?' });
+  const page = await device(ann, { path: `/post/${post.id}` });
+  await field(page, 'Write a comment').fill('At six');
+  await button(page, 'Send comment').click();
+  await button(page, 'Comment options').click();
+  await button(page, 'Edit comment').click();
+  await field(page, 'Your words').fill('At seven');
+  await inspect(page, 'comment-edit');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('comment')).toContainText('Edited');
+  await expect
+    .poll(() => family.list({ from: `${post.path}/comments` }))
+    .toMatchObject([{ text: 'At seven' }]);
+});

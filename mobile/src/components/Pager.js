@@ -7,6 +7,7 @@ import IconButton from './IconButton';
 export default function Pager({ items, index, onIndex, renderItem, vertical, scrollEnabled = true, style }) {
   const listRef = useRef(null);
   const scrolledIndex = useRef(index);
+  const alignedPageLength = useRef(0);
   const [size, setSize] = useState(null);
   const pageLength = vertical ? size?.height : size?.width;
 
@@ -21,7 +22,17 @@ export default function Pager({ items, index, onIndex, renderItem, vertical, scr
     if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
   }
 
-  function handleScroll({ nativeEvent: { contentOffset } }) {
+  // Realigns after a resize, such as a rotation. Remounting the list instead would restart a playing video.
+  function handleContentSizeChange() {
+    if (alignedPageLength.current === pageLength) return;
+    alignedPageLength.current = pageLength;
+    listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
+  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    const viewportLength = vertical ? layoutMeasurement.height : layoutMeasurement.width;
+    const isResizing = Math.abs(viewportLength - alignedPageLength.current) > 1;
+    if (isResizing) return;
     const nearestIndex = Math.round((vertical ? contentOffset.y : contentOffset.x) / pageLength);
     if (nearestIndex === scrolledIndex.current || !items[nearestIndex]) return;
     scrolledIndex.current = nearestIndex;
@@ -46,7 +57,6 @@ export default function Pager({ items, index, onIndex, renderItem, vertical, scr
       {size && (
         <>
           <FlatList
-            key={pageLength}
             ref={listRef}
             horizontal={!vertical}
             pagingEnabled
@@ -63,6 +73,7 @@ export default function Pager({ items, index, onIndex, renderItem, vertical, scr
               offset: pageLength * itemIndex,
               index: itemIndex,
             })}
+            onContentSizeChange={handleContentSizeChange}
             onScroll={handleScroll}
             renderItem={(cell) => <View style={size}>{renderItem(cell.item, cell.index)}</View>}
           />

@@ -6,7 +6,7 @@ import { t } from '../i18n';
 import Icon from './Icon';
 
 /** A stored or queued photo, or a video's poster. It shows the thumbnail, and with `full` then the photo itself. */
-export default function Picture({ holder, id, full, fit = 'cover', label = '', style }) {
+export default function Picture({ holder, id, full, fit = 'cover', label = '', onLoad, style }) {
   const thumb = usePicture(holder, thumbOf(id));
   const whole = usePicture(holder, full && mediaTypeOf(id) === 'image' ? id : null);
   const uri = whole.uri ?? thumb.uri;
@@ -19,6 +19,7 @@ export default function Picture({ holder, id, full, fit = 'cover', label = '', s
           accessibilityLabel={label}
           recyclingKey={id}
           contentFit={fit}
+          onLoad={onLoad}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />

@@ -13,19 +13,28 @@ import VideoSurface from './VideoSurface';
  * Plays a stored or queued video over its poster. `children` are drawn over the video once its source is resolved.
  * Other props go to `VideoSurface`.
  */
-export default function StoredVideo({ holder, mediaId, children, style, ...surfaceProps }) {
+export default function StoredVideo({
+  holder,
+  mediaId,
+  fit = 'contain',
+  onPosterLoad,
+  children,
+  style,
+  ...surfaceProps
+}) {
   const styles = useStyles();
   const colors = useColors();
   const isOnline = useOnline();
   const { uri, startSeconds, hasFailed, handleError, retry } = useVideoSource(holder, mediaId);
   return (
     <View style={[styles.frame, style]}>
-      <Picture holder={holder} id={mediaId} fit="contain" style={StyleSheet.absoluteFill} />
+      <Picture holder={holder} id={mediaId} fit={fit} onLoad={onPosterLoad} style={StyleSheet.absoluteFill} />
       {uri && (
         <>
           <VideoSurface
             key={uri}
             uri={uri}
+            fit={fit}
             startSeconds={startSeconds}
             onError={handleError}
             {...surfaceProps}

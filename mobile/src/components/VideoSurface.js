@@ -15,6 +15,7 @@ export default function VideoSurface({
   isMuted = false,
   isLooping = false,
   hasControls = false,
+  fit,
   label,
   onError,
 }) {
@@ -39,7 +40,7 @@ export default function VideoSurface({
     <VideoView
       player={player}
       aria-label={label}
-      contentFit="contain"
+      contentFit={fit}
       nativeControls={hasControls}
       // Android's default SurfaceView ignores clipping and lags behind a scrolling pager.
       surfaceType="textureView"

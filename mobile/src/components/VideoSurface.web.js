@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' };
+const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' };
 
 // expo-video's web player discards the promise from `play()`, so it cannot report that autoplay was blocked.
 export default function VideoSurface({
@@ -10,6 +10,7 @@ export default function VideoSurface({
   isMuted = false,
   isLooping = false,
   hasControls = false,
+  fit,
   label,
   onError,
   onAutoplayBlocked,
@@ -37,7 +38,7 @@ export default function VideoSurface({
       loop={isLooping}
       controls={hasControls}
       onError={(event) => onError(event.currentTarget.currentTime)}
-      style={FILL_STYLE}
+      style={{ ...FILL_STYLE, objectFit: fit }}
     />
   );
 }

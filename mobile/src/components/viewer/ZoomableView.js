@@ -14,6 +14,9 @@ const DEFAULT_ZOOM_SCALE = 2.5;
 const MAX_SCALE = 6;
 const IDENTITY = { scale: 1, x: 0, y: 0 };
 
+// Set on each gesture as well as on the detector, whose value gesture-handler resets whenever a config is reapplied.
+const TOUCH_ACTION = 'pan-x';
+
 /** Limits the translation so that the scaled content always covers a viewport of `size`. */
 function clampTransform({ scale, x, y }, size) {
   'worklet';
@@ -53,6 +56,7 @@ export default function ZoomableView({ isZoomed, onZoomChange, children }) {
   };
 
   const pinch = usePinchGesture({
+    touchAction: TOUCH_ACTION,
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const current = transform.get();
@@ -66,17 +70,8 @@ export default function ZoomableView({ isZoomed, onZoomChange, children }) {
     },
   });
 
-  const pan = usePanGesture({
-    enabled: isZoomed,
-    averageTouches: true,
-    onUpdate: ({ changeX, changeY }) => {
-      'worklet';
-      const { scale, x, y } = transform.get();
-      transform.set(clampTransform({ scale, x: x + changeX, y: y + changeY }, size.get()));
-    },
-  });
-
   const doubleTap = useTapGesture({
+    touchAction: TOUCH_ACTION,
     numberOfTaps: 2,
     maxDistance: 24,
     onActivate: ({ x, y }) => {
@@ -87,7 +82,18 @@ export default function ZoomableView({ isZoomed, onZoomChange, children }) {
     },
   });
 
-  const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
+  const zoom = useSimultaneousGestures(pinch, doubleTap);
+
+  const pan = usePanGesture({
+    enabled: isZoomed,
+    simultaneousWith: [pinch, doubleTap],
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) => {
+      'worklet';
+      const { scale, x, y } = transform.get();
+      transform.set(clampTransform({ scale, x: x + changeX, y: y + changeY }, size.get()));
+    },
+  });
 
   const animatedStyle = useAnimatedStyle(() => {
     const { scale, x, y } = transform.get();
@@ -97,10 +103,15 @@ export default function ZoomableView({ isZoomed, onZoomChange, children }) {
   const handleLayout = ({ nativeEvent: { layout } }) =>
     size.set({ width: layout.width, height: layout.height });
 
+  // Each detector sets its view's CSS `touch-action`, so a browser scrolls the pager only while `pan` is disabled.
   return (
-    <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-x'}>
+    <GestureDetector gesture={zoom} touchAction={TOUCH_ACTION}>
       <View collapsable={false} onLayout={handleLayout} style={styles.viewport}>
-        <Animated.View style={[styles.content, animatedStyle]}>{children}</Animated.View>
+        <GestureDetector gesture={pan}>
+          <View collapsable={false} style={styles.panArea}>
+            <Animated.View style={[styles.content, animatedStyle]}>{children}</Animated.View>
+          </View>
+        </GestureDetector>
       </View>
     </GestureDetector>
   );
@@ -108,5 +119,6 @@ export default function ZoomableView({ isZoomed, onZoomChange, children }) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  panArea: { flex: 1 },
   content: { flex: 1, pointerEvents: 'none' },
 });

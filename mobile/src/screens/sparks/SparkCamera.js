@@ -33,7 +33,11 @@ export default function SparkCamera({ attach }) {
   const isRecording = recording.busy;
   const isIdle = !isRecording && !attach.busy;
   const pickVideo = () => attach.run({ maxSeconds: SPARK_SECONDS_MAX });
-  const handleShutter = () => (isRecording ? recorderRef.current.stop() : recording.run());
+
+  function handleShutter() {
+    if (isRecording) recorderRef.current.stop();
+    else recording.run();
+  }
 
   if (status === 'denied' || status === 'unavailable') {
     return (

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useGoBack } from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import Pager from '../../components/Pager';
-import Picture from '../../components/Picture';
 import Txt from '../../components/Txt';
 import useIsForeground from '../../hooks/useIsForeground';
 import usePagerIndex from '../../hooks/usePagerIndex';
@@ -17,7 +16,7 @@ const END_THRESHOLD_ITEMS = 3;
 
 /** The vertical pager over a non-empty `feed`, opened at the post `startId`. */
 export default function SparkPlayer({ feed, startId, onRecord }) {
-  const { docs: sparks, loadMore } = feed;
+  const { docs: sparks, hasMore, loadMore } = feed;
   const goBack = useGoBack();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -31,19 +30,18 @@ export default function SparkPlayer({ feed, startId, onRecord }) {
   const [isMuted, setIsMuted] = useState(false);
 
   useEffect(() => {
-    if (index >= sparks.length - END_THRESHOLD_ITEMS) loadMore();
-  }, [index, loadMore, sparks.length]);
+    if (hasMore && index >= sparks.length - END_THRESHOLD_ITEMS) loadMore();
+  }, [hasMore, index, loadMore, sparks.length]);
 
   // Only the current video and the next have a player; mounting the next one preloads it.
-  function renderSpark(spark, sparkIndex) {
-    if (sparkIndex !== index && sparkIndex !== index + 1) {
-      return (
-        <Picture holder={`posts/${spark.id}`} id={spark.mediaIds[0]} fit="contain" style={styles.fill} />
-      );
-    }
-    const isActive = sparkIndex === index && isFocused && isForeground;
-    return <SparkVideo spark={spark} isActive={isActive} isMuted={isMuted} />;
-  }
+  const renderSpark = (spark, sparkIndex) => (
+    <SparkVideo
+      spark={spark}
+      hasPlayer={sparkIndex === index || sparkIndex === index + 1}
+      isActive={sparkIndex === index && isFocused && isForeground}
+      isMuted={isMuted}
+    />
+  );
 
   const topBar = (
     <>

@@ -1,0 +1,268 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Asset } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+import { createVideoPlayer } from 'expo-video';
+import { Linking } from 'react-native';
+import createDeviceMediaStore from '../../dev/app/deviceMediaStore';
+import { keepAttachment } from '../../mobile/src/device/attachments';
+import { saveRemoteFile, saveTextFile } from '../../mobile/src/device/saveFile';
+import { queuedFiles } from '../../mobile/src/device/shelves';
+import { prepareVideo } from '../../mobile/src/device/videos';
+import { Camera, cameraHandle } from './support/cameraMock';
+import { GPS_COORDINATES, Video } from './support/compressorMock';
+import renderApp from './support/renderApp';
+
+const VIDEO_ASSET = {
+  type: 'video',
+  uri: 'file:///mock/cache/picked.mov',
+  fileName: 'picked.mov',
+  duration: 12_000,
+};
+const FAMILY_AUDIENCE = { audience: 'everyone', audienceKey: 'family', createdAt: 1 };
+
+const documents = {
+  'posts/ben_1': {
+    ...FAMILY_AUDIENCE,
+    authorId: 'ben',
+    kind: 'spark',
+    text: 'Look!',
+    mediaIds: ['ben_1.video'],
+  },
+  'albums/ann_1': {
+    ...FAMILY_AUDIENCE,
+    authorId: 'ann',
+    title: 'Summer',
+    coverId: 'ann_2.image',
+    itemCount: 1,
+  },
+  'media/ann_2.image': { ownerId: 'ann', albumId: 'ann_1', holder: 'albums/ann_1', takenDate: '1999' },
+};
+
+const playSpy = jest.spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'play');
+
+const pressButton = async (label) => fireEvent.press(await screen.findByLabelText(label));
+
+/** Presses a menu row, then reports the dismissal that iOS waits for before running its action. */
+async function pressMenuRow(label) {
+  let modal = await screen.findByLabelText(label);
+  while (!modal.props.onDismiss) modal = modal.parent;
+  const { onDismiss } = modal.props;
+  await pressButton(label);
+  await act(async () => onDismiss());
+}
+
+const layOutPager = async () =>
+  fireEvent(await screen.findByTestId('pager'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 800 } },
+  });
+
+const prepareAsset = (fields, signal = new AbortController().signal) =>
+  prepareVideo('ann', { ...VIDEO_ASSET, ...fields }, { signal, onProgress: jest.fn() });
+
+async function waitForFirstWrite(api) {
+  await waitFor(() => expect(api.commitOnce).toHaveBeenCalled());
+  return api.commitOnce.mock.calls[0][0].writes[0];
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('video preparation', () => {
+  test('compresses to a long side of 1280 pixels', async () => {
+    await prepareAsset();
+    expect(Video.compress.mock.calls[0][1]).toMatchObject({ compressionMethod: 'manual', maxSize: 1280 });
+  });
+
+  test('removes GPS from the queued file', async () => {
+    const file = await queuedFiles.open((await prepareAsset()).id);
+    expect(await file.text()).not.toContain(GPS_COORDINATES);
+  });
+
+  test('reports the displayed size of a rotated video', async () => {
+    expect(await prepareAsset()).toMatchObject({ width: 720, height: 1280 });
+  });
+
+  test('reads the recording date', async () => {
+    expect((await prepareAsset()).takenAt).toBe(Date.UTC(2024, 5, 1, 10));
+  });
+
+  test('refuses a video that would exceed 500 MB once compressed', async () => {
+    await expect(prepareAsset({ fileSize: 4e9, duration: 3_600_000 })).rejects.toMatchObject({
+      reason: 'namedFileTooLarge',
+      values: { name: 'picked.mov', limit: 500 },
+    });
+  });
+
+  test('cancels the native compression on abort', async () => {
+    const abortController = new AbortController();
+    Video.compress.mockImplementationOnce(async (_, { getCancellationId }) => {
+      getCancellationId('job-1');
+      abortController.abort();
+      throw new Error('Compression has cancelled');
+    });
+    await expect(prepareAsset({}, abortController.signal)).rejects.toThrow();
+    expect(Video.cancelCompression).toHaveBeenCalledWith('job-1');
+  });
+});
+
+describe('the Spark camera', () => {
+  async function openCamera() {
+    const runtime = await renderApp({ path: 'sparks/new' });
+    await fireEvent(await screen.findByTestId('camera'), 'cameraReady');
+    return runtime;
+  }
+
+  test('limits a recording to 60 seconds', async () => {
+    await openCamera();
+    await pressButton('Start recording');
+    expect(cameraHandle.recordAsync).toHaveBeenCalledWith({ maxDuration: 60 });
+  });
+
+  test('flips to the front camera', async () => {
+    await openCamera();
+    await pressButton('Flip camera');
+    expect(screen.getByTestId('camera')).toHaveProp('facing', 'front');
+  });
+
+  test('publishes a recording to the chosen audience', async () => {
+    const { api } = await openCamera();
+    for (const label of ['Start recording', 'Stop recording', 'Household', 'Share']) await pressButton(label);
+    expect((await waitForFirstWrite(api)).set).toMatchObject({
+      kind: 'spark',
+      audienceKey: 'household:home',
+    });
+  });
+
+  test('links to the system settings when permission is denied', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    await renderApp({ path: 'sparks/new' });
+    await pressButton('Open settings');
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  test('refuses a library video over 60 seconds', async () => {
+    launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ ...VIDEO_ASSET, duration: 75_000 }] });
+    await openCamera();
+    await pressButton('Choose a video');
+    expect(await screen.findByText(/“picked.mov” runs for 1:15/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Spark player', () => {
+  async function playSpark() {
+    const runtime = await renderApp({ documents });
+    await pressButton('Play the Spark by Ben');
+    await layOutPager();
+    await waitFor(() => expect(playSpy).toHaveBeenCalled());
+    return { ...runtime, player: playSpy.mock.contexts[0] };
+  }
+
+  test('pauses on a tap', async () => {
+    const { player } = await playSpark();
+    await pressButton('Pause');
+    expect(player.playing).toBe(false);
+  });
+
+  test('mutes', async () => {
+    const { player } = await playSpark();
+    await pressButton('Mute');
+    expect(player.muted).toBe(true);
+  });
+
+  test('reports a playback error', async () => {
+    const { player } = await playSpark();
+    await act(() => player.emit('statusChange', { status: 'error' }));
+    expect(await screen.findByText('This video could not be played.')).toBeOnTheScreen();
+  });
+
+  test('resumes at the same position when its URL is renewed', async () => {
+    const { player, pictures } = await playSpark();
+    const renewedUrl = 'http://127.0.0.1/renewed';
+    jest
+      .spyOn(pictures, 'openVideo')
+      .mockResolvedValue({ uri: renewedUrl, sourceKey: renewedUrl, release() {} });
+    player.currentTime = 42;
+    await act(() => player.emit('statusChange', { status: 'error' }));
+    await waitFor(() => expect(playSpy.mock.contexts[1].currentTime).toBe(42));
+  });
+});
+
+describe('albums', () => {
+  async function openViewer() {
+    const runtime = await renderApp({ documents });
+    for (const label of ['Albums', /^Summer, 1 item/, 'Photo, Taken 1999']) await pressButton(label);
+    await layOutPager();
+    return runtime;
+  }
+
+  test('a new album is written with its title', async () => {
+    const { api } = await renderApp({ path: 'albums' });
+    await pressButton('New album');
+    await fireEvent.changeText(screen.getByLabelText('Album name'), ' Winter ');
+    await pressButton('Create album');
+    expect((await waitForFirstWrite(api)).set).toMatchObject({ title: 'Winter', audienceKey: 'family' });
+  });
+
+  test('every picked file is uploaded to the album', async () => {
+    launchImageLibraryAsync.mockResolvedValueOnce({ assets: [VIDEO_ASSET, VIDEO_ASSET] });
+    const { mediaStore } = await renderApp({ documents, path: 'album/ann_1' });
+    await pressButton('Add photos and videos');
+    const getHolders = () => mediaStore.upload.mock.calls.map(([, { holder }]) => holder);
+    await waitFor(() => expect(getHolders()).toEqual(['albums/ann_1', 'albums/ann_1']));
+  });
+
+  test('the viewer saves a photo to the photo library', async () => {
+    await openViewer();
+    await pressButton('Save to this device');
+    await waitFor(() => expect(Asset.create).toHaveBeenCalledWith(expect.stringMatching(/\.jpg$/)));
+  });
+
+  test('the owner corrects a photo’s date', async () => {
+    const { api } = await openViewer();
+    await pressButton('Options');
+    await pressMenuRow('Change the date');
+    await fireEvent.changeText(await screen.findByLabelText('When it was taken'), 'June 1962');
+    await pressButton('Save');
+    const expectedInput = { mediaId: 'ann_2.image', takenDate: '1962-06' };
+    expect(api.act).toHaveBeenCalledWith('album.setItemDate', expectedInput, expect.anything());
+  });
+});
+
+describe('saving files', () => {
+  test('text is shared as a file', async () => {
+    await saveTextFile({ text: 'Hello', fileName: 'note.txt', mimeType: 'text/plain' });
+    expect(await new File(shareAsync.mock.calls[0][0]).text()).toBe('Hello');
+  });
+
+  test('a file name cannot form a path', async () => {
+    await saveRemoteFile({ url: 'http://127.0.0.1/file', fileName: '../list.pdf' });
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/exports\/__list\.pdf$/));
+  });
+});
+
+describe('the device-file MediaStore', () => {
+  const mediaStore = createDeviceMediaStore({ quotaBytes: 8 });
+
+  async function uploadText(familyId) {
+    const source = new File(Paths.cache, 'source.txt');
+    await source.write('Hello');
+    return mediaStore.upload(await keepAttachment('ann', { type: 'file', uri: source.uri }), { familyId });
+  }
+
+  test('returns a file URL for the content', async () => {
+    const { url } = await uploadText('first');
+    expect(await new File(url).text()).toBe('Hello');
+  });
+
+  test('refuses an upload over the quota', async () => {
+    await uploadText('second');
+    await expect(uploadText('second')).rejects.toMatchObject({ reason: 'storageFull' });
+  });
+
+  test('frees the space of a removed file', async () => {
+    await mediaStore.remove((await uploadText('third')).id, 'third');
+    expect(await mediaStore.usage('third')).toEqual({ usedBytes: 0, quotaBytes: 8 });
+  });
+});
