@@ -173,6 +173,14 @@ service cloud.firestore {
         allow create, update: if isSelf(memberId) && hasExactly(['timeZone']) && isText(incoming().timeZone, 1, 64);
       }
 
+      match /answers/{answerId} {
+        allow read: if isSelf(resource.data.memberId);
+      }
+
+      match /members/{memberId}/settings/ask {
+        allow get: if isSelf(memberId);
+      }
+
       // True if the caller has blocked `otherMemberId`, or the reverse.
       function isBlockedWith(otherMemberId) {
         return exists(here('members/' + uid() + '/blocks/' + otherMemberId))
@@ -526,6 +534,14 @@ service cloud.firestore {
           && changesOnly(['title', 'assigneeId', 'dueAt', 'eventId', 'updatedAt']) && isValidTask(incoming())
           && (incoming().eventId == resource.data.eventId || canLinkEvent(incoming().eventId));
         allow delete: if isSelf(resource.data.creatorId);
+      }
+
+      match /stories/{storyId} {
+        allow read: if isMember() && (resource.data.authorId == uid() || resource.data.status == 'published');
+      }
+
+      match /storyConsents/{storyId} {
+        allow read: if isSelf(resource.data.consenterId);
       }
 
       // Tree records have no owner, so only functions write them.

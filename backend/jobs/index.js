@@ -1,5 +1,6 @@
 import account from './account.js';
 import alerts from './alerts.js';
+import ask from './ask.js';
 import calls from './calls.js';
 import digests from './digests.js';
 import imports from './imports.js';
@@ -14,6 +15,7 @@ import tree from './tree.js';
 export default {
   ...account,
   ...alerts,
+  ...ask,
   ...calls,
   ...digests,
   ...imports,

@@ -3,7 +3,13 @@ import { idField } from '@porchlight/core/fields';
 import { STORY_TEXT_MAX, STORY_TITLE_MAX, SUGGESTION_KINDS } from '@porchlight/core/stories/limits';
 import { requireAiPlan } from '../models/aiAccess.js';
 import { answerConsent, requestConsent } from '../models/stories/consents.js';
-import { createSuggestion, deleteStory, publishStory, saveDraft, unpublishStory } from '../models/stories/stories.js';
+import {
+  createSuggestion,
+  deleteStory,
+  publishStory,
+  saveDraft,
+  unpublishStory,
+} from '../models/stories/stories.js';
 
 // Not trimmed, because a draft is saved while the author is typing.
 const storyTextField = z.string().max(STORY_TEXT_MAX, 'tooLong');

@@ -7,7 +7,8 @@ export default [
   {
     document: 'posts/{postId}',
     async run(ctx, { before, after, params: { postId } }) {
-      if (before && before.audienceKey !== after?.audienceKey) await redactAnswersBySource(ctx, `posts/${postId}`);
+      if (before && before.audienceKey !== after?.audienceKey)
+        await redactAnswersBySource(ctx, `posts/${postId}`);
     },
   },
   {
@@ -20,7 +21,8 @@ export default [
   {
     document: 'tasks/{taskId}',
     async run(ctx, { before, after, params: { taskId } }) {
-      if (before && before.assigneeId !== after?.assigneeId) await redactAnswersBySource(ctx, `tasks/${taskId}`);
+      if (before && before.assigneeId !== after?.assigneeId)
+        await redactAnswersBySource(ctx, `tasks/${taskId}`);
     },
   },
   {

@@ -1,10 +1,12 @@
 import alerts from './alerts.js';
+import ask from './ask.js';
 import calls from './calls.js';
 import chat from './chat.js';
 import digests from './digests.js';
 import location from './location.js';
 import media from './media.js';
 import plan from './plan.js';
+import stories from './stories.js';
 import subscription from './subscription.js';
 import tree from './tree.js';
 import wall from './wall.js';
@@ -16,12 +18,14 @@ import wallAlerts from './wallAlerts.js';
  */
 export default [
   ...alerts,
+  ...ask,
   ...calls,
   ...chat,
   ...digests,
   ...location,
   ...media,
   ...plan,
+  ...stories,
   ...subscription,
   ...tree,
   ...wall,

@@ -7,7 +7,8 @@ export default [
   {
     document: 'members/{memberId}',
     async run(ctx, { before, after, params: { memberId } }) {
-      if (after?.status === 'deleted' && before?.status !== 'deleted') await purgeStoriesByMember(ctx, memberId);
+      if (after?.status === 'deleted' && before?.status !== 'deleted')
+        await purgeStoriesByMember(ctx, memberId);
     },
   },
 ];

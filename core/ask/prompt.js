@@ -61,7 +61,10 @@ export function buildMessages({ question, facts, history, today }) {
       { role: 'user', content: answer.question },
       { role: 'assistant', content: answer.text },
     ]),
-    { role: 'user', content: `Today is ${formatLongDate(today)}.\nFacts:\n${factLines}Question: ${question}` },
+    {
+      role: 'user',
+      content: `Today is ${formatLongDate(today)}.\nFacts:\n${factLines}Question: ${question}`,
+    },
   ];
 }
 

@@ -85,7 +85,9 @@ export function buildKinshipFacts(tree, askerId, text) {
   }
   const relatives = asker ? listNearRelatives(tree, asker) : [];
   return facts.concat(
-    relatives.filter((person) => !namedPersons.includes(person)).map((person) => buildFact('relative', person)),
+    relatives
+      .filter((person) => !namedPersons.includes(person))
+      .map((person) => buildFact('relative', person)),
   );
 }
 

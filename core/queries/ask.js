@@ -1,6 +1,9 @@
 import { dueInAnyFamily } from './parts/filters.js';
 
-export const queryAnswersByMember = (memberId) => ({ from: 'answers', where: [['memberId', '==', memberId]] });
+export const queryAnswersByMember = (memberId) => ({
+  from: 'answers',
+  where: [['memberId', '==', memberId]],
+});
 
 /** The first answer of each of the member's conversations. */
 export const queryConversationsByMember = (memberId) => ({

@@ -120,7 +120,8 @@ export function getEffectiveStatus(state, consent) {
 export function applyConsentAnswer(consents, answeredConsent, status, nowMs) {
   const { id, consenterId, personId, subjectMemberId } = answeredConsent;
   const hasSameSubject = (consent) =>
-    consent.personId === personId || (subjectMemberId !== null && consent.subjectMemberId === subjectMemberId);
+    consent.personId === personId ||
+    (subjectMemberId !== null && consent.subjectMemberId === subjectMemberId);
 
   return consents.map((consent) => {
     if (consent.consenterId !== consenterId || !hasSameSubject(consent)) return consent;

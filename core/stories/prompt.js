@@ -7,7 +7,12 @@ const NOTES_LENGTH_MAX = 1500;
 const DRAFT_LENGTH_MAX = 3000;
 const RELATIVES_PER_GROUP_MAX = 15;
 const DEFAULT_RELATION_KINDS = ['birth', 'full'];
-const RELATIVE_GROUPS = { Parents: parentsOf, Partners: partnersOf, Siblings: siblingsOf, Children: childrenOf };
+const RELATIVE_GROUPS = {
+  Parents: parentsOf,
+  Partners: partnersOf,
+  Siblings: siblingsOf,
+  Children: childrenOf,
+};
 
 const TASKS = {
   questions: 'Suggest five questions, one per line, that the author could ask to learn more about this life.',

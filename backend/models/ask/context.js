@@ -59,8 +59,13 @@ export async function loadQuestionContext(ctx, question, earlierAnswers) {
 
   const visiblePaths = new Set(activityFacts.map(({ path }) => path));
   const history = earlierAnswers
-    .filter(({ isRedacted, contextPaths }) => !isRedacted && contextPaths.every((path) => visiblePaths.has(path)))
+    .filter(
+      ({ isRedacted, contextPaths }) => !isRedacted && contextPaths.every((path) => visiblePaths.has(path)),
+    )
     .reverse();
-  const paths = [...facts.flatMap(({ path }) => path ?? []), ...history.flatMap((answer) => answer.contextPaths)];
+  const paths = [
+    ...facts.flatMap(({ path }) => path ?? []),
+    ...history.flatMap((answer) => answer.contextPaths),
+  ];
   return { facts, history, today, contextPaths: [...new Set(paths)] };
 }

@@ -1,5 +1,10 @@
 import { refuseUnless } from '@porchlight/core/refusal';
-import { applyConsentAnswer, getEffectiveStatus, getIdentity, selectConsenter } from '@porchlight/core/stories/consent';
+import {
+  applyConsentAnswer,
+  getEffectiveStatus,
+  getIdentity,
+  selectConsenter,
+} from '@porchlight/core/stories/consent';
 import { STORIES_PER_AUTHOR_MAX } from '@porchlight/core/stories/limits';
 import { personOf } from '@porchlight/core/tree';
 import { runAll } from '../../lib/runAll.js';

@@ -9,7 +9,9 @@ export function purgeStoriesByMember({ db, family }, memberId) {
   return db.runTransaction(async (tx) => {
     const consents = await family.list(queryStoryConsents(), tx);
     const ownStories = await family.list(queryStoriesByAuthor(memberId), tx);
-    const ownRequests = consents.filter(({ authorId, status }) => authorId === memberId && status !== 'declined');
+    const ownRequests = consents.filter(
+      ({ authorId, status }) => authorId === memberId && status !== 'declined',
+    );
     const subjectConsents = consents.filter(({ subjectMemberId }) => subjectMemberId === memberId);
     const subjectStoryPaths = subjectConsents.map(({ id }) => `stories/${id}`);
     const subjectStories = await family.getAll(subjectStoryPaths, tx);
