@@ -161,15 +161,17 @@ test('a withheld permission, a promotion and a removal reach an open app at once
 
 test('a permission switch rolls back when the change is refused @admin', async ({ device }) => {
   const { ann } = await makeFamily({ Ann: null });
-  const page = await device(ann, { path: `/members/${ann.uid}`, serviceWorkers: 'block' });
+  const page = await device(ann, { path: `/members/${ann.uid}` });
   const commentSwitch = getSwitch(page, 'Comment');
   await expect(commentSwitch).toBeChecked();
   const interceptedRoute = Promise.withResolvers();
-  await page.route('**/porchlight-act', (route) =>
-    route.request().postData()?.includes('member.setPermission')
-      ? interceptedRoute.resolve(route)
-      : route.fallback(),
-  );
+  await page
+    .context()
+    .route('**/porchlight-act', (route) =>
+      route.request().postData()?.includes('member.setPermission')
+        ? interceptedRoute.resolve(route)
+        : route.fallback(),
+    );
 
   await commentSwitch.click();
   await expect(commentSwitch).not.toBeChecked();
