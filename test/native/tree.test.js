@@ -5,6 +5,7 @@ import { buildSampleTree } from '../../dev/sample/tree';
 import { clearShelf, seenFiles } from '../../mobile/src/device/shelves';
 import { readSavedChunks, saveChunks } from '../../mobile/src/store/treeFiles';
 import renderApp from './support/renderApp';
+import { member } from './support/runtime';
 
 const VIEWPORT_PATH = 'members/ann/settings/tree';
 
@@ -21,8 +22,7 @@ const TREE_DOCUMENTS = {
   ...Object.fromEntries(persons.map((person) => [`persons/${person.id}`, person])),
 };
 
-const renderScreen = (path, { documents, uid } = {}) =>
-  renderApp({ path, uid, documents: { ...TREE_DOCUMENTS, ...documents } });
+const renderScreen = (path, { documents } = {}) => renderApp({ path, documents: { ...TREE_DOCUMENTS, ...documents } });
 const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));
 const saveOfflineCopy = (chunks) => saveChunks('f', chunks, new AbortController().signal);
 
@@ -148,7 +148,7 @@ describe('forms', () => {
   });
 
   test('another member’s profile is locked for a non-admin', async () => {
-    await renderScreen('person/elena/edit', { uid: 'ben' });
+    await renderScreen('person/tomas/edit', { documents: { 'members/ann': member('Ann') } });
     expect(await screen.findByText('Not yours to edit')).toBeOnTheScreen();
   });
 

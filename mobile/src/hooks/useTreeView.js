@@ -18,6 +18,9 @@ import useLive from './useLive';
 
 const READABLE_ZOOM_MIN = 0.9;
 
+/** Call this before the tree has loaded, so that the canvas first renders at the saved viewport. */
+export const useSavedViewport = () => useLive(queryMemberSettings(useMe().id, 'tree')).doc;
+
 /** Fits the tree if it stays readable; otherwise centres on the viewer. */
 function getDefaultCamera({ layout, size, ownPersonId, textScale }) {
   const fitCamera = getFitCamera(layout.bounds, size);
@@ -27,14 +30,13 @@ function getDefaultCamera({ layout, size, ownPersonId, textScale }) {
 }
 
 /**
- * The layout, side filter and camera of a non-empty `tree` on a canvas of `size`. The saved viewport applies until
+ * The layout, side filter and camera of a non-empty `tree` on a canvas of `size`. `savedViewport` applies until
  * the member moves the camera on this device; every move is then saved.
  */
-export default function useTreeView({ tree, ownPersonId, size }) {
+export default function useTreeView({ tree, ownPersonId, savedViewport, size }) {
   const dispatch = useDispatch();
   // Card text has a fixed size, so the text size setting applies to the zoom instead.
   const textScale = useTextScale();
-  const { doc: savedViewport } = useLive(queryMemberSettings(useMe().id, 'tree'));
   const [localViewport, setLocalViewport] = useState(null);
   const viewport = localViewport ?? savedViewport;
 

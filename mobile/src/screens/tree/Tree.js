@@ -4,6 +4,7 @@ import FeedState from '../../components/FeedState';
 import Screen from '../../components/Screen';
 import useThunk from '../../hooks/useThunk';
 import useTree from '../../hooks/useTree';
+import { useSavedViewport } from '../../hooks/useTreeView';
 import { t } from '../../i18n';
 import { addSelfToTree } from '../../store/tree';
 import TreeExplorer from './canvas/TreeExplorer';
@@ -12,6 +13,7 @@ import TreeHeader from './TreeHeader';
 
 export default function Tree({ navigation }) {
   const treeState = useTree();
+  const savedViewport = useSavedViewport();
   const addSelf = useThunk(addSelfToTree);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const header = <TreeHeader treeState={treeState} onSearch={() => setIsSearchOpen(true)} />;
@@ -19,7 +21,7 @@ export default function Tree({ navigation }) {
   return (
     <Screen wide glow scroll={false} header={header}>
       {treeState.tree?.persons.length > 0 ? (
-        <TreeExplorer treeState={treeState} />
+        <TreeExplorer treeState={treeState} savedViewport={savedViewport} />
       ) : (
         <FeedState feed={treeState}>
           <EmptyState

@@ -16,11 +16,11 @@ import TreePrompt from './TreePrompt';
 const SIDE_FILTER_HEIGHT = 48;
 const TOOLBAR_HEIGHT = 56;
 
-function SizedExplorer({ treeState, size }) {
+function SizedExplorer({ treeState, savedViewport, size }) {
   const navigation = useNavigation();
   const bottomClearance = useBottomClearance();
   const { tree, ownPersonId } = treeState;
-  const view = useTreeView({ tree, ownPersonId, size });
+  const view = useTreeView({ tree, ownPersonId, savedViewport, size });
   const { highlight, kinship, clearHighlight } = useTreeHighlight({
     tree,
     layout: view.layout,
@@ -70,7 +70,7 @@ function SizedExplorer({ treeState, size }) {
 }
 
 /** The canvas of a non-empty tree, with its filter, prompts and toolbar. */
-export default function TreeExplorer({ treeState }) {
+export default function TreeExplorer({ treeState, savedViewport }) {
   const bottomClearance = useBottomClearance();
   const [{ width, height }, setDimensions] = useState({ width: 0, height: 0 });
   const size = useMemo(
@@ -89,7 +89,7 @@ export default function TreeExplorer({ treeState }) {
 
   return (
     <View testID="tree-explorer" style={styles.container} onLayout={handleLayout}>
-      {width > 0 && <SizedExplorer treeState={treeState} size={size} />}
+      {width > 0 && <SizedExplorer treeState={treeState} savedViewport={savedViewport} size={size} />}
     </View>
   );
 }
