@@ -33,8 +33,7 @@ function formatCorner(previous, corner, next, maxRadius) {
 export function buildLinesPath(lines, rectangle, zoom) {
   const projectPoint = createProjection(rectangle, zoom);
   const commands = [];
-  for (const { points: layoutPoints, box } of lines) {
-    if (Math.max(box.right - box.left, box.bottom - box.top) * zoom < DETAIL_MIN_PX) continue;
+  for (const { points: layoutPoints } of lines) {
     const points = layoutPoints.map(projectPoint);
     commands.push(`M${formatPoint(points[0])}`);
     for (let index = 1; index < points.length - 1; index += 1) {
@@ -62,17 +61,10 @@ function formatMarker(card, zoom) {
   ].join('');
 }
 
-/** Returns one path with a marker per card. A card less than a pixel from the previous marker is omitted. */
+/** Returns one path with a marker per card. */
 export function buildMarkersPath(cards, rectangle, zoom) {
   if (cards.length === 0) return '';
   const projectPoint = createProjection(rectangle, zoom);
   const marker = formatMarker(cards[0], zoom);
-  const commands = [];
-  let previousCard = null;
-  for (const card of cards) {
-    if (previousCard?.y === card.y && Math.abs(card.x - previousCard.x) * zoom < DETAIL_MIN_PX) continue;
-    commands.push(`M${formatPoint(projectPoint(card))}${marker}`);
-    previousCard = card;
-  }
-  return commands.join('');
+  return cards.map((card) => `M${formatPoint(projectPoint(card))}${marker}`).join('');
 }

@@ -49,6 +49,14 @@ export function getVisibleRectangle({ x, y, zoom }, size, marginPx = 0) {
   return { left: x - halfWidth, top: y - halfHeight, right: x + halfWidth, bottom: y + halfHeight };
 }
 
+/** Returns the part of `rectangle` that is within `padding` of `bounds`. */
+export const clipRectangle = (rectangle, bounds, padding) => ({
+  left: Math.max(rectangle.left, bounds.left - padding),
+  top: Math.max(rectangle.top, bounds.top - padding),
+  right: clamp(bounds.right + padding, rectangle.left, rectangle.right),
+  bottom: clamp(bounds.bottom + padding, rectangle.top, rectangle.bottom),
+});
+
 /** Converts a camera to a viewport anchored at the nearest of `cards`, which must not be empty. */
 export function toViewport(cards, camera) {
   const getDistance = ({ x, y }) => (x - camera.x) ** 2 + (y - camera.y) ** 2;

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { personOf, viewFinder } from '@porchlight/core/tree';
-import { getVisibleRectangle } from '@porchlight/core/tree/viewport';
+import { getResolution, simplifyLayout } from '@porchlight/core/tree/simplifyLayout';
+import { clipRectangle, getVisibleRectangle } from '@porchlight/core/tree/viewport';
 import useCanvasCamera, { OVERSCAN_PX } from '../../../hooks/useCanvasCamera';
 import { t } from '../../../i18n';
 import { formatOwnKinship } from '../../../utils/persons';
@@ -17,12 +18,26 @@ const SMALL_TREE_CARDS_MAX = 200;
 const SMALL_TREE_CARD_ZOOM_MIN = 0.16;
 // Browsers send a click to the card under the pointer when a drag ends.
 const CLICK_AFTER_DRAG_MS = 250;
+// Strokes and markers extend slightly beyond the layout's bounds.
+const STROKE_PADDING_PX = 8;
 const NO_CARDS = [];
 
 function getDetailLevel(zoom, totalCardCount) {
   if (zoom >= FULL_CARD_ZOOM_MIN) return 'full';
   const minZoom = totalCardCount <= SMALL_TREE_CARDS_MAX ? SMALL_TREE_CARD_ZOOM_MIN : COMPACT_CARD_ZOOM_MIN;
   return zoom >= minZoom ? 'compact' : 'marker';
+}
+
+/** Returns `{rectangle, cards, lines}`. The result stays the same while the whole tree is within the overscan. */
+function useVisibleContent(layout, camera, size) {
+  const resolution = getResolution(camera.zoom);
+  const findVisible = useMemo(() => viewFinder(simplifyLayout(layout, resolution)), [layout, resolution]);
+  const visibleRectangle = getVisibleRectangle(camera, size, OVERSCAN_PX);
+  const { left, top, right, bottom } = clipRectangle(visibleRectangle, layout.bounds, STROKE_PADDING_PX / camera.zoom);
+  return useMemo(() => {
+    const rectangle = { left, top, right, bottom };
+    return { rectangle, ...findVisible(rectangle) };
+  }, [bottom, findVisible, left, right, top]);
 }
 
 /**
@@ -37,9 +52,7 @@ export default function TreeCanvas({ treeState, layout, camera, size, highlight,
     size,
     onMoveEnd,
   });
-  const findVisible = useMemo(() => viewFinder(layout), [layout]);
-  const rectangle = useMemo(() => getVisibleRectangle(renderCamera, size, OVERSCAN_PX), [renderCamera, size]);
-  const { cards, lines } = useMemo(() => findVisible(rectangle), [findVisible, rectangle]);
+  const { rectangle, cards, lines } = useVisibleContent(layout, renderCamera, size);
   const detailLevel = getDetailLevel(renderCamera.zoom, layout.cards.length);
 
   const handlePress = useCallback(
