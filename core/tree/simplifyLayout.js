@@ -12,6 +12,8 @@ export function simplifyLayout(layout, resolution) {
     const previousCard = cards.at(-1);
     if (previousCard?.y !== card.y || Math.abs(card.x - previousCard.x) >= resolution) cards.push(card);
   }
-  const lines = layout.lines.filter(({ box }) => Math.max(box.right - box.left, box.bottom - box.top) >= resolution);
+  const lines = layout.lines.filter(
+    ({ box }) => Math.max(box.right - box.left, box.bottom - box.top) >= resolution,
+  );
   return { ...layout, cards, lines };
 }

@@ -22,7 +22,8 @@ const TREE_DOCUMENTS = {
   ...Object.fromEntries(persons.map((person) => [`persons/${person.id}`, person])),
 };
 
-const renderScreen = (path, { documents } = {}) => renderApp({ path, documents: { ...TREE_DOCUMENTS, ...documents } });
+const renderScreen = (path, { documents } = {}) =>
+  renderApp({ path, documents: { ...TREE_DOCUMENTS, ...documents } });
 const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));
 const saveOfflineCopy = (chunks) => saveChunks('f', chunks, new AbortController().signal);
 

@@ -11,5 +11,8 @@ test('nothing is omitted at a zoom that shows cards', () => equal(simplifyAtZoom
 test('lines shorter than a pixel are omitted', () => deepEqual(simplifyAtZoom(0.001).lines, []));
 
 test('cards within one pixel of a row are reduced to one', () => {
-  deepEqual(simplifyAtZoom(0.001).cards.map(({ generation }) => generation), [0, 1]);
+  deepEqual(
+    simplifyAtZoom(0.001).cards.map(({ generation }) => generation),
+    [0, 1],
+  );
 });

@@ -22,5 +22,8 @@ test('a long line is clipped just outside the rectangle', () => {
 });
 
 test('a distant marker keeps a visible size', () => {
-  equal(buildMarkersPath([{ x: 1000, y: 1000, width: 90, height: 124 }], RECTANGLE, 0.001), 'M1 1m-0.8 -0.8h1.6v1.6h-1.6z');
+  equal(
+    buildMarkersPath([{ x: 1000, y: 1000, width: 90, height: 124 }], RECTANGLE, 0.001),
+    'M1 1m-0.8 -0.8h1.6v1.6h-1.6z',
+  );
 });

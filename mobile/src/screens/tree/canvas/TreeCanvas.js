@@ -33,7 +33,11 @@ function useVisibleContent(layout, camera, size) {
   const resolution = getResolution(camera.zoom);
   const findVisible = useMemo(() => viewFinder(simplifyLayout(layout, resolution)), [layout, resolution]);
   const visibleRectangle = getVisibleRectangle(camera, size, OVERSCAN_PX);
-  const { left, top, right, bottom } = clipRectangle(visibleRectangle, layout.bounds, STROKE_PADDING_PX / camera.zoom);
+  const { left, top, right, bottom } = clipRectangle(
+    visibleRectangle,
+    layout.bounds,
+    STROKE_PADDING_PX / camera.zoom,
+  );
   return useMemo(() => {
     const rectangle = { left, top, right, bottom };
     return { rectangle, ...findVisible(rectangle) };
