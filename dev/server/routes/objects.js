@@ -18,6 +18,10 @@ async function put(request, response, { file, bytes, contentType }) {
     await writeFile(`${file}.type`, contentType);
     await rename(partial, file);
     return response.end();
+  } catch (error) {
+    // ECONNRESET means that the client disconnected mid-upload, so there is nobody to respond to.
+    if (error.code !== 'ECONNRESET') throw error;
+    return response.destroy();
   } finally {
     await rm(partial, { force: true });
   }

@@ -31,7 +31,7 @@ export default function CameraRecorder({ ref, facing, onStatusChange }) {
         const { uri } = await cameraRef.current.recordAsync({ maxDuration: maxSeconds });
         return { type: 'video', uri };
       } catch (error) {
-        throw new Refusal('recordingFailed', { cause: error.message });
+        throw new Refusal('videoRecordingFailed', { cause: error.message });
       }
     },
     stop: () => cameraRef.current.stopRecording(),

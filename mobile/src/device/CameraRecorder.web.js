@@ -21,7 +21,7 @@ async function recordAsset(recorder, maxSeconds) {
   const timeout = setTimeout(() => recorder.stop(), maxSeconds * SECOND);
   const { data: blob } = await dataEvent;
   clearTimeout(timeout);
-  refuseUnless(blob.size > 0, 'recordingFailed');
+  refuseUnless(blob.size > 0, 'videoRecordingFailed');
   return { type: 'video', file: blob, fileName: 'Spark', fileSize: blob.size };
 }
 

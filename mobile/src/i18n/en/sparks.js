@@ -32,5 +32,5 @@ export default {
   'sparkDraft.caption': 'Caption',
   'sparkDraft.captionPlaceholder': 'Say something about it',
 
-  'refusal.recordingFailed': 'Nothing was recorded. Please try again.',
+  'refusal.videoRecordingFailed': 'Nothing was recorded. Please try again.',
 };
