@@ -1,0 +1,2 @@
+/** Hand-off links open only in a browser; see handoffLink.web.js. */
+export const handoffLink = null;
