@@ -28,10 +28,10 @@ const marloweTree = importIntoEmptyTree(MARLOWE_FILE);
 const edmund = marloweTree.persons.find(({ givenName }) => givenName === 'Edmund');
 
 test('a second import of any generated file changes nothing', () => {
-  holds(fc.integer({ min: 1, max: 60 }), (personCount) => {
+  holds(fc.property(fc.integer({ min: 1, max: 60 }), (personCount) => {
     const bytes = largeGedcom(personCount);
     equal(countChanges(planFile(bytes, importIntoEmptyTree(bytes))), 0);
-  });
+  }));
 });
 
 test("importing the tree's own export changes nothing", () => {
@@ -94,10 +94,10 @@ test('notes are truncated to NOTES_MAX', () => {
 test('reverting a merge restores any unedited profile', () => {
   const fields = { givenName: fc.string(), birthPlace: fc.string(), notes: fc.string(), deceased: fc.boolean() };
   const profiles = fc.record(fields, { requiredKeys: [] });
-  holds(fc.tuple(profiles, profiles), ([person, source]) => {
+  holds(fc.property(profiles, profiles, (person, source) => {
     const merged = { ...person, ...buildRecordedMergePatch(person, [source], 'import') };
     deepEqual(getProfile({ ...merged, ...buildMergeRevert(merged) }), getProfile(person));
-  });
+  }));
 });
 
 test('reverting a merge keeps the values of a profile edited since', () => {
@@ -114,7 +114,7 @@ test('the preview pairs a duplicate with the stored person', () => {
   deepEqual([person.id, candidates[0].id, candidates[0].where], ['@P7@', edmund.id, 'tree']);
 });
 
-test('the preview samples the words that depend on the code page', () => {
+test('the preview samples each person\'s first word that depends on the code page', () => {
   const file = readGedcom(CYRILLIC_FILE, { codePage: 'windows-1251' });
-  deepEqual(buildPreview(file, EMPTY_TREE).encoding.samples, ['Иван', 'Петров']);
+  deepEqual(buildPreview(file, EMPTY_TREE).encoding.samples, ['Иван']);
 });
