@@ -17,7 +17,11 @@ const importInput = z.object({ importId: idField });
 const handoffInput = z.object({ code: z.string().max(100) });
 // GEDCOM ids are arbitrary text, so `idField` does not apply.
 const recordIdField = z.string().max(300);
-const mergeSchema = z.object({ personId: recordIdField, otherId: recordIdField, where: z.enum(['file', 'tree']) });
+const mergeSchema = z.object({
+  personId: recordIdField,
+  otherId: recordIdField,
+  where: z.enum(['file', 'tree']),
+});
 const inviteeSchema = z.object({
   name: inviteeNameField,
   address: addressField.nullish(),

@@ -1,40 +1,19 @@
 import * as z from 'zod';
-import { readAddress } from '@porchlight/core/address';
-import {
-  MEMBERS_MAX,
-  inviteCodeField,
-  inviteLink,
-  nameField,
-  spellInviteCode,
-} from '@porchlight/core/family';
+import { MEMBERS_MAX, inviteCodeField, nameField } from '@porchlight/core/family';
 import { idField } from '@porchlight/core/fields';
 import { activeMembers } from '@porchlight/core/queries/family';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { addressField, regionField } from '@porchlight/core/signIn';
 import { inFamily } from '../lib/context.js';
-import { deliver } from '../lib/deliver.js';
-import { withinRate } from '../lib/rates.js';
 import { logAdminAction, runAdminTransaction } from '../models/adminActions.js';
-import { createInvite, findInvite, requireUsable } from '../models/invites.js';
+import { createInvite, findInvite, requireUsable, sendInvite } from '../models/invites.js';
 import { enrollMember } from '../models/membership.js';
 
 const GUESSING = { name: 'invite guesses', limit: 20, minutes: 60, failuresOnly: true };
-const INVITES_PER_ADDRESS = { limit: 3, minutes: 60 };
 
 // Someone who was removed cannot come back through a link that is still going round.
 const mayReturn = (former, invite) =>
   former?.status !== 'removed' || (!invite.shared && invite.createdAt > former.endedAt);
-
-function buildInviteMessage({ inviterName, familyName, code, webUrl }) {
-  return {
-    subject: `${inviterName} has invited you to ${familyName}`,
-    text: [
-      `${inviterName} has invited you to ${familyName} on Porchlight, a private place for your family.`,
-      `Join here: ${inviteLink(webUrl, code)}`,
-      `Or open the app and enter the code ${spellInviteCode(code)}`,
-    ].join('\n'),
-  };
-}
 
 export default {
   'family.create': {
@@ -81,21 +60,7 @@ export default {
     access: 'admin',
     input: z.object({ inviteId: idField, address: addressField, region: regionField }),
     rate: { limit: MEMBERS_MAX, minutes: 24 * 60 },
-    async run(ctx, input) {
-      const address = readAddress(input.address, input.region);
-      const [family, invite] = await ctx.family.getAll(['', `invites/${input.inviteId}`]);
-      refuseUnless(invite, 'notFound');
-      requireUsable(invite, ctx.now);
-      const message = buildInviteMessage({
-        inviterName: ctx.member.displayName,
-        familyName: family.name,
-        code: invite.code,
-        webUrl: ctx.services.webUrl(),
-      });
-      const rateKey = `invites from ${ctx.uid} to ${address.value}`;
-      await withinRate(ctx, rateKey, INVITES_PER_ADDRESS, () => deliver(ctx, address, message));
-      return { address: address.value };
-    },
+    run: sendInvite,
   },
 
   'invite.preview': {

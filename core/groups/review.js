@@ -56,7 +56,8 @@ export function reviewInvitees(rows, { members, personsByName, region }) {
 
   return rows.map((row) => {
     const name = fold(row.name);
-    const isMember = memberNames.has(name) || (personsByName.get(name) ?? []).some(({ memberId }) => memberId);
+    const isMember =
+      memberNames.has(name) || (personsByName.get(name) ?? []).some(({ memberId }) => memberId);
     const namesakes = findInvitableNamesakes(personsByName, name);
     const isUnambiguous = namesakes.length === 1 && rowsByName.get(name).length === 1;
     const { personId = isUnambiguous ? namesakes[0].id : null, isSelected = !isMember } = row;

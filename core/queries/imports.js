@@ -10,7 +10,10 @@ export const queryUnfinishedImports = () => ({
   where: [['status', 'in', ['review', ...RUNNING_STATUSES]]],
 });
 
-export const queryPersonsByImport = (importId) => ({ from: 'persons', where: [['importId', '==', importId]] });
+export const queryPersonsByImport = (importId) => ({
+  from: 'persons',
+  where: [['importId', '==', importId]],
+});
 export const queryRelationsByImport = (importId) => ({
   from: 'relations',
   where: [['importId', '==', importId]],

@@ -16,7 +16,7 @@ import {
   previewGedcomAs,
   uploadGedcomAs,
 } from '../support/imports.js';
-import { editProfile, readTree, runTreeEdit } from '../support/tree.js';
+import { editProfile, runTreeEdit } from '../support/tree.js';
 import { refused, serverContext, sweep } from '../support/world.js';
 import { getImportKey } from '../../backend/models/imports/files.js';
 import { DRAFT_LIFETIME_MS, startImport } from '../../backend/models/imports/gedcomImport.js';
@@ -51,7 +51,8 @@ describe('a completed import', () => {
     equal(await getSourceSize(family, importId), null);
   });
 
-  test('cannot be started again', () => refused(ann.act('import.start', { importId }), 'importStatusChanged'));
+  test('cannot be started again', () =>
+    refused(ann.act('import.start', { importId }), 'importStatusChanged'));
 
   test('is not doubled by a second import of the file', async () => {
     const { report } = await family.get(`imports/${await importGedcomAs(ann, MARLOWE_FILE)}`);
@@ -137,7 +138,7 @@ describe('an import interrupted after writing its documents', () => {
       if (path === 'tree/manifest') throw new Error('Simulated outage');
       return getRef(path);
     };
-    await rejects(startImport(ctx, { importId, merges }), /Simulated outage/);
+    await rejects(startImport({ ...ctx, uid: admin.uid }, { importId, merges }), /Simulated outage/);
     return importId;
   }
 
@@ -169,7 +170,9 @@ describe('an import interrupted after writing its documents', () => {
     const { family, ann } = await makeFamilyWithTree();
     await importGedcomAs(ann, MARLOWE_FILE);
     const { id: personId } = await findPerson(ann, 'Edmund');
-    const importId = await interruptImport(ann, COUSIN_FILE, [{ personId: '@P7@', otherId: personId, where: 'tree' }]);
+    const importId = await interruptImport(ann, COUSIN_FILE, [
+      { personId: '@P7@', otherId: personId, where: 'tree' },
+    ]);
     await runTreeEdit(ann, 'deletePerson', { personId });
     await resumeImports(family);
     equal((await family.get(`imports/${importId}`)).failure.reason, 'importTreeChanged');
@@ -197,8 +200,16 @@ describe('undoing an import', () => {
   });
 
   test('previews why the others are kept', () => {
-    const reasons = Object.fromEntries(preview.keptPersons.map(({ givenName, reason }) => [givenName, reason]));
-    deepEqual(reasons, { Iris: 'member', Zoë: 'edited', Hester: 'story', Tomás: 'invited', Anton: 'related' });
+    const reasons = Object.fromEntries(
+      preview.keptPersons.map(({ givenName, reason }) => [givenName, reason]),
+    );
+    deepEqual(reasons, {
+      Iris: 'member',
+      Zoë: 'edited',
+      Hester: 'story',
+      Tomás: 'invited',
+      Anton: 'related',
+    });
   });
 
   test('removes only the unchanged persons', async () => {
@@ -225,7 +236,9 @@ describe('a merge into a stored person', () => {
     const { id } = await findPerson(ann, 'Edmund');
     const readProfile = async () => getProfile(await family.get(`persons/${id}`));
     original = await readProfile();
-    const importId = await importGedcomAs(ann, COUSIN_FILE, [{ personId: '@P7@', otherId: id, where: 'tree' }]);
+    const importId = await importGedcomAs(ann, COUSIN_FILE, [
+      { personId: '@P7@', otherId: id, where: 'tree' },
+    ]);
     merged = await readProfile();
     await ann.act('import.undo', { importId });
     restored = await readProfile();

@@ -21,7 +21,8 @@ async function importInvitee(person, importId = ann.newId()) {
 }
 
 for (const action of ['create', 'sendInvite']) {
-  test(`groupImport.${action} requires an admin`, () => refused(ben.act(`groupImport.${action}`), 'adminOnly'));
+  test(`groupImport.${action} requires an admin`, () =>
+    refused(ben.act(`groupImport.${action}`), 'adminOnly'));
 }
 
 test('an invitee is linked to their person on joining', async () => {
@@ -54,7 +55,10 @@ test('an invite can be sent again after a failed delivery', async () => {
 
 test('the address is on neither the person nor the invite', async () => {
   const { inviteId, personId } = await importInvitee({ name: 'Gus', address: '07700 900123' });
-  doesNotMatch(JSON.stringify(await family.getAll([`invites/${inviteId}`, `persons/${personId}`])), /7700 ?900123/);
+  doesNotMatch(
+    JSON.stringify(await family.getAll([`invites/${inviteId}`, `persons/${personId}`])),
+    /7700 ?900123/,
+  );
 });
 
 test('a phone number is refused as a name', () =>

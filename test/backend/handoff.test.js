@@ -11,7 +11,8 @@ before(async () => (ann = await createPerson('Ann')));
 const openCode = ({ code }, options) => stranger().act('handoff.open', { code }, options);
 const redeemCode = ({ code }, options) => stranger().act('handoff.redeem', { code }, options);
 
-test('creating a code requires a signed-in account', () => refused(stranger().act('handoff.create'), 'signInAgain'));
+test('creating a code requires a signed-in account', () =>
+  refused(stranger().act('handoff.create'), 'signInAgain'));
 
 test('an opened code signs in as its creator', async () => {
   const { token } = await redeemCode(await openCode(await ann.act('handoff.create')));

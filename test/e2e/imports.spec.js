@@ -55,7 +55,9 @@ async function createHandoffPath(person, path) {
   return `${path}#handoff=${(await person.act('handoff.create')).code}`;
 }
 
-test('@import an admin imports a tree, picks herself, exports it and undoes the import', async ({ device }) => {
+test('@import an admin imports a tree, picks herself, exports it and undoes the import', async ({
+  device,
+}) => {
   const { ann } = await makeFamilyWithTree();
   const page = await device(ann);
 
@@ -87,7 +89,10 @@ test('@import an admin imports a tree, picks herself, exports it and undoes the 
     await button(page, 'Back').click();
     await expect(button(page, 'marlowe.ged')).toBeVisible();
     await inspect(page, 'import-hub');
-    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export the tree').click()]);
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      button(page, 'Export the tree').click(),
+    ]);
     expect(readGedcom(await readFile(await download.path())).persons).toHaveLength(8);
   });
 
@@ -148,7 +153,9 @@ test('@import the page explains a truncated file and an ambiguous code page', as
   });
 });
 
-test('@import a newcomer starts a family from a chat export, and no message leaves the browser', async ({ device }) => {
+test('@import a newcomer starts a family from a chat export, and no message leaves the browser', async ({
+  device,
+}) => {
   const page = await device(await createPerson('Ann'));
   const address = `${randomUUID()}@example.com`;
   const requestBodies = [];

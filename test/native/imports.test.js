@@ -66,14 +66,25 @@ test('exporting passes the signed URL to the share sheet', async () => {
 
 test('an uploaded file can be reviewed on the phone', async () => {
   const { api } = await renderApp({ path: 'import', documents });
-  api.act.mockResolvedValue({ personCount: 7, relationCount: 10, knownCount: 2, sampleNames: [], notices: [] });
+  api.act.mockResolvedValue({
+    personCount: 7,
+    relationCount: 10,
+    knownCount: 2,
+    sampleNames: [],
+    notices: [],
+  });
   await pressButton(/^review\.ged/);
   expect(await screen.findByText('Import 5 people')).toBeOnTheScreen();
 });
 
 test('the undo sheet lists who will be removed', async () => {
   const { api } = await renderApp({ path: 'import/tree/done', documents });
-  api.act.mockResolvedValue({ removedCount: 3, removedNames: ['Noor Haddad'], relationCount: 2, keptCount: 0 });
+  api.act.mockResolvedValue({
+    removedCount: 3,
+    removedNames: ['Noor Haddad'],
+    relationCount: 2,
+    keptCount: 0,
+  });
   await pressButton('Undo this import');
   expect(await screen.findByText('Noor Haddad and 2 others')).toBeOnTheScreen();
 });
@@ -83,5 +94,7 @@ test('invites are sent after confirmation', async () => {
   await pressButton('Send 1 invite');
   await pressButton('Send now');
   const expectedInput = { importId: 'a', inviteId: 'i' };
-  await waitFor(() => expect(api.act).toHaveBeenCalledWith('groupImport.sendInvite', expectedInput, expect.anything()));
+  await waitFor(() =>
+    expect(api.act).toHaveBeenCalledWith('groupImport.sendInvite', expectedInput, expect.anything()),
+  );
 });

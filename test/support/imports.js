@@ -9,7 +9,8 @@ export * from '../fixtures/import/smallFiles.js';
 /** `makeFamily`, with each member's person created at once instead of by the asynchronous trigger. */
 export async function makeFamilyWithTree(cast = { Ann: null }) {
   const { family, ...people } = await makeFamily(cast);
-  for (const { uid } of Object.values(people)) await syncMemberPerson(serverContext({ familyId: family.id }), uid);
+  for (const { uid } of Object.values(people))
+    await syncMemberPerson(serverContext({ familyId: family.id }), uid);
   return { family, ...people };
 }
 

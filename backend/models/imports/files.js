@@ -6,7 +6,8 @@ import { readObject, writeObject } from '../../lib/objects.js';
 const OBJECT_NAMES = ['source', 'duplicates', 'merges', 'plan'];
 
 /** Returns the object key of one of an import's `OBJECT_NAMES`. */
-export const getImportKey = ({ family }, importId, name) => `families/${family.id}/imports/${importId}/${name}`;
+export const getImportKey = ({ family }, importId, name) =>
+  `families/${family.id}/imports/${importId}/${name}`;
 
 /** Returns the parsed object `name` of the import, or null if it does not exist. */
 export async function readImportJson(ctx, importId, name) {
@@ -22,7 +23,9 @@ export async function writeImportJson(ctx, importId, name, value) {
 }
 
 export function removeImportObjects(ctx, importId) {
-  return Promise.all(OBJECT_NAMES.map((name) => ctx.services.objects.remove(getImportKey(ctx, importId, name))));
+  return Promise.all(
+    OBJECT_NAMES.map((name) => ctx.services.objects.remove(getImportKey(ctx, importId, name))),
+  );
 }
 
 /** Returns the `readGedcom` result for the uploaded file. Refuses a file that is missing or has no persons. */

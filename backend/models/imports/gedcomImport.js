@@ -8,7 +8,13 @@ import { DAY } from '@porchlight/core/time';
 import { runAdminTransaction } from '../adminActions.js';
 import { getImportKey, readSourceFile, writeImportJson } from './files.js';
 import { loadFullTree } from './fullTree.js';
-import { getImportPath, getLeaseExpiry, requireImport, requireNoRunningImport, updateImport } from './records.js';
+import {
+  getImportPath,
+  getLeaseExpiry,
+  requireImport,
+  requireNoRunningImport,
+  updateImport,
+} from './records.js';
 import { processImport } from './worker.js';
 
 export const DRAFT_LIFETIME_MS = 7 * DAY;

@@ -79,7 +79,8 @@ async function cleanUpImport(ctx, { id: importId, status }) {
   if (status === 'undoing' || status === 'failed') await deleteUnpublishedDocuments(ctx, importId);
   await removeImportObjects(ctx, importId);
   if (status === 'cancelled') await importRef.delete();
-  else await importRef.update({ dueAt: FieldValue.delete(), ...(status === 'undoing' && { status: 'undone' }) });
+  else
+    await importRef.update({ dueAt: FieldValue.delete(), ...(status === 'undoing' && { status: 'undone' }) });
 }
 
 /** Does the outstanding work of an import whose lease the caller holds. After an error, the next sweep retries. */

@@ -25,7 +25,10 @@ export default function useGedcomReview(importId) {
 
   /** Saves `decisions`, each `[person, candidate]`. A null candidate keeps the person separate. */
   function saveDecisions(decisions) {
-    const entries = decisions.map(([person, candidate]) => [person.id, candidate && getCandidateKey(candidate)]);
+    const entries = decisions.map(([person, candidate]) => [
+      person.id,
+      candidate && getCandidateKey(candidate),
+    ]);
     change({ importId, candidateKeys: { ...candidateKeys, ...Object.fromEntries(entries) } });
   }
 
@@ -52,7 +55,8 @@ export default function useGedcomReview(importId) {
     undecidedLikelyCount: undecidedLikely.length,
     getMergeTarget,
     setMergeTarget: (person, candidate) => saveDecisions([[person, candidate]]),
-    mergeAllLikely: () => saveDecisions(undecidedLikely.map(({ person, candidates }) => [person, candidates[0]])),
+    mergeAllLikely: () =>
+      saveDecisions(undecidedLikely.map(({ person, candidates }) => [person, candidates[0]])),
     resetMerges: clear,
     start,
   };

@@ -18,7 +18,8 @@ export default function useGroupReview({ draft: { rows }, change }, tree) {
     selectedInvitees: invitees.filter(({ isSelected }) => isSelected),
     // Rows are deselected and never removed, so their count is an unused id.
     addRow: (fields) => change({ rows: [{ ...fields, id: String(rows.length), isSelected: true }, ...rows] }),
-    updateRow: (id, fields) => change({ rows: rows.map((row) => (row.id === id ? { ...row, ...fields } : row)) }),
+    updateRow: (id, fields) =>
+      change({ rows: rows.map((row) => (row.id === id ? { ...row, ...fields } : row)) }),
     selectAll: (isSelected) => change({ rows: rows.map((row) => ({ ...row, isSelected })) }),
   };
 }

@@ -30,7 +30,9 @@ export const loadImportPreview = (importId, codePage) => async (dispatch) => {
   const { duplicatesUrl, ...preview } = await dispatch(
     act('import.preview', { importId, codePage }, LONG_RUNNING),
   );
-  const duplicates = duplicatesUrl ? await (await requestObject(duplicatesUrl, {}, 'unreachable')).json() : [];
+  const duplicates = duplicatesUrl
+    ? await (await requestObject(duplicatesUrl, {}, 'unreachable')).json()
+    : [];
   return { ...preview, duplicates };
 };
 

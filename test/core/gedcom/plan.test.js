@@ -18,20 +18,27 @@ const planFile = (bytes, tree = EMPTY_TREE, merges = []) =>
 
 function importIntoEmptyTree(bytes) {
   const { additions, relations } = planFile(bytes);
-  const persons = additions.map(({ id, sources }) => ({ id, unknown: sources[0].unknown, ...buildMergePatch({}, sources) }));
+  const persons = additions.map(({ id, sources }) => ({
+    id,
+    unknown: sources[0].unknown,
+    ...buildMergePatch({}, sources),
+  }));
   return { persons, relations };
 }
 
-const countChanges = ({ additions, updates, relations }) => additions.length + updates.length + relations.length;
+const countChanges = ({ additions, updates, relations }) =>
+  additions.length + updates.length + relations.length;
 
 const marloweTree = importIntoEmptyTree(MARLOWE_FILE);
 const edmund = marloweTree.persons.find(({ givenName }) => givenName === 'Edmund');
 
 test('a second import of any generated file changes nothing', () => {
-  holds(fc.property(fc.integer({ min: 1, max: 60 }), (personCount) => {
-    const bytes = largeGedcom(personCount);
-    equal(countChanges(planFile(bytes, importIntoEmptyTree(bytes))), 0);
-  }));
+  holds(
+    fc.property(fc.integer({ min: 1, max: 60 }), (personCount) => {
+      const bytes = largeGedcom(personCount);
+      equal(countChanges(planFile(bytes, importIntoEmptyTree(bytes))), 0);
+    }),
+  );
 });
 
 test("importing the tree's own export changes nothing", () => {
@@ -45,7 +52,9 @@ test('an export is recognised after its person was merged into another', () => {
 });
 
 test('a second import does not restore a placeholder that a real parent replaced', () => {
-  const persons = marloweTree.persons.map((person) => (person.unknown ? { id: person.id, givenName: 'Abel' } : person));
+  const persons = marloweTree.persons.map((person) =>
+    person.unknown ? { id: person.id, givenName: 'Abel' } : person,
+  );
   equal(countChanges(planFile(MARLOWE_FILE, { ...marloweTree, persons })), 0);
 });
 
@@ -54,7 +63,9 @@ test('a likely duplicate is added as a new person unless a merge is requested', 
 });
 
 test("a merge attaches the file's relations to the stored person", () => {
-  const { relations } = planFile(COUSIN_FILE, marloweTree, [{ personId: '@P7@', otherId: edmund.id, where: 'tree' }]);
+  const { relations } = planFile(COUSIN_FILE, marloweTree, [
+    { personId: '@P7@', otherId: edmund.id, where: 'tree' },
+  ]);
   equal(relations[0].fromPersonId, edmund.id);
 });
 
@@ -92,12 +103,19 @@ test('notes are truncated to NOTES_MAX', () => {
 });
 
 test('reverting a merge restores any unedited profile', () => {
-  const fields = { givenName: fc.string(), birthPlace: fc.string(), notes: fc.string(), deceased: fc.boolean() };
+  const fields = {
+    givenName: fc.string(),
+    birthPlace: fc.string(),
+    notes: fc.string(),
+    deceased: fc.boolean(),
+  };
   const profiles = fc.record(fields, { requiredKeys: [] });
-  holds(fc.property(profiles, profiles, (person, source) => {
-    const merged = { ...person, ...buildRecordedMergePatch(person, [source], 'import') };
-    deepEqual(getProfile({ ...merged, ...buildMergeRevert(merged) }), getProfile(person));
-  }));
+  holds(
+    fc.property(profiles, profiles, (person, source) => {
+      const merged = { ...person, ...buildRecordedMergePatch(person, [source], 'import') };
+      deepEqual(getProfile({ ...merged, ...buildMergeRevert(merged) }), getProfile(person));
+    }),
+  );
 });
 
 test('reverting a merge keeps the values of a profile edited since', () => {
@@ -114,7 +132,7 @@ test('the preview pairs a duplicate with the stored person', () => {
   deepEqual([person.id, candidates[0].id, candidates[0].where], ['@P7@', edmund.id, 'tree']);
 });
 
-test('the preview samples each person\'s first word that depends on the code page', () => {
+test("the preview samples each person's first word that depends on the code page", () => {
   const file = readGedcom(CYRILLIC_FILE, { codePage: 'windows-1251' });
   deepEqual(buildPreview(file, EMPTY_TREE).encoding.samples, ['Иван']);
 });

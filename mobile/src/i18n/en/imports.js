@@ -18,7 +18,8 @@ export default {
   'imports.readingFile': 'Opening your file…',
 
   'handoff.openTitle': 'This part happens in your browser',
-  'handoff.openText': 'You will not need a code or password. Close the browser when you are done to come back here.',
+  'handoff.openText':
+    'You will not need a code or password. Close the browser when you are done to come back here.',
   'handoff.open': 'Open in browser',
   'handoff.onComputer': 'Is the file on your computer? Sign in there at {{url}}',
   'handoff.title': 'Continue from the app',
@@ -35,7 +36,8 @@ export default {
   'gedcom.step.export': 'Export from your old program',
   'gedcom.step.exportText': 'Look for Export or Download in its tree settings, and choose GEDCOM.',
   'gedcom.step.review': 'Look it over first',
-  'gedcom.step.reviewText': 'Nothing changes until you say so. Then everyone in the family can see it, notes included.',
+  'gedcom.step.reviewText':
+    'Nothing changes until you say so. Then everyone in the family can see it, notes included.',
   'gedcom.step.undo': 'Change your mind later',
   'gedcom.step.undoText': 'An import can be undone, and the same file never adds anyone twice.',
   'gedcom.status.review': 'Waiting for you to look it over',
@@ -104,7 +106,8 @@ export default {
   'gedcom.discardTitle': 'Discard this file?',
   'gedcom.discardText': 'We will delete our copy of it. Your tree stays as it is.',
   'gedcom.importing': 'Bringing your tree in',
-  'gedcom.importingText': 'You can close this page. The import carries on, and everyone appears at once when it is done.',
+  'gedcom.importingText':
+    'You can close this page. The import carries on, and everyone appears at once when it is done.',
   'gedcom.percentDone': '{{percent}}% done',
   'gedcom.imported': 'Your tree is in',
   'gedcom.findMe': 'Which one is you?',
@@ -170,17 +173,21 @@ export default {
   'groupImport.readPasted': 'Use this list',
   'groupImport.sources': 'Where to get the file',
   'groupImport.source.whatsApp': 'WhatsApp',
-  'groupImport.source.whatsAppText': 'In the group’s menu or info page, choose Export chat, then Without media.',
+  'groupImport.source.whatsAppText':
+    'In the group’s menu or info page, choose Export chat, then Without media.',
   'groupImport.source.telegram': 'Telegram',
-  'groupImport.source.telegramText': 'In Telegram Desktop, choose Export chat history, with JSON as the format.',
+  'groupImport.source.telegramText':
+    'In Telegram Desktop, choose Export chat history, with JSON as the format.',
   'groupImport.source.messenger': 'Messenger',
-  'groupImport.source.messengerText': 'Download your messages from Facebook as JSON, and use the group’s message_1.json.',
+  'groupImport.source.messengerText':
+    'Download your messages from Facebook as JSON, and use the group’s message_1.json.',
   'groupImport.source.contacts': 'Contacts',
   'groupImport.source.contactsText': 'Share or export your relatives as a vCard (.vcf) or CSV file.',
   'groupImport.chooseChat': 'Which chat is your family’s?',
   'groupImport.unnamedChat': 'Chat with no name',
   'groupImport.foundBeforeFamily_one': 'We found 1 person. Name your family, then check the list.',
-  'groupImport.foundBeforeFamily_other': 'We found {{count, number}} people. Name your family, then check the list.',
+  'groupImport.foundBeforeFamily_other':
+    'We found {{count, number}} people. Name your family, then check the list.',
   'groupImport.reviewTitle': 'Check the list',
   'groupImport.found_one': '1 person in {{groupName}}',
   'groupImport.found_other': '{{count, number}} people in {{groupName}}',
@@ -241,10 +248,13 @@ export default {
     'This link has been used or has expired. Open the page again from the app, or sign in here as usual.',
   'refusal.importBusy': 'Another import is still running. Try again when it has finished.',
   'refusal.importFileMissing': 'Your file did not reach us. Check your connection and choose it again.',
-  'refusal.importInterrupted': 'The import was interrupted several times, so we stopped it. Please try again.',
+  'refusal.importInterrupted':
+    'The import was interrupted several times, so we stopped it. Please try again.',
   'refusal.importStatusChanged': 'This import has already been started, undone or discarded.',
-  'refusal.importTreeChanged': 'Someone changed the same people in the tree while this was importing. Please try again.',
-  'refusal.inviteeRepeated': '{{name}} is on the list twice with the same card in the tree. Untick one of them.',
+  'refusal.importTreeChanged':
+    'Someone changed the same people in the tree while this was importing. Please try again.',
+  'refusal.inviteeRepeated':
+    '{{name}} is on the list twice with the same card in the tree. Untick one of them.',
   'refusal.inviteeUnavailable': 'The card for {{name}} has changed in the tree. Check them and try again.',
   'refusal.nameHasAddress': 'Everyone sees this name, so leave phone numbers and emails out of it.',
   'refusal.tooManyInvitees': 'A family holds up to {{limit}} members. Untick some people.',

@@ -37,6 +37,13 @@ function Choices({ navigation }) {
       <DoorNotice />
       {option('key', 'amber', 'Join', t('begin.join'), t('begin.joinText'))}
       {option('home', 'violet', 'Found', t('begin.found'), t('begin.foundText'))}
+      {option(
+        'chatbubbles',
+        'positive',
+        'StartFromGroup',
+        t('imports.StartFromGroup'),
+        t('imports.startFromGroupHint'),
+      )}
     </>
   );
 }

@@ -11,11 +11,13 @@ import { t } from '../../i18n';
 import TermsNotice from './TermsNotice';
 
 /** The name and photo of someone entering a family, and with `founding` the family's name too. */
-export default function NewcomerForm({ founding, suggestedName, submit, onSubmit }) {
+export default function NewcomerForm({ founding, suggestedName, suggestedFamilyName, submit, onSubmit }) {
   const [photo, setPhoto] = useState(null);
   const schema = z.object({ displayName: nameField, ...(founding && { name: nameField }) });
-  const form = useSchemaForm(schema, { name: '', displayName: suggestedName ?? '' }, (values) =>
-    onSubmit({ ...values, photo }),
+  const form = useSchemaForm(
+    schema,
+    { name: suggestedFamilyName ?? '', displayName: suggestedName ?? '' },
+    (values) => onSubmit({ ...values, photo }),
   );
   const displayName = useWatch({ control: form.control, name: 'displayName' });
   return (

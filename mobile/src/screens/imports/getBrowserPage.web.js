@@ -1,7 +1,8 @@
 import { lazy } from 'react';
 import { BROWSER_PATHS } from './paths';
 
-const createLazyPage = (routeName) => lazy(async () => ({ default: (await import('./browserPages'))[routeName] }));
+const createLazyPage = (routeName) =>
+  lazy(async () => ({ default: (await import('./browserPages'))[routeName] }));
 
 const PAGES = new Map(Object.keys(BROWSER_PATHS).map((routeName) => [routeName, createLazyPage(routeName)]));
 

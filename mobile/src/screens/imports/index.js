@@ -4,15 +4,27 @@ import ResumeGroupImport from './group/ResumeGroupImport';
 import HandoffPrompt from './HandoffPrompt';
 import { BROWSER_PATHS } from './paths';
 
-const createBrowserRoute = (name) => ({ name, path: BROWSER_PATHS[name], screen: () => getBrowserPage(name) });
+const createBrowserRoute = (name) => ({
+  name,
+  path: BROWSER_PATHS[name],
+  screen: () => getBrowserPage(name),
+});
 
 export default {
   routes: [
     { name: 'Imports', path: 'import', screen: () => require('./Imports').default },
     createBrowserRoute('GedcomUpload'),
-    { name: 'GedcomImport', path: 'import/tree/:importId', screen: () => require('./gedcom/GedcomImport').default },
+    {
+      name: 'GedcomImport',
+      path: 'import/tree/:importId',
+      screen: () => require('./gedcom/GedcomImport').default,
+    },
     createBrowserRoute('GroupImport'),
-    { name: 'GroupInvites', path: 'import/group/:importId', screen: () => require('./group/GroupInvites').default },
+    {
+      name: 'GroupInvites',
+      path: 'import/group/:importId',
+      screen: () => require('./group/GroupInvites').default,
+    },
     { ...createBrowserRoute('StartFromGroup'), stages: ['noFamily'] },
   ],
   Banner: handoffLink ? HandoffPrompt : null,

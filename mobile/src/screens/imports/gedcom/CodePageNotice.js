@@ -25,7 +25,13 @@ export default function CodePageNotice({ encoding: { codePage, samples }, codePa
   return (
     <>
       <Notice tone="warning" icon="language" text={text}>
-        <Button small look="outline" title={t('gedcom.changeScript')} busy={isBusy} onPress={() => setIsOpen(true)} />
+        <Button
+          small
+          look="outline"
+          title={t('gedcom.changeScript')}
+          busy={isBusy}
+          onPress={() => setIsOpen(true)}
+        />
       </Notice>
       <Sheet visible={isOpen} title={t('gedcom.scriptTitle')} onClose={() => setIsOpen(false)}>
         <RowGroup>

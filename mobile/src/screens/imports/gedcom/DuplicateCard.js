@@ -10,7 +10,8 @@ const formatEvent = (date, place) => [wordLifeDate(date), place].filter(Boolean)
 
 const FORMATTERS_BY_FACT = {
   born: (person) => formatEvent(person.birthDate, person.birthPlace),
-  died: (person) => formatEvent(person.deathDate, person.deathPlace) || (person.deceased ? t('person.hasDied') : ''),
+  died: (person) =>
+    formatEvent(person.deathDate, person.deathPlace) || (person.deceased ? t('person.hasDied') : ''),
   parents: (person) => person.parents.join(', '),
   spouses: (person) => person.spouses.join(', '),
   children: (person) => person.children.join(', '),

@@ -49,7 +49,12 @@ export default function GedcomImport({ navigation, route }) {
         return <EmptyState icon="arrow-undo" title={t('gedcom.undoing')} text={t('gedcom.undoingText')} />;
       case 'undone':
         return (
-          <EmptyState icon="arrow-undo" title={t('gedcom.undone')} text={t('gedcom.undoneText')} action={action} />
+          <EmptyState
+            icon="arrow-undo"
+            title={t('gedcom.undone')}
+            text={t('gedcom.undoneText')}
+            action={action}
+          />
         );
       default:
         return <FeedState feed={feed} />;

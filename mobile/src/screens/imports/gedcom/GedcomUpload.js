@@ -38,7 +38,12 @@ export default function GedcomUpload({ navigation }) {
         <Notice text={upload.error} />
         <RowGroup label={t('gedcom.steps')}>
           {STEPS.map(({ name, ...icon }) => (
-            <Row key={name} {...icon} title={t(`gedcom.step.${name}`)} detail={t(`gedcom.step.${name}Text`)} />
+            <Row
+              key={name}
+              {...icon}
+              title={t(`gedcom.step.${name}`)}
+              detail={t(`gedcom.step.${name}Text`)}
+            />
           ))}
         </RowGroup>
       </ImportAccess>

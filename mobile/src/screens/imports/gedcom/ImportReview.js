@@ -66,7 +66,9 @@ function DuplicatesHeading({ review }) {
             onPress={review.mergeAllLikely}
           />
         )}
-        {mergeCount > 0 && <Button small look="outline" title={t('duplicates.reset')} onPress={review.resetMerges} />}
+        {mergeCount > 0 && (
+          <Button small look="outline" title={t('duplicates.reset')} onPress={review.resetMerges} />
+        )}
       </Across>
     </Down>
   );
@@ -90,7 +92,12 @@ export default function ImportReview({ record }) {
 
   const intro = (
     <>
-      <CountCard icon="document-text" title={record.fileName} detail={t('gedcom.notYetImported')} counts={counts}>
+      <CountCard
+        icon="document-text"
+        title={record.fileName}
+        detail={t('gedcom.notYetImported')}
+        counts={counts}
+      >
         {sampleNames.length > 0 && <Txt>{formatNames(sampleNames, personCount)}</Txt>}
       </CountCard>
       {encoding && (

@@ -9,7 +9,12 @@ function NoticeGroup({ label, notices, ...iconProps }) {
   return (
     <RowGroup label={label}>
       {notices.map(({ code, count }) => (
-        <Row key={code} {...iconProps} title={t(`gedcom.notice.${code}`)} value={t('gedcom.number', { count })} />
+        <Row
+          key={code}
+          {...iconProps}
+          title={t(`gedcom.notice.${code}`)}
+          value={t('gedcom.number', { count })}
+        />
       ))}
     </RowGroup>
   );

@@ -55,7 +55,12 @@ export default function UndoSheet({ importId, onClose }) {
       {isLoaded ? <UndoPreview {...preview.data} /> : <FeedState feed={preview} />}
       <Notice text={undo.error} />
       {isLoaded && (
-        <Button look="danger" title={t('importUndo.confirm')} busy={undo.busy} onPress={() => undo.run(importId)} />
+        <Button
+          look="danger"
+          title={t('importUndo.confirm')}
+          busy={undo.busy}
+          onPress={() => undo.run(importId)}
+        />
       )}
       <Button look="outline" title={t('common.cancel')} onPress={onClose} />
     </Sheet>

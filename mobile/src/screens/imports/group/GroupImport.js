@@ -17,7 +17,9 @@ export default function GroupImport() {
   if (isAdmin && rows && treeState.tree) return <GroupReview groupDraft={groupDraft} tree={treeState.tree} />;
   return (
     <Screen title={t('imports.GroupImport')}>
-      <ImportAccess>{rows ? <FeedState feed={treeState} /> : <GroupSource groupDraft={groupDraft} />}</ImportAccess>
+      <ImportAccess>
+        {rows ? <FeedState feed={treeState} /> : <GroupSource groupDraft={groupDraft} />}
+      </ImportAccess>
     </Screen>
   );
 }

@@ -106,7 +106,11 @@ function InviteList({ groupImport }) {
           onPress={() => setIsConfirming(true)}
         />
       ) : (
-        <Button icon="git-network" title={t('gedcom.seeTree')} onPress={() => navigateToTree(navigation, {})} />
+        <Button
+          icon="git-network"
+          title={t('gedcom.seeTree')}
+          onPress={() => navigateToTree(navigation, {})}
+        />
       )}
     </>
   );
@@ -118,7 +122,9 @@ function InviteList({ groupImport }) {
       footer={footer}
       data={invitees}
       keyExtractor={getInviteId}
-      renderItem={({ item }) => <InviteRow invitee={item} error={errorsByInviteId[item.inviteId]} send={send} />}
+      renderItem={({ item }) => (
+        <InviteRow invitee={item} error={errorsByInviteId[item.inviteId]} send={send} />
+      )}
     >
       {isConfirming && (
         <ConfirmSheet

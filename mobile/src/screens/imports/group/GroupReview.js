@@ -23,7 +23,10 @@ const getInviteeId = ({ id }) => id;
 export default function GroupReview({ groupDraft, tree }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { invitees, selectedInvitees, personsByName, addRow, updateRow, selectAll } = useGroupReview(groupDraft, tree);
+  const { invitees, selectedInvitees, personsByName, addRow, updateRow, selectAll } = useGroupReview(
+    groupDraft,
+    tree,
+  );
   const [editedInvitee, setEditedInvitee] = useState(null);
   const [isRestartOpen, setIsRestartOpen] = useState(false);
   const { importId, groupName } = groupDraft.draft;
@@ -42,7 +45,10 @@ export default function GroupReview({ groupDraft, tree }) {
   const intro = (
     <Down gap={6}>
       <Txt kind="heading">
-        {t('groupImport.found', { count: invitees.length, groupName: groupName ?? t('groupImport.thisList') })}
+        {t('groupImport.found', {
+          count: invitees.length,
+          groupName: groupName ?? t('groupImport.thisList'),
+        })}
       </Txt>
       <Txt color="supporting">{t('groupImport.reviewText')}</Txt>
       <Across wrap>
@@ -87,7 +93,9 @@ export default function GroupReview({ groupDraft, tree }) {
   return (
     <ListScreen
       title={t('groupImport.reviewTitle')}
-      actions={<IconButton icon="trash" label={t('groupImport.restart')} onPress={() => setIsRestartOpen(true)} />}
+      actions={
+        <IconButton icon="trash" label={t('groupImport.restart')} onPress={() => setIsRestartOpen(true)} />
+      }
       intro={intro}
       footer={footer}
       data={invitees}

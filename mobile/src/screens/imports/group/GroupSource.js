@@ -27,7 +27,12 @@ function ChatPicker({ reader }) {
     <Sheet title={t('groupImport.chooseChat')} onClose={reader.closeChatChoice}>
       <RowGroup>
         {chats.map(({ id, name }) => (
-          <Row key={id} icon="chatbubbles" title={name || t('groupImport.unnamedChat')} onPress={() => handleSelect(id)} />
+          <Row
+            key={id}
+            icon="chatbubbles"
+            title={name || t('groupImport.unnamedChat')}
+            onPress={() => handleSelect(id)}
+          />
         ))}
       </RowGroup>
     </Sheet>
@@ -57,10 +62,19 @@ export default function GroupSource({ groupDraft: { draft, change } }) {
         value={draft.pastedText}
         onChangeText={(pastedText) => change({ pastedText })}
       />
-      <Button look="outline" title={t('groupImport.readPasted')} onPress={() => textReader.run(draft.pastedText)} />
+      <Button
+        look="outline"
+        title={t('groupImport.readPasted')}
+        onPress={() => textReader.run(draft.pastedText)}
+      />
       <RowGroup label={t('groupImport.sources')}>
         {SOURCES.map(({ name, ...icon }) => (
-          <Row key={name} {...icon} title={t(`groupImport.source.${name}`)} detail={t(`groupImport.source.${name}Text`)} />
+          <Row
+            key={name}
+            {...icon}
+            title={t(`groupImport.source.${name}`)}
+            detail={t(`groupImport.source.${name}Text`)}
+          />
         ))}
       </RowGroup>
       {fileReader.chatChoice && <ChatPicker reader={fileReader} />}

@@ -17,7 +17,9 @@ import PersonAvatar from '../../tree/PersonAvatar';
 function NamesakeChoices({ namesakes, personId, onChange }) {
   const treeState = useTree();
   const formatDetail = (person) =>
-    [capitalizeText(formatOwnKinship(treeState, person.id)), formatLifespan(person)].filter(Boolean).join(' · ');
+    [capitalizeText(formatOwnKinship(treeState, person.id)), formatLifespan(person)]
+      .filter(Boolean)
+      .join(' · ');
   return (
     <RowGroup label={t('groupImport.namesakes')}>
       {namesakes.map((person) => (
@@ -70,7 +72,9 @@ export default function InviteeSheet({ invitee, personsByName, onSave, onClose }
         label={t('groupImport.address')}
         hint={t('groupImport.addressHint')}
       />
-      {namesakes.length > 0 && <NamesakeChoices namesakes={namesakes} personId={personId} onChange={setPersonId} />}
+      {namesakes.length > 0 && (
+        <NamesakeChoices namesakes={namesakes} personId={personId} onChange={setPersonId} />
+      )}
       <Button title={t('common.save')} onPress={form.submit} />
     </Sheet>
   );

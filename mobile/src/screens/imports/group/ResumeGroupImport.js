@@ -8,7 +8,8 @@ export default function ResumeGroupImport() {
   const { draft, change } = useGroupDraft();
 
   useEffect(() => {
-    if (draft.isStartingFamily) change({ isStartingFamily: false }).then(() => navigation.navigate('GroupImport'));
+    if (draft.isStartingFamily)
+      change({ isStartingFamily: false }).then(() => navigation.navigate('GroupImport'));
   }, [change, draft.isStartingFamily, navigation]);
 
   return null;

@@ -22,7 +22,12 @@ function FamilyForm({ groupDraft: { draft, change, clear } }) {
       <Notice tone="success" text={t('groupImport.foundBeforeFamily', { count: draft.rows.length })}>
         <Button small look="outline" title={t('groupImport.restart')} onPress={clear} />
       </Notice>
-      <NewcomerForm founding suggestedFamilyName={draft.groupName} submit={t('found.submit')} onSubmit={handleSubmit} />
+      <NewcomerForm
+        founding
+        suggestedFamilyName={draft.groupName}
+        submit={t('found.submit')}
+        onSubmit={handleSubmit}
+      />
     </>
   );
 }
@@ -31,7 +36,11 @@ export default function StartFromGroup() {
   const groupDraft = useGroupDraft();
   return (
     <Screen glow title={t('imports.StartFromGroup')}>
-      {groupDraft.draft.rows ? <FamilyForm groupDraft={groupDraft} /> : <GroupSource groupDraft={groupDraft} />}
+      {groupDraft.draft.rows ? (
+        <FamilyForm groupDraft={groupDraft} />
+      ) : (
+        <GroupSource groupDraft={groupDraft} />
+      )}
     </Screen>
   );
 }
