@@ -338,6 +338,20 @@ service cloud.firestore {
         allow read: if isAdmin() && uid() in resource.data.reviewerIds;
       }
 
+      // Only functions write imports and exports.
+      match /imports/{importId} {
+        allow read: if isAdmin();
+      }
+
+      match /treeExports/{exportId} {
+        allow read, write: if false;
+      }
+
+      // Holds the invitees' phone numbers and email addresses.
+      match /members/{memberId}/groupImports/{importId} {
+        allow read: if isSelf(memberId);
+      }
+
       function getLocationShare(shareId) {
         return get(here('locationShares/' + shareId)).data;
       }

@@ -28,6 +28,12 @@ function AddMenu({ ownPersonId }) {
     title: t('tree.addOther'),
     onPress: () => navigation.navigate('AddPerson'),
   };
+  const importAction = {
+    icon: 'swap-vertical',
+    color: 'aqua',
+    title: t('imports.title'),
+    onPress: () => navigation.navigate('Imports'),
+  };
 
   return (
     <>
@@ -43,7 +49,7 @@ function AddMenu({ ownPersonId }) {
       <MenuSheet
         visible={isOpen}
         title={t('tree.add')}
-        actions={ownPersonId ? [...relativeActions, otherAction] : [otherAction]}
+        actions={[...(ownPersonId ? relativeActions : []), otherAction, importAction]}
         onClose={() => setIsOpen(false)}
       >
         <Txt color="supporting">{t('tree.addHint')}</Txt>
