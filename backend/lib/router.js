@@ -46,7 +46,7 @@ async function authorizeAgent(ctx) {
 function admit(ctx, action, token, familyId) {
   if (action.access === 'anyone') return ctx;
   refuseUnless(token, 'signInAgain');
-  const signedIn = { ...ctx, uid: token.uid, authTime: token.auth_time };
+  const signedIn = { ...ctx, uid: token.uid, authTime: token.auth_time, isHandoff: Boolean(token.isHandoff) };
   if (action.access === 'account') return admitAccount(signedIn);
   if (action.access === 'agent') return authorizeAgent(inFamily(signedIn, familyId));
   return admitMember(inFamily(signedIn, familyId ?? token.familyId), action);

@@ -77,7 +77,8 @@ export function setMemberRole(ctx, memberId, role) {
   });
 }
 
-async function deactivateMember(ctx, tx, memberId, status) {
+/** The transactional part of `endMembership`. It writes to `tx`, so the caller must finish its own reads first. */
+export async function deactivateMember(ctx, tx, memberId, status) {
   const { root, family, now } = ctx;
   const member = await requireActiveMember(ctx, tx, memberId);
   if (isAdmin(member) && !(await hasOtherAdmin(ctx, tx, memberId))) {

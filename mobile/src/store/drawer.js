@@ -22,6 +22,17 @@ async function keysWhere(test) {
   return (await AsyncStorage.getAllKeys()).filter(test);
 }
 
+/** Returns the distinct owners that have a stored value of one of `kinds`. */
+export async function listStorageOwners(kinds) {
+  const keys = await keysWhere((key) => key.startsWith('porchlight/') && kinds.includes(key.split('/')[2]));
+  return [...new Set(keys.map((key) => key.split('/')[1]))];
+}
+
+/** Deletes every stored value of `owner`. */
+export async function clearStoredValues(owner) {
+  await AsyncStorage.multiRemove(await keysWhere((key) => key.startsWith(`porchlight/${owner}/`)));
+}
+
 /** One kind of value that one owner (an account, or the device) keeps in AsyncStorage. */
 export default function openDrawer(owner, kind, isValid = () => true) {
   const prefix = `porchlight/${owner}/${kind}/`;

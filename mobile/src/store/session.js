@@ -3,8 +3,10 @@ import { accountOf, memberWithId } from '@porchlight/core/queries/family';
 import { SECOND } from '@porchlight/core/time';
 import { watchOnline } from '../device/network';
 import { clearShelf, queuedFiles } from '../device/shelves';
+import { logFailure } from '../utils/log';
 import { DIRECTORY } from './directory';
 import openDrawer from './drawer';
+import { deleteLocalAccountData, deleteOrphanedLocalData } from './localAccountData';
 import { loadAppearance } from './slices/appearance';
 import { sessionChanged } from './slices/session';
 import { showError } from './slices/toasts';
@@ -29,6 +31,7 @@ export default function createSession({
 }) {
   const watches = { account: null, member: null };
   const signOutCallbacks = new Set();
+  const deletedUids = new Set();
   let turn = Promise.resolve();
 
   const current = () => getState().session;
@@ -62,7 +65,20 @@ export default function createSession({
     await api.auth.signOut();
   }
 
+  /** Signs out. `onUid` then deletes the local data of `uid`, after the outbox and the cache have closed. */
+  async function signOutDeletedAccount(uid) {
+    deletedUids.add(uid);
+    await endSession('accountDeleted');
+  }
+
+  function checkForDeletedAccounts() {
+    const { stage, online } = current();
+    if (stage !== 'signedOut' || !online) return;
+    deleteOrphanedLocalData({ api, pictures }).catch(logFailure('Checking for deleted accounts'));
+  }
+
   async function onMember(member) {
+    if (member?.status === 'deleted') return signOutDeletedAccount(member.id);
     if (!isActive(member))
       return change({ me: null, stage: 'noFamily', notice: current().me ? 'notMember' : current().notice });
     if (!acceptsSignIn(member, await api.auth.time())) return endSession('signInAgain');
@@ -71,6 +87,7 @@ export default function createSession({
 
   async function onAccount(account) {
     if (!account) return endSession(current().account ? 'signInAgain' : 'addressUnproven');
+    if (account.status === 'deleted') return signOutDeletedAccount(account.id);
     if (!isActive(account) || !acceptsSignIn(account, await api.auth.time()))
       return endSession('signInAgain');
     await change({ account });
@@ -93,12 +110,17 @@ export default function createSession({
     dispatch(sessionChanged(uid ? { uid, notice: null, ...saved } : { stage: 'signedOut' }));
     follow('account', uid && accountOf(uid), null, onAccount);
     await courier.open(uid);
+    if (deletedUids.has(previous)) await deleteLocalAccountData(previous);
+    // Queued, so that it runs after the cleanup of a voluntary sign-out.
+    inTurn(checkForDeletedAccounts);
   }
 
   async function onOnline(online) {
     const returned = online && !current().online;
     dispatch(sessionChanged({ online }));
-    if (returned) await Promise.all([api.reconnect(), courier.drainAll()]);
+    if (!returned) return;
+    checkForDeletedAccounts();
+    await Promise.all([api.reconnect(), courier.drainAll()]);
   }
 
   return {
@@ -110,6 +132,8 @@ export default function createSession({
       ];
       return () => stops.forEach((stop) => stop());
     },
+
+    signOutDeletedAccount,
 
     /** Registers work that needs the account one last time. Gives the function that takes it back. */
     beforeSignOut(work) {

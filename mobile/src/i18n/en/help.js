@@ -49,7 +49,7 @@ export default {
     'Open their page under Members to block or report them. You can also report a post, comment or message from its menu. If anyone is in danger, call your local emergency number first.',
   'faq.leave.question': 'How do I take my things and leave?',
   'faq.leave.answer':
-    'In Settings you can download your posts, messages, photos and the tree, leave the family, or delete your account.',
+    'In Settings you can download your posts, messages, photos and the tree, leave the family, or delete your account. Download first: leaving keeps what you shared with the family, and deleting removes it for good.',
 
   'report.title.post': 'Report a post',
   'report.title.comment': 'Report a comment',

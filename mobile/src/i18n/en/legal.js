@@ -47,13 +47,13 @@ export default {
     'Google’s Firebase holds accounts and the database. Yandex draws the map, and so learns your internet address and the area you look at when you open one. Notifications on phones travel through Apple or Google. Files, email, text messages, call relays and the AI use servers chosen by whoever runs your Porchlight.',
   'legal.privacy.device.title': 'On your device',
   'legal.privacy.device.text':
-    'The app keeps a copy of what you have seen, your drafts and unsent items, so that it works offline. Signing out removes them.',
+    'The app keeps a copy of what you have seen, your drafts and unsent items, so that it works offline. Signing out removes them. Deleting your account removes them from each device when the app is next open there with a connection.',
   'legal.privacy.retention.title': 'How long we keep it',
   'legal.privacy.retention.text':
-    'Until you delete it. When you delete your account you are signed out everywhere at once, and your posts, messages, files and other personal data are removed within 30 days. Your place in the family tree stays, no longer linked to you.',
+    'Until you delete it. When you delete your account you are signed out everywhere at once, and your posts, messages, files and other personal data are removed within 30 days, from every family you have been in. Your card in the family tree stays with its name and details, no longer linked to an account, and so does what others wrote about you. Notifications and emails that were already delivered cannot be recalled. If you only leave a family, or are removed, what you shared stays there. When the last member goes, the whole family is deleted.',
   'legal.privacy.rights.title': 'Your choices',
   'legal.privacy.rights.text':
-    'In Settings, on a phone or on the web, you can correct your details, download your data and delete your account.',
+    'In Settings, on a phone or on the web, you can correct your details, download your data and delete your account. A download is kept for 3 days, and you need to be in the family to make one. You can delete your account without a family too.',
   'legal.privacy.contact.title': 'Contact',
   'legal.privacy.contact.text': 'Questions about your data go to {{contact}}.',
 };

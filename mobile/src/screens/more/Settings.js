@@ -7,6 +7,7 @@ import Txt from '../../components/Txt';
 import { useMe } from '../../hooks/useFamily';
 import { useAccount } from '../../hooks/useSession';
 import { t } from '../../i18n';
+import AccountRows from '../account/AccountRows';
 import LinkRow from './LinkRow';
 import SignOutRows from './SignOutRows';
 import SubscriptionRow from './SubscriptionRow';
@@ -67,6 +68,7 @@ export default function Settings() {
         <LinkRow routeName="PrivacyPolicy" icon="shield-checkmark" title={t('settings.privacyPolicy')} />
       </RowGroup>
       <SignOutRows />
+      <AccountRows />
     </Screen>
   );
 }

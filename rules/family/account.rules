@@ -1,0 +1,3 @@
+match /dataExports/{memberId} {
+  allow get: if isSelf(memberId);
+}

@@ -1,0 +1,3 @@
+export default [
+  { path: 'dataExports/owner', data: { status: 'preparing' }, change: { status: 'ready' }, get: ['owner'] },
+];
