@@ -113,6 +113,25 @@ test('an agent who signed in by code closes a report @help', async ({ device }) 
   await expect.poll(async () => (await family.get(`reports/${reportId}`)).status).toBe('closed');
 });
 
+test('a member is blocked from their page and unblocked from the list @help', async ({ device }) => {
+  const { ann, cat, family } = world;
+  const getBlock = () => family.get(`members/${ann.uid}/blocks/${cat.uid}`);
+  const page = await device(ann, { path: `/members/${cat.uid}` });
+  await button(page, 'Block Cat').click();
+  await button(page.getByRole('dialog'), 'Block').waitFor();
+  await inspect(page, 'block-confirm');
+  await button(page.getByRole('dialog'), 'Block').click();
+  await expect.poll(getBlock).not.toBeNull();
+
+  await page.goto('/settings');
+  await button(page, 'Blocked members').click();
+  await button(page, 'Unblock Cat').waitFor();
+  await inspect(page, 'blocked-members');
+  await button(page, 'Unblock Cat').click();
+  await expect(shown(page, 'Nobody is blocked')).toBeVisible();
+  await expect.poll(getBlock).toBeNull();
+});
+
 test('the desk turns away an account without the agent role @help', async ({ device }) => {
   const desk = await signInToDesk(device, world.ann);
   await expect(shown(desk, 'This account is not a support agent')).toBeVisible();

@@ -3,6 +3,8 @@ import { readFile, readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import { collectionOf } from '@porchlight/core/ids';
 import { EVERYONE, familyWith, memberRecord } from './support/harness.js';
+import { getCollectionKey } from '../support/storedData.js';
+import { DELETION_POLICIES } from '../../backend/models/account/deletionPolicies.js';
 import { stack } from '../../dev/stack/current.js';
 import { readCatalogue } from '../../scripts/indexes.js';
 import { inProject } from '../../scripts/paths.js';
@@ -64,14 +66,6 @@ for (const {
   });
 }
 
-/** "posts/a/comments/b" and "/families/f/posts/a/comments" are both "posts/comments". */
-const kindOf = (path) =>
-  path
-    .replace(/^\/?(families\/[^/]+(\/|$))?/, '')
-    .split('/')
-    .filter((_, index) => index % 2 === 0)
-    .join('/');
-
 // Everything that the other suites have left in the emulator.
 async function storedPaths() {
   const response = await fetch(
@@ -96,7 +90,12 @@ test('every collection that is ruled, queried or stored is in the table', async 
   const queried = (await readCatalogue())
     .filter(({ scope }) => scope !== 'group')
     .map((entry) => entry.from ?? entry.doc);
-  const tabled = new Set(TABLE.map(({ path }) => kindOf(path)));
-  const known = new Set([...ruled, ...queried, ...(await storedPaths())].map(kindOf));
+  const tabled = new Set(TABLE.map(({ path }) => getCollectionKey(path)));
+  const known = new Set([...ruled, ...queried, ...(await storedPaths())].map(getCollectionKey));
   deepEqual([...known.difference(tabled)], []);
+});
+
+test('the collections in the table are exactly those with a deletion policy', () => {
+  const collectionKeys = new Set(TABLE.map(({ path }) => getCollectionKey(path)));
+  deepEqual([...collectionKeys.symmetricDifference(new Set(Object.keys(DELETION_POLICIES)))], []);
 });
