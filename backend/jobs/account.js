@@ -1,4 +1,8 @@
-import { queryAccountsDueForPurge, queryDueDataExports, queryFamiliesDueForPurge } from '@porchlight/core/queries/account';
+import {
+  queryAccountsDueForPurge,
+  queryDueDataExports,
+  queryFamiliesDueForPurge,
+} from '@porchlight/core/queries/account';
 import { runAll } from '../lib/runAll.js';
 import { processDueExport } from '../models/account/dataExports.js';
 import { purgeAccount, purgeFamily } from '../models/account/purge.js';

@@ -10,7 +10,11 @@ export async function openObjectStream({ services }, key) {
 
 /** Stores `stream`, whose length must equal `bytes`, at `key`. Throws if an object already exists there. */
 export async function writeObjectStream({ services }, key, stream, { bytes, contentType }) {
-  const { url, headers } = await services.objects.signUpload(key, { bytes, contentType, seconds: URL_LIFETIME_SECONDS });
+  const { url, headers } = await services.objects.signUpload(key, {
+    bytes,
+    contentType,
+    seconds: URL_LIFETIME_SECONDS,
+  });
   const response = await fetch(url, {
     method: 'PUT',
     headers: { ...headers, 'content-length': String(bytes) },

@@ -4,8 +4,14 @@ import { dueInAnyFamily } from './parts/filters.js';
 const queryByField = (from, field, value) => ({ from, where: [[field, '==', value]] });
 const queryGroupByField = (from, field, value) => ({ scope: 'group', ...queryByField(from, field, value) });
 
-export const queryAccountsDueForPurge = (nowMs) => ({ ...dueInAnyFamily('accounts', 'purgeDueAt', nowMs), scope: 'root' });
-export const queryFamiliesDueForPurge = (nowMs) => ({ ...dueInAnyFamily('families', 'purgeDueAt', nowMs), scope: 'root' });
+export const queryAccountsDueForPurge = (nowMs) => ({
+  ...dueInAnyFamily('accounts', 'purgeDueAt', nowMs),
+  scope: 'root',
+});
+export const queryFamiliesDueForPurge = (nowMs) => ({
+  ...dueInAnyFamily('families', 'purgeDueAt', nowMs),
+  scope: 'root',
+});
 
 export const queryDataExport = (memberId) => ({ doc: getDataExportPath(memberId) });
 export const queryDataExports = () => ({ from: 'dataExports' });
@@ -36,4 +42,7 @@ export const queryReactionsByMember = (memberId) => queryGroupByField('reactions
 export const queryRsvpsByMember = (memberId) => queryGroupByField('rsvps', 'memberId', memberId);
 export const queryBlocksByBlockedMember = (memberId) => queryGroupByField('blocks', 'blockedId', memberId);
 
-export const queryPushTokensByAccount = (uid) => ({ scope: 'root', ...queryByField('pushTokens', 'memberId', uid) });
+export const queryPushTokensByAccount = (uid) => ({
+  scope: 'root',
+  ...queryByField('pushTokens', 'memberId', uid),
+});

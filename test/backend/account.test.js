@@ -8,7 +8,17 @@ import { getAccount, runAccountPurge } from '../support/account.js';
 import { collectRefusals, getMember, purchasePlan } from '../support/admin.js';
 import { startShare, writePosition } from '../support/location.js';
 import { listStoredDocuments, listStoredObjects } from '../support/storedData.js';
-import { createPerson, makeFamily, postAs, refused, scene, serverContext, stranger, sweep, waitUntil } from '../support/world.js';
+import {
+  createPerson,
+  makeFamily,
+  postAs,
+  refused,
+  scene,
+  serverContext,
+  stranger,
+  sweep,
+  waitUntil,
+} from '../support/world.js';
 import { route } from '../../backend/lib/router.js';
 import { DELETION_POLICIES } from '../../backend/models/account/deletionPolicies.js';
 import actions from '../../backend/routes/index.js';
@@ -33,14 +43,21 @@ describe('in a family with one admin', () => {
   });
 
   test('deletion refuses an old sign-in', () =>
-    refused(ben.act('account.delete', {}, { now: Date.now() + RECENT_SIGN_IN_MS + MINUTE }), 'recentSignInRequired'));
+    refused(
+      ben.act('account.delete', {}, { now: Date.now() + RECENT_SIGN_IN_MS + MINUTE }),
+      'recentSignInRequired',
+    ));
 
   test('deletion refuses a browser hand-off session', () => {
     const token = { uid: ben.uid, auth_time: ben.authTime, isHandoff: true };
-    return refused(route(actions, serverContext(), { data: { action: 'account.delete' }, token }), 'recentSignInRequired');
+    return refused(
+      route(actions, serverContext(), { data: { action: 'account.delete' }, token }),
+      'recentSignInRequired',
+    );
   });
 
-  test('the sole admin cannot delete their account', () => refused(ann.act('account.delete', CONFIRMED), 'lastAdmin'));
+  test('the sole admin cannot delete their account', () =>
+    refused(ann.act('account.delete', CONFIRMED), 'lastAdmin'));
 
   test('the sole admin cannot leave', () => refused(ann.act('family.leave', CONFIRMED), 'lastAdmin'));
 
@@ -60,15 +77,19 @@ describe('in a family with one admin', () => {
     test('an unexpired token cannot create a family', () =>
       refused(ben.act('family.create', { name: 'Again', displayName: 'Ben' }), 'signInAgain'));
 
-    test('the Auth user is deleted', () => rejects(serverContext().auth.getUser(ben.uid), { code: 'auth/user-not-found' }));
+    test('the Auth user is deleted', () =>
+      rejects(serverContext().auth.getUser(ben.uid), { code: 'auth/user-not-found' }));
 
-    test('the shared position is deleted', async () => equal(await family.get(getPositionPath(share.id)), null));
+    test('the shared position is deleted', async () =>
+      equal(await family.get(getPositionPath(share.id)), null));
 
     test('the family loses the member’s plan', async () => deepEqual((await family.get()).plans, []));
 
-    test('the purchase is unbound', async () => deepEqual(await serverContext().root.list(queryPurchasesByPayer(ben.uid)), []));
+    test('the purchase is unbound', async () =>
+      deepEqual(await serverContext().root.list(queryPurchasesByPayer(ben.uid)), []));
 
-    test('the address registers a new account', async () => notEqual((await createPerson('Ben', ben.email)).uid, ben.uid));
+    test('the address registers a new account', async () =>
+      notEqual((await createPerson('Ben', ben.email)).uid, ben.uid));
 
     test('a signed-out device learns which of its accounts is deleted', async () => {
       const result = await stranger().act('account.listDeleted', { uids: [ann.uid, ben.uid] });
@@ -157,14 +178,17 @@ describe('the last member', () => {
     await ann.act('tree.export');
   });
 
-  test('cannot delete without confirming the deletion of the family', () => refused(ann.act('account.delete'), 'familyDeletionUnconfirmed'));
+  test('cannot delete without confirming the deletion of the family', () =>
+    refused(ann.act('account.delete'), 'familyDeletionUnconfirmed'));
 
-  test('cannot leave without confirming the deletion of the family', () => refused(ann.act('family.leave'), 'familyDeletionUnconfirmed'));
+  test('cannot leave without confirming the deletion of the family', () =>
+    refused(ann.act('family.leave'), 'familyDeletionUnconfirmed'));
 
   describe('after a confirmed deletion', () => {
     before(() => ann.act('account.delete', CONFIRMED));
 
-    test('an open invite is revoked', () => refused(stranger().act('invite.preview', { code: invite.code }), 'inviteRevoked'));
+    test('an open invite is revoked', () =>
+      refused(stranger().act('invite.preview', { code: invite.code }), 'inviteRevoked'));
 
     test('the purge leaves no document or object of the family', async () => {
       await waitUntil(async () => deepEqual((await family.get('channels/family'))?.memberIds ?? [], []));
@@ -172,7 +196,10 @@ describe('the last member', () => {
       // The trigger of the deleted post writes a revocation, which the final pass must delete.
       await waitUntil(async () => equal(await family.count({ from: 'revocations' }), 1));
       await sweep('purgeFamilies', family, { now: Date.now() + 2 * DAY });
-      deepEqual([await family.get(), await listStoredDocuments(family.id), await listStoredObjects(family.id)], [null, [], []]);
+      deepEqual(
+        [await family.get(), await listStoredDocuments(family.id), await listStoredObjects(family.id)],
+        [null, [], []],
+      );
     });
   });
 });

@@ -3,13 +3,32 @@ import { before, describe, test } from 'node:test';
 import { DAY } from '@porchlight/core/time';
 import { runAccountPurge } from '../support/account.js';
 import { createPopulatedAccount } from '../support/populatedAccount.js';
-import { findPathsContaining, getCollectionKey, listAuthUsers, listStoredDocuments, listStoredObjects } from '../support/storedData.js';
+import {
+  findPathsContaining,
+  getCollectionKey,
+  listAuthUsers,
+  listStoredDocuments,
+  listStoredObjects,
+} from '../support/storedData.js';
 import { sweep, waitUntil } from '../support/world.js';
 import { DELETION_POLICIES } from '../../backend/models/account/deletionPolicies.js';
 
 const TREE_COLLECTIONS = ['persons', 'treeChunks'];
-const COLLECTIONS_RETAINING_UID = [...TREE_COLLECTIONS, 'members', 'adminLog', 'channels', 'channels/messages', 'alertEvents'];
-const EXPIRY_JOBS = ['abandonedUploads', 'expireCalls', 'expiredRevocations', 'expiredTreeEdits', 'expiredTreeExports'];
+const COLLECTIONS_RETAINING_UID = [
+  ...TREE_COLLECTIONS,
+  'members',
+  'adminLog',
+  'channels',
+  'channels/messages',
+  'alertEvents',
+];
+const EXPIRY_JOBS = [
+  'abandonedUploads',
+  'expireCalls',
+  'expiredRevocations',
+  'expiredTreeEdits',
+  'expiredTreeExports',
+];
 
 let fixture;
 let family;
@@ -20,9 +39,15 @@ before(async () => {
   ({ family, subject } = fixture);
 });
 
-const listFamilyDocuments = async () => [...(await listStoredDocuments(family.id)), ...(await listStoredDocuments(fixture.formerFamily.id))];
-const excludeCollections = (paths, collectionKeys) => paths.filter((path) => !collectionKeys.includes(getCollectionKey(path)));
-const listAbsentCollections = (collectionKeys, paths) => [...new Set(collectionKeys).difference(new Set(paths.map(getCollectionKey)))];
+const listFamilyDocuments = async () => [
+  ...(await listStoredDocuments(family.id)),
+  ...(await listStoredDocuments(fixture.formerFamily.id)),
+];
+const excludeCollections = (paths, collectionKeys) =>
+  paths.filter((path) => !collectionKeys.includes(getCollectionKey(path)));
+const listAbsentCollections = (collectionKeys, paths) => [
+  ...new Set(collectionKeys).difference(new Set(paths.map(getCollectionKey))),
+];
 
 describe('before the deletion', () => {
   test('every collection with a deletion policy holds a document', () =>
@@ -85,7 +110,10 @@ describe('two days after the deletion', () => {
   });
 
   test('the uid is only a reference in shared documents, and in no object key or Auth record', () => {
-    deepEqual(excludeCollections(findPathsContaining(allRecords, subject.uid), COLLECTIONS_RETAINING_UID), []);
+    deepEqual(
+      excludeCollections(findPathsContaining(allRecords, subject.uid), COLLECTIONS_RETAINING_UID),
+      [],
+    );
   });
 
   test('the membership in the former family is marked deleted', async () => {

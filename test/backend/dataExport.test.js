@@ -18,7 +18,8 @@ before(async () => {
 });
 
 const getExport = (person) => family.get(getDataExportPath(person.uid));
-const listArchivePaths = async ({ exportId }) => findPathsContaining(await listStoredObjects(family.id), exportId);
+const listArchivePaths = async ({ exportId }) =>
+  findPathsContaining(await listStoredObjects(family.id), exportId);
 
 async function downloadArchive(person, index) {
   const { url } = await person.act('dataExport.getUrl', { index });
@@ -57,7 +58,10 @@ describe('a small export on the free tier', () => {
   test('holds the member’s posts', () => match(String(entries['posts.txt']), /Añoranza 🌅/));
 
   test('holds the member’s messages, oldest first', () => {
-    deepEqual(JSON.parse(entries['data/messages.json']).map(({ text }) => text), ['First', 'Second']);
+    deepEqual(
+      JSON.parse(entries['data/messages.json']).map(({ text }) => text),
+      ['First', 'Second'],
+    );
   });
 
   test('writes timestamps in ISO 8601', () => {
@@ -79,15 +83,18 @@ describe('a small export on the free tier', () => {
     deepEqual(persons.map(({ givenName }) => givenName).sort(), ['Ann', 'Ben', 'Cat', 'Dan']);
   });
 
-  test('holds no text of another member', () => doesNotMatch(Object.values(entries).join(), /Written by Ben/));
+  test('holds no text of another member', () =>
+    doesNotMatch(Object.values(entries).join(), /Written by Ben/));
 
   test('holds no media of another member', () => {
     equal(Object.keys(entries).filter((name) => name.startsWith('media/')).length, 2);
   });
 
-  test('is not available to another member', () => refused(ben.act('dataExport.getUrl', { index: 0 }), 'exportUnavailable'));
+  test('is not available to another member', () =>
+    refused(ben.act('dataExport.getUrl', { index: 0 }), 'exportUnavailable'));
 
-  test('refuses an index past its last archive', () => refused(ann.act('dataExport.getUrl', { index: 1 }), 'exportUnavailable'));
+  test('refuses an index past its last archive', () =>
+    refused(ann.act('dataExport.getUrl', { index: 1 }), 'exportUnavailable'));
 
   test('loses its archive when a new export replaces it', async () => {
     const previousExport = await getExport(ann);
@@ -114,7 +121,10 @@ describe('an export of 3 GB', () => {
   });
 
   test('has the documents in the first archive only', () => {
-    deepEqual(archives.map((entries) => 'posts.txt' in entries), [true, false]);
+    deepEqual(
+      archives.map((entries) => 'posts.txt' in entries),
+      [true, false],
+    );
   });
 
   test('continues the media in the second archive', () => {
@@ -127,14 +137,19 @@ describe('an export of 3 GB', () => {
   });
 
   test('alerts the member when it is ready', async () => {
-    deepEqual((await listAlerts(ben, 'help')).map(({ title }) => title), ['Your download is ready']);
+    deepEqual(
+      (await listAlerts(ben, 'help')).map(({ title }) => title),
+      ['Your download is ready'],
+    );
   });
 });
 
 test('an export fails after three unsuccessful attempts', async () => {
   await seedMissingVideos(cat, 1);
   await cat.act('dataExport.create');
-  const services = { objects: { sizeOf: () => Promise.reject(new Error('The object store is unavailable.')) } };
+  const services = {
+    objects: { sizeOf: () => Promise.reject(new Error('The object store is unavailable.')) },
+  };
   for (const delayHours of [0, 1, 2]) {
     await rejects(sweep('dueDataExports', family, { services, now: Date.now() + delayHours * HOUR }));
   }

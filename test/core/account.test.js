@@ -5,7 +5,12 @@ import { ARCHIVE_FILE_COUNT_MAX, getMediaEntryName, selectArchiveMedia } from '@
 import { CONTENT_TYPES, MEDIA_BYTES_MAX } from '@porchlight/core/media';
 import { holds } from '../support/property.js';
 
-const PHOTO = { id: 'ann_abc.image', ownerId: 'ann', contentType: 'image/jpeg', uploadedAt: Date.UTC(2026, 4, 6) };
+const PHOTO = {
+  id: 'ann_abc.image',
+  ownerId: 'ann',
+  contentType: 'image/jpeg',
+  uploadedAt: Date.UTC(2026, 4, 6),
+};
 const buildFiles = (count, bytes) => Array.from({ length: count }, () => ({ bytes }));
 
 test('2 GB of media fits in one archive', () => {
@@ -36,5 +41,9 @@ test('every content type has a file extension', () => {
 
 test('an original file name cannot add a path segment', () => {
   const originalNames = fc.string({ unit: fc.constantFrom('.', '/', '\\', 'a', '\0', 'é') });
-  holds(originalNames, (originalName) => match(getMediaEntryName(PHOTO, originalName), /^media\/2026[^/\\\0]+$/));
+  holds(
+    fc.property(originalNames, (originalName) =>
+      match(getMediaEntryName(PHOTO, originalName), /^media\/2026[^/\\\0]+$/),
+    ),
+  );
 });

@@ -1,6 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import { codeSentTo, signInByCode } from './support/entry.js';
-import { PASSWORD, button, createPerson, expect, field, inspect, makeFamily, postAs, scene, shown, tab, test } from './support/journey.js';
+import {
+  PASSWORD,
+  button,
+  createPerson,
+  expect,
+  field,
+  inspect,
+  makeFamily,
+  postAs,
+  scene,
+  shown,
+  tab,
+  test,
+} from './support/journey.js';
 import { getAccount, readZipEntries } from '../support/account.js';
 import { purchasePlan } from '../support/admin.js';
 
@@ -14,9 +27,14 @@ async function reauthenticateByPassword(page) {
 const expectDeletionShown = (page) => expect(shown(page, 'Your account is deleted')).toBeVisible();
 
 const listStorageKeys = (page, { uid }) =>
-  page.evaluate((prefix) => Object.keys(localStorage).filter((key) => key.startsWith(prefix)), `porchlight/${uid}/`);
+  page.evaluate(
+    (prefix) => Object.keys(localStorage).filter((key) => key.startsWith(prefix)),
+    `porchlight/${uid}/`,
+  );
 
-test('deleting the account from Settings signs out and marks the member deleted @check-12 @account', async ({ device }) => {
+test('deleting the account from Settings signs out and marks the member deleted @check-12 @account', async ({
+  device,
+}) => {
   const { family, ben } = await makeFamily({ Ann: null, Ben: null });
   const page = await device(ben);
   await tab(page, 'More').click();
@@ -34,7 +52,10 @@ test('deleting the account from Settings signs out and marks the member deleted 
   await inspect(page, 'delete-account-done');
   await button(page, 'Done').click();
   await expect(button(page, 'Get started or sign in')).toBeVisible();
-  expect(await family.get(`members/${ben.uid}`)).toMatchObject({ status: 'deleted', deletedAt: expect.any(Number) });
+  expect(await family.get(`members/${ben.uid}`)).toMatchObject({
+    status: 'deleted',
+    deletedAt: expect.any(Number),
+  });
   expect(await listStorageKeys(page, ben)).toEqual([]);
 });
 
@@ -54,7 +75,9 @@ test('a sole admin hands over before deleting @account', async ({ device }) => {
   expect((await family.get(`members/${ben.uid}`)).role).toBe('admin');
 });
 
-test('the public deletion page leads the last member through sign-in to deleting the family @account', async ({ device }) => {
+test('the public deletion page leads the last member through sign-in to deleting the family @account', async ({
+  device,
+}) => {
   const { family, ann } = await makeFamily({ Ann: null });
   const page = await device(null, { path: '/delete-account' });
   await button(page, 'Sign in to delete your account').waitFor();
@@ -70,7 +93,9 @@ test('the public deletion page leads the last member through sign-in to deleting
   expect((await family.get()).purgeDueAt).toEqual(expect.any(Number));
 });
 
-test('someone with no family deletes their account from the create-or-join screen @account', async ({ device }) => {
+test('someone with no family deletes their account from the create-or-join screen @account', async ({
+  device,
+}) => {
   const person = await createPerson('Dee');
   const page = await device(person);
   await button(page, 'Delete account').click();
@@ -121,7 +146,10 @@ test('a member downloads their data as a zip @account', async ({ device }) => {
   await button(page, 'Prepare my download').click();
   await button(page, /^Save the zip file/).waitFor();
   await inspect(page, 'download-data');
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^Save the zip file/).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, /^Save the zip file/).click(),
+  ]);
   expect(download.suggestedFilename()).toBe('porchlight.zip');
   const entries = readZipEntries(await readFile(await download.path()));
   expect(String(entries['posts.txt'])).toContain('A day at the lake');

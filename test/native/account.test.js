@@ -17,7 +17,8 @@ const buildExport = (fields) => ({
   'dataExports/ann': { status: 'ready', archives: [{ bytes: 2e9 }], createdAt: 1, dueAt: 2, ...fields },
 });
 const pressButton = async (label) => fireEvent.press(await screen.findByLabelText(label));
-const listStorageKeys = async (uid) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`porchlight/${uid}/`));
+const listStorageKeys = async (uid) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`porchlight/${uid}/`));
 
 async function openFinalConfirmation(documents) {
   const runtime = await renderApp({ path: 'delete-account', documents });
@@ -34,14 +35,22 @@ test.each([
   ['delete-account', /hand over the keys/, {}],
   ['delete-account', /What stays/, { documents: SECOND_ADMIN }],
   ['delete-account', /the whole family is deleted too/, { documents: NO_OTHER_MEMBER }],
-  ['delete-account', /^You pay for a plan/, { documents: { ...SECOND_ADMIN, '': { name: 'Ours', plans: [STORE_PLAN] } } }],
+  [
+    'delete-account',
+    /^You pay for a plan/,
+    { documents: { ...SECOND_ADMIN, '': { name: 'Ours', plans: [STORE_PLAN] } } },
+  ],
   ['delete-account', /Continue to delete/, { documents: NO_FAMILY }],
   ['delete-account', /Sign in to delete your account/, { uid: null }],
   ['settings/leave', /hand over the keys/, {}],
   ['settings/download', /Prepare my download/, {}],
   ['settings/download', /Packing your things/, { documents: buildExport({ status: 'preparing' }) }],
   ['settings/download', /could not be prepared/, { documents: buildExport({ status: 'failed' }) }],
-  ['settings/download', /Save part 2 of 2/, { documents: buildExport({ archives: [{ bytes: 1 }, { bytes: 1 }] }) }],
+  [
+    'settings/download',
+    /Save part 2 of 2/,
+    { documents: buildExport({ archives: [{ bytes: 1 }, { bytes: 1 }] }) },
+  ],
 ])('the screen at "%s" renders %s', async (path, expectedText, options) => {
   await renderApp({ path, ...options });
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
@@ -51,7 +60,11 @@ test('the last member’s deletion confirms the deletion of the family', async (
   const { api } = await openFinalConfirmation(NO_OTHER_MEMBER);
   await pressButton('Delete my account and the family');
   await screen.findByText('Your account is deleted');
-  expect(api.act).toHaveBeenCalledWith('account.delete', { isFamilyDeletionConfirmed: true }, expect.anything());
+  expect(api.act).toHaveBeenCalledWith(
+    'account.delete',
+    { isFamilyDeletionConfirmed: true },
+    expect.anything(),
+  );
 });
 
 test('a deletion removes the account’s stored values and queued files', async () => {
@@ -60,7 +73,9 @@ test('a deletion removes the account’s stored values and queued files', async 
   await queuedFiles.write('ann_1.image', 'bytes');
   await pressButton('Delete my account for good');
   await screen.findByText('Your account is deleted');
-  await waitFor(async () => expect([await listStorageKeys('ann'), await queuedFiles.list()]).toEqual([[], []]));
+  await waitFor(async () =>
+    expect([await listStorageKeys('ann'), await queuedFiles.list()]).toEqual([[], []]),
+  );
 });
 
 test('an expired sign-in returns to the sign-in step', async () => {
@@ -85,12 +100,18 @@ test('leaving calls family.leave after a confirmation', async () => {
   const { api } = await renderApp({ path: 'settings/leave', documents: SECOND_ADMIN });
   await pressButton('Leave the family');
   await pressButton('Leave');
-  expect(api.act).toHaveBeenCalledWith('family.leave', { isFamilyDeletionConfirmed: false }, expect.anything());
+  expect(api.act).toHaveBeenCalledWith(
+    'family.leave',
+    { isFamilyDeletionConfirmed: false },
+    expect.anything(),
+  );
 });
 
 test('saving an archive downloads it to a file and opens the share sheet', async () => {
   const { api } = await renderApp({ path: 'settings/download', documents: buildExport() });
   api.act.mockResolvedValue({ url: 'http://127.0.0.1/0.zip', fileName: 'porchlight.zip' });
   await pressButton('Save the zip file (2 GB)');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*porchlight\.zip$/)));
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*porchlight\.zip$/)),
+  );
 });

@@ -8,7 +8,10 @@ import { serverContext } from './world.js';
 export function runAccountPurge(person, options) {
   const { due, run } = jobs.purgeAccounts;
   const isOwnAccount = ({ id }) => id === person.uid;
-  return runJob(serverContext(options), { due, run: (ctx, accounts) => run(ctx, accounts.filter(isOwnAccount)) });
+  return runJob(serverContext(options), {
+    due,
+    run: (ctx, accounts) => run(ctx, accounts.filter(isOwnAccount)),
+  });
 }
 
 export const getAccount = (person) => serverContext().root.get(`accounts/${person.uid}`);

@@ -61,12 +61,26 @@ async function populateAdmin({ subject, ann, ben, marker }) {
 async function populateWall({ family, subject, ann, ben, marker, photo, getClientRef }) {
   const ownPost = await postAs(subject, { text: marker, photos: [photo] });
   const otherPost = await postAs(ann, { text: 'Lunch on Sunday', photos: [photo] });
-  const buildComment = (post, author, text, createdAt) => ({ postId: post.id, authorId: author.uid, text, createdAt });
+  const buildComment = (post, author, text, createdAt) => ({
+    postId: post.id,
+    authorId: author.uid,
+    text,
+    createdAt,
+  });
   for (const post of [ownPost, otherPost]) {
-    await family.ref(`${post.path}/comments/${ben.newId()}`).set(buildComment(post, ben, 'Lovely', new Date()));
+    await family
+      .ref(`${post.path}/comments/${ben.newId()}`)
+      .set(buildComment(post, ben, 'Lovely', new Date()));
   }
-  await setDoc(getClientRef(`${otherPost.path}/comments/${subject.newId()}`), buildComment(otherPost, subject, marker, serverTimestamp()));
-  await setDoc(getClientRef(`${otherPost.path}/reactions/${subject.uid}`), { postId: otherPost.id, memberId: subject.uid, emoji: '❤️' });
+  await setDoc(
+    getClientRef(`${otherPost.path}/comments/${subject.newId()}`),
+    buildComment(otherPost, subject, marker, serverTimestamp()),
+  );
+  await setDoc(getClientRef(`${otherPost.path}/reactions/${subject.uid}`), {
+    postId: otherPost.id,
+    memberId: subject.uid,
+    emoji: '❤️',
+  });
   const retractedPost = await postAs(subject, { text: marker });
   await deleteDoc(getClientRef(retractedPost.path));
   return { ownPost, otherPost };
@@ -122,7 +136,11 @@ async function populateAi({ subject, ann, marker, personId }) {
     [ann, 'What is new?'],
   ]) {
     await person.act('ask.setConsent', { hasConsented: true });
-    await person.act('ask.sendQuestion', { answerId: person.newId(), conversationId: person.newId(), question });
+    await person.act('ask.sendQuestion', {
+      answerId: person.newId(),
+      conversationId: person.newId(),
+      question,
+    });
   }
   const { storyId } = await subject.act('story.requestConsent', { personId });
   await subject.act('story.publish', { storyId, title: marker, text: marker, editedAt: Date.now() });
@@ -133,8 +151,13 @@ async function populateHelp({ family, subject, ben, cat, marker, ownPost, otherP
   await subject.act('help.ask', { ticketId: subject.newId(), question: marker });
   await subject.act('report.create', { ...report, targetPath: otherPost.path, note: marker });
   await ben.act('report.create', { ...report, targetPath: ownPost.path, note: '' });
-  await setDoc(getClientRef(`members/${subject.uid}/blocks/${cat.uid}`), { blockedId: cat.uid, createdAt: serverTimestamp() });
-  await family.ref(`members/${cat.uid}/blocks/${subject.uid}`).set({ blockedId: subject.uid, createdAt: new Date() });
+  await setDoc(getClientRef(`members/${subject.uid}/blocks/${cat.uid}`), {
+    blockedId: cat.uid,
+    createdAt: serverTimestamp(),
+  });
+  await family
+    .ref(`members/${cat.uid}/blocks/${subject.uid}`)
+    .set({ blockedId: subject.uid, createdAt: new Date() });
 }
 
 async function populateDigests({ family, directChannelId }) {
@@ -147,7 +170,11 @@ async function populateDigests({ family, directChannelId }) {
  * removed from `formerFamily`. Also returns the other members and the items of theirs that `subject` touched.
  */
 export async function createPopulatedAccount() {
-  const content = { name: createUniqueWord('Name'), marker: createUniqueWord('word'), photo: await scene('lake', 0, 120) };
+  const content = {
+    name: createUniqueWord('Name'),
+    marker: createUniqueWord('word'),
+    photo: await scene('lake', 0, 120),
+  };
   const [{ subject, formerFamily }, world] = await Promise.all([
     populateFormerFamily(content),
     makeFamilyWithTree({ Ann: 'north', Ben: 'south', Cat: 'south' }),
@@ -163,7 +190,17 @@ export async function createPopulatedAccount() {
   const getClientRef = (path) => doc(clientDb, family.ref(path).path);
   const fixture = { ...world, ...content, subject, formerFamily, getClientRef };
   for (const populate of [
-    populateProfile, populateTree, populateAdmin, populateWall, populateAlbums, populateChat, populatePlan, populateLocation, populateAi, populateHelp, populateDigests,
+    populateProfile,
+    populateTree,
+    populateAdmin,
+    populateWall,
+    populateAlbums,
+    populateChat,
+    populatePlan,
+    populateLocation,
+    populateAi,
+    populateHelp,
+    populateDigests,
   ]) {
     Object.assign(fixture, await populate(fixture));
   }

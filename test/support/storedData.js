@@ -25,7 +25,10 @@ export async function listStoredDocuments(familyId) {
     },
   );
   const documents = (await response.json()).flatMap(({ document }) => document ?? []);
-  return documents.map(({ name, fields = {} }) => ({ path: name.split('/documents/')[1], content: JSON.stringify(fields) }));
+  return documents.map(({ name, fields = {} }) => ({
+    path: name.split('/documents/')[1],
+    content: JSON.stringify(fields),
+  }));
 }
 
 async function readFileIfPresent(filePath) {
@@ -45,7 +48,8 @@ export async function listStoredObjects(familyId) {
   const objects = [];
   for (const entry of await readdir(directory, { recursive: true, withFileTypes: true })) {
     const filePath = join(entry.parentPath, entry.name);
-    const content = entry.isFile() && !entry.name.endsWith('.type') ? await readFileIfPresent(filePath) : null;
+    const content =
+      entry.isFile() && !entry.name.endsWith('.type') ? await readFileIfPresent(filePath) : null;
     if (content !== null) objects.push({ path: relative(dataFolder, filePath), content });
   }
   return objects;
@@ -64,4 +68,6 @@ export async function listAuthUsers() {
 
 /** Returns the paths of the `records` whose path or content contains `text`. */
 export const findPathsContaining = (records, text) =>
-  records.filter(({ path, content }) => path.includes(text) || content.includes(text)).map(({ path }) => path);
+  records
+    .filter(({ path, content }) => path.includes(text) || content.includes(text))
+    .map(({ path }) => path);

@@ -15,7 +15,8 @@ const URL_LIFETIME_SECONDS = 900;
 const INLINE_FILE_COUNT_MAX = 100;
 const INLINE_BYTES_MAX = 100e6;
 
-const getArchiveKey = (family, exportId, index) => `families/${family.id}/dataExports/${exportId}/${index}.zip`;
+const getArchiveKey = (family, exportId, index) =>
+  `families/${family.id}/dataExports/${exportId}/${index}.zip`;
 const getExpiryDate = (nowMs) => new Date(nowMs + EXPORT_RETENTION_DAYS * DAY);
 
 async function removeArchives({ family, services }, { exportId, archives }) {
@@ -106,7 +107,9 @@ export async function createDataExport(ctx) {
 }
 
 function markFailed(ctx, dataExport) {
-  return writeIfCurrent(ctx, dataExport, (tx, ref) => tx.update(ref, { status: 'failed', dueAt: getExpiryDate(ctx.now) }));
+  return writeIfCurrent(ctx, dataExport, (tx, ref) =>
+    tx.update(ref, { status: 'failed', dueAt: getExpiryDate(ctx.now) }),
+  );
 }
 
 function notifyOwner(ctx, { id: memberId, exportId }, content) {
@@ -126,7 +129,10 @@ function leaseDueExport({ db, family, now }, memberId) {
   return db.runTransaction(async (tx) => {
     const dataExport = await family.get(path, tx);
     if (!dataExport || dataExport.dueAt > now) return null;
-    tx.update(family.ref(path), { attemptCount: dataExport.attemptCount + 1, dueAt: new Date(now + LEASE_MS) });
+    tx.update(family.ref(path), {
+      attemptCount: dataExport.attemptCount + 1,
+      dueAt: new Date(now + LEASE_MS),
+    });
     return dataExport;
   });
 }
@@ -139,7 +145,10 @@ export async function processDueExport(ctx, memberId) {
     await discardDataExport(ctx, dataExport);
   } else if (dataExport.attemptCount >= ATTEMPT_COUNT_MAX) {
     await markFailed(ctx, dataExport);
-    await notifyOwner(ctx, dataExport, { title: 'Your download could not be prepared', body: 'Please try again.' });
+    await notifyOwner(ctx, dataExport, {
+      title: 'Your download could not be prepared',
+      body: 'Please try again.',
+    });
   } else if (await buildNextArchive(ctx, dataExport)) {
     const body = `You can save it for the next ${EXPORT_RETENTION_DAYS} days.`;
     await notifyOwner(ctx, dataExport, { title: 'Your download is ready', body });
@@ -153,5 +162,8 @@ export async function signArchiveUrl({ family, services, uid }, { index }) {
   const archiveCount = dataExport.archives.length;
   const fileName = archiveCount === 1 ? 'porchlight.zip' : `porchlight-${index + 1}-of-${archiveCount}.zip`;
   const key = getArchiveKey(family, dataExport.exportId, index);
-  return { url: await services.objects.signRead(key, { seconds: URL_LIFETIME_SECONDS, saveAs: fileName }), fileName };
+  return {
+    url: await services.objects.signRead(key, { seconds: URL_LIFETIME_SECONDS, saveAs: fileName }),
+    fileName,
+  };
 }

@@ -35,7 +35,8 @@ export async function deleteAccount(ctx, confirmation) {
   const familyId = await db.runTransaction(async (tx) => {
     const account = await root.get(`accounts/${uid}`, tx);
     refuseUnless(isActive(account), 'signInAgain');
-    if (account.familyId) await endOwnMembership(inFamily(ctx, account.familyId), tx, 'deleted', confirmation);
+    if (account.familyId)
+      await endOwnMembership(inFamily(ctx, account.familyId), tx, 'deleted', confirmation);
     // Replacing the document drops `address`, which can then register a new account.
     tx.set(root.ref(`accounts/${uid}`), {
       status: 'deleted',

@@ -3,7 +3,11 @@ import { queryAnswersByMember } from '@porchlight/core/queries/ask';
 import { queryReadMarksByMember } from '@porchlight/core/queries/chat';
 import { queryDigestsByMember } from '@porchlight/core/queries/digests';
 import { queryTicketsByMember } from '@porchlight/core/queries/help';
-import { queryPlacesByOwner, queryPlacesByWatchedMember, querySharesBySharer } from '@porchlight/core/queries/location';
+import {
+  queryPlacesByOwner,
+  queryPlacesByWatchedMember,
+  querySharesBySharer,
+} from '@porchlight/core/queries/location';
 import { queryPurchasesByPayer } from '@porchlight/core/queries/subscription';
 import { syncMemberChannels } from '../channelMembership.js';
 import { syncDigestSchedule } from '../digests/schedule.js';
@@ -51,7 +55,9 @@ export const DELETION_POLICIES = {
 
   locationPositions: { familySteps: [deleteByQuery(queries.queryPositionsBySharer)] },
   locationShares: { familySteps: [deleteByQuery(querySharesBySharer)] },
-  savedPlaces: { familySteps: [deleteByQuery(queryPlacesByOwner), deleteByQuery(queryPlacesByWatchedMember)] },
+  savedPlaces: {
+    familySteps: [deleteByQuery(queryPlacesByOwner), deleteByQuery(queryPlacesByWatchedMember)],
+  },
   'members/placeWatchers': { cascadesFrom: 'savedPlaces' },
 
   // The person stays, without its `memberId` and without the photos that the member uploaded.
@@ -89,7 +95,12 @@ export const DELETION_POLICIES = {
   tasks: { familySteps: [deleteByQuery(queries.queryTasksByCreator)] },
 
   helpTickets: { familySteps: [deleteByQuery(queryTicketsByMember)] },
-  reports: { familySteps: [deleteByQuery(queries.queryReportsByReporter), deleteByQuery(queries.queryReportsBySubject)] },
+  reports: {
+    familySteps: [
+      deleteByQuery(queries.queryReportsByReporter),
+      deleteByQuery(queries.queryReportsBySubject),
+    ],
+  },
 
   'members/alerts': { familySteps: [deleteMemberCollection('alerts'), steps.deleteAlertsAboutMember] },
   alertEvents: { expiresInDays: 30 },

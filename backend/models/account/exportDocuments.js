@@ -14,14 +14,26 @@ import { listMatches } from './documents.js';
 
 // `fields` is an allowlist, because some documents also hold other members' reactions and answers.
 const DATA_FILES = {
-  posts: { buildQuery: queries.queryPostsByAuthor, fields: ['createdAt', 'kind', 'audience', 'text', 'mediaIds'] },
+  posts: {
+    buildQuery: queries.queryPostsByAuthor,
+    fields: ['createdAt', 'kind', 'audience', 'text', 'mediaIds'],
+  },
   comments: { buildQuery: queries.queryCommentsByAuthor, fields: ['createdAt', 'postId', 'text'] },
-  messages: { buildQuery: queries.queryMessagesBySender, fields: ['sentAt', 'channelId', 'text', 'mediaId', 'media'] },
+  messages: {
+    buildQuery: queries.queryMessagesBySender,
+    fields: ['sentAt', 'channelId', 'text', 'mediaId', 'media'],
+  },
   albums: { buildQuery: queries.queryAlbumsByAuthor, fields: ['createdAt', 'title', 'audience'] },
-  events: { buildQuery: queries.queryEventsByCreator, fields: ['startsAt', 'endsAt', 'allDay', 'title', 'place', 'notes', 'status'] },
+  events: {
+    buildQuery: queries.queryEventsByCreator,
+    fields: ['startsAt', 'endsAt', 'allDay', 'title', 'place', 'notes', 'status'],
+  },
   tasks: { buildQuery: queries.queryTasksByCreator, fields: ['createdAt', 'title', 'dueAt', 'status'] },
   places: { buildQuery: queryPlacesByOwner, fields: ['name', 'lat', 'lng', 'radiusM'] },
-  stories: { buildQuery: queryStoriesByAuthor, fields: ['createdAt', 'personName', 'title', 'text', 'status'] },
+  stories: {
+    buildQuery: queryStoriesByAuthor,
+    fields: ['createdAt', 'personName', 'title', 'text', 'status'],
+  },
   questions: { buildQuery: queryAnswersByMember, fields: ['createdAt', 'question', 'text'] },
   support: { buildQuery: queryTicketsByMember, fields: ['createdAt', 'question', 'status', 'messages'] },
 };
@@ -107,7 +119,10 @@ export async function buildDocumentFiles(ctx, memberId, entryNamesByMediaId) {
     ['messages.txt', formatTranscript(documentsByName.messages, transcriptOptions)],
     ['family-tree.ged', await buildGedcomExport(ctx)],
     ['data/profile.json', formatJson(await loadProfile(ctx, member))],
-    ...Object.entries(documentsByName).map(([name, documents]) => [`data/${name}.json`, formatJson(documents)]),
+    ...Object.entries(documentsByName).map(([name, documents]) => [
+      `data/${name}.json`,
+      formatJson(documents),
+    ]),
   ];
   return files.map(([name, content]) => ({ name, content: Buffer.from(content) }));
 }

@@ -43,7 +43,8 @@ async function runPurgePass({ db, root, now }, path, purge) {
 
   await purge(record);
   if (record.isFirstPassDone) await root.ref(path).delete();
-  else await root.ref(path).update({ isFirstPassDone: true, purgeDueAt: new Date(now + FINAL_PURGE_DELAY_MS) });
+  else
+    await root.ref(path).update({ isFirstPassDone: true, purgeDueAt: new Date(now + FINAL_PURGE_DELAY_MS) });
 }
 
 export function purgeAccount(ctx, uid) {

@@ -56,7 +56,8 @@ export const removeInvitee = (ctx, uid) =>
   updateMatches(ctx, queryEventsByInvitee(uid), { inviteeIds: FieldValue.arrayRemove(uid) });
 
 /** An invite does not record who redeemed it, so `inviteeName` is cleared on every used invite. */
-export const clearRedeemedInviteNames = (ctx) => updateMatches(ctx, queryUsedInvites(), { inviteeName: null });
+export const clearRedeemedInviteNames = (ctx) =>
+  updateMatches(ctx, queryUsedInvites(), { inviteeName: null });
 
 export async function deleteAlertsAboutMember(ctx, uid) {
   await deleteMatches(ctx, queryAlertsByActor(ctx.family.id, uid));

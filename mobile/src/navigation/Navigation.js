@@ -43,15 +43,17 @@ function Screens({ stage }) {
       screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
     >
       {stage === 'member' && <Stack.Screen name="Home" component={Tabs} />}
-      {ROUTES.filter(({ stages = ['member'] }) => stages.includes(stage)).map(({ name, screen, rises, persistsAcrossStages }) => (
-        <Stack.Screen
-          key={name}
-          navigationKey={persistsAcrossStages ? undefined : stage}
-          name={name}
-          getComponent={screen}
-          options={rises && { animation: 'slide_from_bottom' }}
-        />
-      ))}
+      {ROUTES.filter(({ stages = ['member'] }) => stages.includes(stage)).map(
+        ({ name, screen, rises, persistsAcrossStages }) => (
+          <Stack.Screen
+            key={name}
+            navigationKey={persistsAcrossStages ? undefined : stage}
+            name={name}
+            getComponent={screen}
+            options={rises && { animation: 'slide_from_bottom' }}
+          />
+        ),
+      )}
     </Stack.Navigator>
   );
 }

@@ -5,7 +5,8 @@ import { clearStoredValues, listStorageOwners } from './drawer';
 const CONTENT_KINDS = ['cache', 'drafts', 'outbox', 'session'];
 
 /** Deletes the stored values and queued files of `uid` from this device. */
-export const deleteLocalAccountData = (uid) => Promise.all([clearStoredValues(uid), clearShelf(queuedFiles, uid)]);
+export const deleteLocalAccountData = (uid) =>
+  Promise.all([clearStoredValues(uid), clearShelf(queuedFiles, uid)]);
 
 /** Deletes the local data of accounts that were deleted while this device was offline. Call it while signed out. */
 export async function deleteOrphanedLocalData({ api, pictures }) {

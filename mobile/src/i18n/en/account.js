@@ -6,7 +6,8 @@ export default {
     'You are the last member of {{family}}, so the whole family is deleted too: its tree, and every post, album and chat. Nobody can bring it back.',
 
   'handover.title': 'First, hand over the keys',
-  'handover.text': 'You are the only admin. Choose who will invite relatives and look after the family when you go.',
+  'handover.text':
+    'You are the only admin. Choose who will invite relatives and look after the family when you go.',
   'handover.label': 'New admin',
   'handover.choose': 'Choose someone above',
   'handover.confirm': 'Make {{name}} an admin',
@@ -22,9 +23,11 @@ export default {
     'If you pay for a plan, cancel it in the App Store or Google Play. Deleting your account does not stop the payments.',
   'deletion.removed': 'What goes',
   'deletion.profile': 'Your sign-in and profile',
-  'deletion.profileDetail': 'With your settings, location, saved places, alerts, digests and questions to support',
+  'deletion.profileDetail':
+    'With your settings, location, saved places, alerts, digests and questions to support',
   'deletion.writing': 'What you wrote',
-  'deletion.writingDetail': 'Posts with the comments on them, and your comments, reactions, messages, events, tasks, stories and drafts',
+  'deletion.writingDetail':
+    'Posts with the comments on them, and your comments, reactions, messages, events, tasks, stories and drafts',
   'deletion.media': 'Your photos, videos and files',
   'deletion.mediaDetail': 'Also those in shared albums and chats',
   'deletion.retained': 'What stays',
@@ -78,7 +81,8 @@ export default {
   'download.prepare': 'Prepare my download',
   'download.prepareAgain': 'Prepare a newer copy',
   'download.preparing': 'Packing your things',
-  'download.preparingDetail': 'You can leave this page. If there is a lot to pack, we will alert you when it is ready.',
+  'download.preparingDetail':
+    'You can leave this page. If there is a lot to pack, we will alert you when it is ready.',
   'download.ready': 'Your copy from {{created}} is ready. You can save it until {{expires}}.',
   'download.save_one': 'Save the zip file ({{size}})',
   'download.save_other': 'Save part {{number}} of {{count}} ({{size}})',

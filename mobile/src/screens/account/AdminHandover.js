@@ -11,11 +11,19 @@ export default function AdminHandover({ candidates }) {
   const [selectedIds, setSelectedIds] = useState([]);
   const successor = candidates.find(({ id }) => selectedIds.includes(id));
   const name = successor?.displayName;
-  const promotion = useThunk(() => setMemberRole(successor.id, 'admin'), { done: t('handover.done', { name }) });
+  const promotion = useThunk(() => setMemberRole(successor.id, 'admin'), {
+    done: t('handover.done', { name }),
+  });
   return (
     <>
       <Introduction icon="key" color="amber" title={t('handover.title')} text={t('handover.text')} />
-      <MemberChoices single label={t('handover.label')} members={candidates} value={selectedIds} onChange={setSelectedIds} />
+      <MemberChoices
+        single
+        label={t('handover.label')}
+        members={candidates}
+        value={selectedIds}
+        onChange={setSelectedIds}
+      />
       <Button
         title={successor ? t('handover.confirm', { name }) : t('handover.choose')}
         disabled={!successor}

@@ -34,7 +34,12 @@ function FinalConfirmation({ address, onSignInExpired }) {
   });
   return (
     <>
-      <Introduction icon="warning" color="negative" title={t('deletion.confirmTitle')} text={t('deletion.confirmText', { address })} />
+      <Introduction
+        icon="warning"
+        color="negative"
+        title={t('deletion.confirmTitle')}
+        text={t('deletion.confirmText', { address })}
+      />
       <LastMemberNotice />
       <Button
         look="danger"
@@ -51,8 +56,10 @@ function DeletionSteps({ address }) {
   const me = useMe();
   const [step, setStep] = useState('summary');
 
-  if (step === 'reauthenticate') return <Reauthentication address={address} onSignedIn={() => setStep('confirm')} />;
-  if (step === 'confirm') return <FinalConfirmation address={address} onSignInExpired={() => setStep('reauthenticate')} />;
+  if (step === 'reauthenticate')
+    return <Reauthentication address={address} onSignedIn={() => setStep('confirm')} />;
+  if (step === 'confirm')
+    return <FinalConfirmation address={address} onSignInExpired={() => setStep('reauthenticate')} />;
   return (
     <>
       <DeletionSummary />
@@ -75,7 +82,15 @@ function SignedOutContent({ navigation }) {
 
   if (isDeleted) {
     const action = { title: t('common.done'), onPress: handleDone };
-    return <EmptyState icon="checkmark" color="positive" title={t('deletion.doneTitle')} text={t('deletion.doneText')} action={action} />;
+    return (
+      <EmptyState
+        icon="checkmark"
+        color="positive"
+        title={t('deletion.doneTitle')}
+        text={t('deletion.doneText')}
+        action={action}
+      />
+    );
   }
   return (
     <>

@@ -14,16 +14,40 @@ export default function DeletionSummary() {
     <>
       <Introduction icon="trash" color="negative" title={t('deletion.heading')} text={t('deletion.text')} />
       <LastMemberNotice />
-      {me ? <PayerNotice text={t('deletion.payer')} /> : <Notice tone="info" icon="card" text={t('deletion.possiblePayer')} />}
+      {me ? (
+        <PayerNotice text={t('deletion.payer')} />
+      ) : (
+        <Notice tone="info" icon="card" text={t('deletion.possiblePayer')} />
+      )}
       <RowGroup label={t('deletion.removed')}>
-        <Row icon="person" color="negative" title={t('deletion.profile')} detail={t('deletion.profileDetail')} />
-        <Row icon="chatbubbles" color="negative" title={t('deletion.writing')} detail={t('deletion.writingDetail')} />
+        <Row
+          icon="person"
+          color="negative"
+          title={t('deletion.profile')}
+          detail={t('deletion.profileDetail')}
+        />
+        <Row
+          icon="chatbubbles"
+          color="negative"
+          title={t('deletion.writing')}
+          detail={t('deletion.writingDetail')}
+        />
         <Row icon="images" color="negative" title={t('deletion.media')} detail={t('deletion.mediaDetail')} />
       </RowGroup>
       {!isLastMember && (
         <RowGroup label={t('deletion.retained')}>
-          <Row icon="git-network" color="positive" title={t('deletion.tree')} detail={t('deletion.treeDetail')} />
-          <Row icon="people" color="positive" title={t('deletion.others')} detail={t('deletion.othersDetail')} />
+          <Row
+            icon="git-network"
+            color="positive"
+            title={t('deletion.tree')}
+            detail={t('deletion.treeDetail')}
+          />
+          <Row
+            icon="people"
+            color="positive"
+            title={t('deletion.others')}
+            detail={t('deletion.othersDetail')}
+          />
         </RowGroup>
       )}
     </>

@@ -33,7 +33,15 @@ function ArchiveButtons({ archives }) {
       {archives.map(({ bytes }, index) => {
         const size = formatStorageSize(Math.max(bytes, DISPLAYED_BYTES_MIN));
         const title = t('download.save', { count: archives.length, number: index + 1, size });
-        return <Button key={index} icon="download" title={title} busy={download.busy} onPress={() => download.run(index)} />;
+        return (
+          <Button
+            key={index}
+            icon="download"
+            title={title}
+            busy={download.busy}
+            onPress={() => download.run(index)}
+          />
+        );
       })}
       {download.busy && Platform.OS !== 'web' && <SavingNotice />}
     </>
@@ -79,7 +87,12 @@ export default function DownloadData() {
       <RowGroup label={t('download.contents')}>
         <Row icon="chatbubbles" title={t('download.writing')} detail={t('download.writingDetail')} />
         <Row icon="images" color="pink" title={t('download.media')} detail={t('download.mediaDetail')} />
-        <Row icon="git-network" color="positive" title={t('download.tree')} detail={t('download.treeDetail')} />
+        <Row
+          icon="git-network"
+          color="positive"
+          title={t('download.tree')}
+          detail={t('download.treeDetail')}
+        />
       </RowGroup>
       <FeedState feed={feed}>
         <ExportStatus dataExport={feed.doc} />

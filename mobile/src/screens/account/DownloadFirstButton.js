@@ -4,5 +4,12 @@ import { t } from '../../i18n';
 
 export default function DownloadFirstButton() {
   const navigation = useNavigation();
-  return <Button look="outline" icon="download" title={t('account.downloadFirst')} onPress={() => navigation.navigate('DownloadData')} />;
+  return (
+    <Button
+      look="outline"
+      icon="download"
+      title={t('account.downloadFirst')}
+      onPress={() => navigation.navigate('DownloadData')}
+    />
+  );
 }

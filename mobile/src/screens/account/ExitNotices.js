@@ -15,7 +15,12 @@ export function PayerNotice({ text }) {
   if (!isStorePayer) return null;
   return (
     <Notice tone="warning" icon="card" text={text}>
-      <Button small look="outline" title={t('account.seeSubscription')} onPress={() => navigation.navigate('Subscription')} />
+      <Button
+        small
+        look="outline"
+        title={t('account.seeSubscription')}
+        onPress={() => navigation.navigate('Subscription')}
+      />
     </Notice>
   );
 }

@@ -38,14 +38,29 @@ export default function LeaveFamily() {
   return (
     <Screen title={t('leave.title')}>
       <MembershipExitGuard>
-        <Introduction icon="exit" color="amber" title={t('leave.heading', { family: familyName })} text={t('leave.text')} />
+        <Introduction
+          icon="exit"
+          color="amber"
+          title={t('leave.heading', { family: familyName })}
+          text={t('leave.text')}
+        />
         <LastMemberNotice />
         <PayerNotice text={t('leave.payer')} />
         {!isLastMember && (
           <RowGroup label={t('leave.effects')}>
             <Row icon="eye-off" color="amber" title={t('leave.access')} detail={t('leave.accessDetail')} />
-            <Row icon="images" color="positive" title={t('leave.content')} detail={t('leave.contentDetail')} />
-            <Row icon="location" color="link" title={t('leave.location')} detail={t('leave.locationDetail')} />
+            <Row
+              icon="images"
+              color="positive"
+              title={t('leave.content')}
+              detail={t('leave.contentDetail')}
+            />
+            <Row
+              icon="location"
+              color="link"
+              title={t('leave.location')}
+              detail={t('leave.locationDetail')}
+            />
           </RowGroup>
         )}
         <DownloadFirstButton />

@@ -40,7 +40,11 @@ export default function Reauthentication({ address, onSignedIn }) {
   if (step === 'enterCode') return <CodeForm address={address} onSignedIn={onSignedIn} />;
   return (
     <>
-      <Introduction icon="lock-closed" title={t('deletion.verifyTitle')} text={t('deletion.verifyText', { address })} />
+      <Introduction
+        icon="lock-closed"
+        title={t('deletion.verifyTitle')}
+        text={t('deletion.verifyText', { address })}
+      />
       {step === 'enterPassword' ? (
         <>
           <CurrentPasswordForm email={address} onSignedIn={onSignedIn} />

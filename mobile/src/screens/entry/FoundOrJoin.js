@@ -65,7 +65,11 @@ export default function FoundOrJoin({ navigation }) {
           {t('begin.signedInAs', { address: account?.address })}
         </Txt>
         <Button look="quiet" title={t('common.signOut')} busy={signOut.busy} onPress={signOut.run} />
-        <Button look="quiet" title={t('deletion.title')} onPress={() => navigation.navigate('DeleteAccount')} />
+        <Button
+          look="quiet"
+          title={t('deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Down>
     </Screen>
   );
