@@ -120,6 +120,10 @@ service cloud.firestore {
         }[item.audience];
       }
 
+      match /dataExports/{memberId} {
+        allow get: if isSelf(memberId);
+      }
+
       function isAlbumTitle(title) {
         return isText(title, 1, 100);
       }
