@@ -6,6 +6,7 @@ import { answerConsent, requestConsent } from '../models/stories/consents.js';
 import {
   createSuggestion,
   deleteStory,
+  dismissConflict,
   publishStory,
   saveDraft,
   unpublishStory,
@@ -18,6 +19,8 @@ const draftInput = storyInput.extend({
   title: z.string().max(STORY_TITLE_MAX, 'tooLong'),
   text: storyTextField,
   editedAt: z.int().nonnegative(),
+  baseEditedAt: z.int().nonnegative(),
+  branchId: idField.nullable(),
 });
 
 export default {
@@ -59,6 +62,7 @@ export default {
     },
   },
 
+  'story.dismissConflict': { access: 'member', input: storyInput, run: dismissConflict },
   'story.unpublish': { access: 'member', input: storyInput, run: unpublishStory },
   'story.delete': { access: 'member', input: storyInput, run: deleteStory },
 };

@@ -5,6 +5,7 @@ import {
   getIdentity,
   selectConsenter,
 } from '@porchlight/core/stories/consent';
+import { EMPTY_DRAFT } from '@porchlight/core/stories/drafts';
 import { STORIES_PER_AUTHOR_MAX } from '@porchlight/core/stories/limits';
 import { personOf } from '@porchlight/core/tree';
 import { runAll } from '../../lib/runAll.js';
@@ -47,9 +48,8 @@ function resolveConsent({ family, uid, now }, state, person) {
 const buildEmptyStory = ({ uid, now }) => ({
   ...UNPUBLISHED_FIELDS,
   authorId: uid,
-  title: '',
-  text: '',
-  editedAt: 0,
+  ...EMPTY_DRAFT,
+  conflictText: '',
   createdAt: new Date(now),
 });
 

@@ -1,5 +1,6 @@
 import { refuseUnless } from '@porchlight/core/refusal';
 import { getEffectiveStatus } from '@porchlight/core/stories/consent';
+import { isConcurrentEdit, mergeDraft } from '@porchlight/core/stories/drafts';
 import { isDraftRequired } from '@porchlight/core/stories/limits';
 import { buildSuggestionPrompt } from '@porchlight/core/stories/prompt';
 import { runWithinDailyLimit } from '../aiAccess.js';
@@ -24,15 +25,21 @@ function requireGrantedConsent(state, storyId) {
   return consent;
 }
 
-/** Stores the draft unless the stored one has the same or a later `editedAt`, so the outbox can repeat it. */
-export function saveDraft(ctx, { storyId, title, text, editedAt }) {
+/** Stores the draft; see `mergeDraft`. Idempotent, so the outbox can repeat it. */
+export function saveDraft(ctx, { storyId, ...draft }) {
   return ctx.db.runTransaction(async (tx) => {
     const story = await getOwnStory(ctx, storyId, tx);
-    if (editedAt <= story.editedAt) return;
+    const fields = mergeDraft(story, draft);
+    if (!fields) return;
     refuseUnless(story.consentStatus !== 'declined', 'storyDeclined');
     refuseUnless(story.status === 'draft', 'storyPublished');
-    tx.update(ctx.family.ref(`stories/${storyId}`), { title, text, editedAt });
+    tx.update(ctx.family.ref(`stories/${storyId}`), fields);
   });
+}
+
+export async function dismissConflict(ctx, { storyId }) {
+  await getOwnStory(ctx, storyId);
+  await ctx.family.ref(`stories/${storyId}`).update({ conflictText: '' });
 }
 
 /** Returns `{text}`, an AI suggestion of `kind` for the draft `text`. The story itself is never changed. */
@@ -51,14 +58,16 @@ export async function createSuggestion(ctx, { storyId, kind, text }) {
   return { text: suggestion };
 }
 
-export async function publishStory(ctx, { storyId, title, text, editedAt }) {
-  refuseUnless(text.trim(), 'storyEmpty');
+export async function publishStory(ctx, { storyId, ...draft }) {
+  refuseUnless(draft.text.trim(), 'storyEmpty');
   const consent = await ctx.db.runTransaction(async (tx) => {
     const state = await loadConsentState(ctx, tx);
     const story = await getOwnStory(ctx, storyId, tx);
     const grantedConsent = requireGrantedConsent(state, storyId);
-    refuseUnless(editedAt >= story.editedAt, 'storyOutdated');
-    const fields = { title, text, editedAt, status: 'published', publishedAt: new Date(ctx.now) };
+    const isLatest = draft.editedAt >= story.editedAt && !isConcurrentEdit(story, draft);
+    // Publishing makes the whole document readable, including `conflictText`.
+    refuseUnless(isLatest && !story.conflictText, 'storyConflict');
+    const fields = { ...draft, status: 'published', publishedAt: new Date(ctx.now) };
     tx.update(ctx.family.ref(`stories/${storyId}`), fields);
     return grantedConsent;
   });

@@ -1,1 +1,3 @@
-export default {};
+export default {
+  routes: [{ name: 'Ask', path: 'ask', screen: () => require('./Ask').default }],
+};
