@@ -8,7 +8,8 @@ export const appendParagraph = (text, addition) => (text ? `${text}\n\n${additio
 
 /** Returns the later of `localDraft` and the draft stored in `story`. */
 export function getLatestDraft(story, localDraft) {
-  const { title, text, editedAt, baseEditedAt, branchId } = localDraft.editedAt > story.editedAt ? localDraft : story;
+  const { title, text, editedAt, baseEditedAt, branchId } =
+    localDraft.editedAt > story.editedAt ? localDraft : story;
   return { title, text, editedAt, baseEditedAt, branchId };
 }
 

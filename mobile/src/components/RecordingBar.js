@@ -18,7 +18,13 @@ export default function RecordingBar({ durationMs, levels, sendLabel, onSend, on
 
   return (
     <Across gap={4} style={styles.bar}>
-      <IconButton icon="trash" color="negative" size={40} label={t('chat.discardRecording')} onPress={onDiscard} />
+      <IconButton
+        icon="trash"
+        color="negative"
+        size={40}
+        label={t('chat.discardRecording')}
+        onPress={onDiscard}
+      />
       <Across grow style={styles.meter}>
         <View accessible role="img" aria-label={t('chat.recording')} style={styles.indicator} />
         <Txt weight="700" color="heading" role="timer" style={styles.time}>
@@ -26,7 +32,15 @@ export default function RecordingBar({ durationMs, levels, sendLabel, onSend, on
         </Txt>
         <Waveform levels={[...SILENT_LEVELS, ...levels].slice(-WAVEFORM_BAR_COUNT)} color="violet" />
       </Across>
-      <IconButton icon="send" size={40} iconSize={18} fill="fill" color="onFill" label={sendLabel} onPress={onSend} />
+      <IconButton
+        icon="send"
+        size={40}
+        iconSize={18}
+        fill="fill"
+        color="onFill"
+        label={sendLabel}
+        onPress={onSend}
+      />
     </Across>
   );
 }

@@ -11,7 +11,8 @@ import useLive from './useLive';
 const PAGE_SIZE = 20;
 const EMPTY_QUESTION = { text: '', answerId: null };
 
-export const useConversationHistory = () => useLive(queryConversationsByMember(useMe().id), { pageSize: PAGE_SIZE });
+export const useConversationHistory = () =>
+  useLive(queryConversationsByMember(useMe().id), { pageSize: PAGE_SIZE });
 
 /**
  * The open conversation. `turns` are `{id, question, text, sources}`, oldest first; the one that awaits its answer

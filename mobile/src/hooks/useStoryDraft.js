@@ -35,7 +35,9 @@ export default function useStoryDraft(story) {
   useEffect(() => () => saveIfNeeded(), []);
 
   const updateDraft = (fields) =>
-    change((current) => editDraft(story, current, fields, { nowMs: Date.now(), newBranchId: newId(story.authorId) }));
+    change((current) =>
+      editDraft(story, current, fields, { nowMs: Date.now(), newBranchId: newId(story.authorId) }),
+    );
 
   async function deleteDraft() {
     isDeletingRef.current = true;

@@ -3,7 +3,8 @@ export default {
   'ask.open': 'Ask the AI',
   'ask.pill': 'AI',
   'ask.moreSection': 'With the AI',
-  'ask.privacyText': 'Sends your questions to the AI, with posts, plans and the tree as you see them. Never chats or locations.',
+  'ask.privacyText':
+    'Sends your questions to the AI, with posts, plans and the tree as you see them. Never chats or locations.',
 
   'ask.consent.title': 'Before you ask',
   'ask.consent.text':
@@ -30,7 +31,8 @@ export default {
   'ask.send': 'Send question',
   'ask.thinking': 'The AI is thinking',
   'ask.sources': 'Sources',
-  'ask.redacted': 'This answer was cleared, because something it drew on is no longer shared with you. You can ask again.',
+  'ask.redacted':
+    'This answer was cleared, because something it drew on is no longer shared with you. You can ask again.',
   'ask.disclaimer': 'The AI can be wrong. Check its sources.',
   'ask.showEarlier': 'Show earlier questions',
 
@@ -49,11 +51,14 @@ export default {
   'ask.report': 'Tell us about a bad answer',
 
   'refusal.aiDailyLimit_one': 'You have used today’s {{limit}} turns with the AI. Try again in an hour.',
-  'refusal.aiDailyLimit_other': 'You have used today’s {{limit}} turns with the AI. Try again in {{count}} hours.',
-  'refusal.aiPlanRequired': 'The AI comes with Plus and Ultra, for everyone in the household that has the plan.',
+  'refusal.aiDailyLimit_other':
+    'You have used today’s {{limit}} turns with the AI. Try again in {{count}} hours.',
+  'refusal.aiPlanRequired':
+    'The AI comes with Plus and Ultra, for everyone in the household that has the plan.',
   'refusal.askConsentRequired': 'Please agree to what is sent to the AI before you ask.',
   'refusal.speechFailed': 'This device could not read the answer aloud.',
   'refusal.voicePlanRequired': 'Asking by voice comes with Ultra.',
-  'refusal.voiceSilent': 'We could not hear a question. Speak a little closer to the microphone and try again.',
+  'refusal.voiceSilent':
+    'We could not hear a question. Speak a little closer to the microphone and try again.',
   'refusal.voiceTooLong': 'That recording was too long. Please ask in under {{limit}} seconds.',
 };

@@ -40,11 +40,22 @@ export default function Conversation({ entitlements }) {
           onPress={() => conversation.openConversation(null)}
         />
       )}
-      <IconButton icon="time-outline" label={t('ask.history')} disabled={isBusy} onPress={() => setIsHistoryOpen(true)} />
+      <IconButton
+        icon="time-outline"
+        label={t('ask.history')}
+        disabled={isBusy}
+        onPress={() => setIsHistoryOpen(true)}
+      />
     </>
   );
   const footer = entitlements.ai ? (
-    <QuestionBar conversation={conversation} voice={voice} speech={speech} hasVoice={entitlements.voice} onAsk={handleAsk} />
+    <QuestionBar
+      conversation={conversation}
+      voice={voice}
+      speech={speech}
+      hasVoice={entitlements.voice}
+      onAsk={handleAsk}
+    />
   ) : (
     <UpgradeNotice text={t('refusal.aiPlanRequired')} style={styles.upgrade} />
   );

@@ -77,7 +77,13 @@ export default function HistoryDrawer({ conversation, onClose }) {
   );
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={t('ask.history')} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('ask.history')}
+      onRequestClose={onClose}
+    >
       <View style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.drawer, { paddingTop: top, paddingBottom: bottom, paddingRight: right }]}>

@@ -18,7 +18,12 @@ function FailureNotice({ conversation, voice, onAsk }) {
     return (
       <Notice text={voice.failure.text} style={styles.notice}>
         {canOpenSettings && (
-          <Button small look="outline" title={t('common.openSettings')} onPress={() => Linking.openSettings()} />
+          <Button
+            small
+            look="outline"
+            title={t('common.openSettings')}
+            onPress={() => Linking.openSettings()}
+          />
         )}
       </Notice>
     );

@@ -50,7 +50,12 @@ function SpeechButton({ turn, speech }) {
   const props =
     speech.speakingId === turn.id
       ? { icon: 'stop', title: t('ask.stopReading'), onPress: speech.stopSpeaking }
-      : { icon: 'volume-high', look: 'outline', title: t('ask.readAloud'), onPress: () => speech.startSpeaking(turn) };
+      : {
+          icon: 'volume-high',
+          look: 'outline',
+          title: t('ask.readAloud'),
+          onPress: () => speech.startSpeaking(turn),
+        };
   return <Button small style={styles.speechButton} {...props} />;
 }
 

@@ -18,6 +18,16 @@ export default function More() {
       <FamilyCard>
         <Shortcuts />
       </FamilyCard>
+      <RowGroup label={t('ask.moreSection')}>
+        <LinkRow routeName="Ask" icon="sparkles" title={t('ask.open')} />
+        <LinkRow
+          routeName="Stories"
+          icon="book"
+          color="pink"
+          title={t('stories.title')}
+          value={t('story.beta')}
+        />
+      </RowGroup>
       <RowGroup label={t('more.you')}>
         <LinkRow routeName="Settings" icon="settings" title={t('settings.title')} />
         <SubscriptionRow />

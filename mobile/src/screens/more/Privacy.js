@@ -5,6 +5,7 @@ import Screen from '../../components/Screen';
 import Txt from '../../components/Txt';
 import { useMe, useMembers } from '../../hooks/useFamily';
 import { t } from '../../i18n';
+import AskConsentRow from '../ask/AskConsentRow';
 import LinkRow from './LinkRow';
 
 const joinNames = (members) => members.map((member) => member.displayName).join(', ');
@@ -65,6 +66,14 @@ export default function Privacy({ navigation }) {
           color="pink"
           title={t('privacySettings.ai')}
           detail={t('privacySettings.aiText')}
+        />
+        <AskConsentRow />
+        <LinkRow
+          routeName="Stories"
+          icon="book"
+          color="aqua"
+          title={t('stories.privacy')}
+          detail={t('stories.privacyText')}
         />
         <LinkRow routeName="BlockedMembers" icon="ban" color="amber" title={t('settings.blocked')} />
       </RowGroup>

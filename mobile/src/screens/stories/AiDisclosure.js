@@ -6,8 +6,17 @@ import { t } from '../../i18n';
 export default function AiDisclosure() {
   return (
     <RowGroup label={t('story.disclosure.title')}>
-      <Row icon="git-network" title={t('story.disclosure.profile')} detail={t('story.disclosure.profileText')} />
-      <Row icon="create" color="pink" title={t('story.disclosure.draft')} detail={t('story.disclosure.draftText')} />
+      <Row
+        icon="git-network"
+        title={t('story.disclosure.profile')}
+        detail={t('story.disclosure.profileText')}
+      />
+      <Row
+        icon="create"
+        color="pink"
+        title={t('story.disclosure.draft')}
+        detail={t('story.disclosure.draftText')}
+      />
       <Row
         icon="lock-closed"
         color="positive"

@@ -58,7 +58,12 @@ export default function AiHelper({ story, draftText, isEnabled, onAccept }) {
         </Across>
         {isEnabled && suggestions.length > 0 && (
           // The key resets the scroll position when the first card changes.
-          <ScrollView key={suggestions[0].id} horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.cards}>
+          <ScrollView
+            key={suggestions[0].id}
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.cards}
+          >
             {suggestions.map((suggestion) => (
               <SuggestionCard
                 key={suggestion.id}

@@ -12,7 +12,12 @@ export default function ConsentNotice({ story }) {
 
   if (story.consentStatus === 'declined') return <Notice icon="hand-left" text={t('story.declinedText')} />;
   if (story.consentStatus === 'granted') {
-    return <Notice tone="success" text={t('story.grantedText', { name, time: formatConsentTime(story.consentAt) })} />;
+    return (
+      <Notice
+        tone="success"
+        text={t('story.grantedText', { name, time: formatConsentTime(story.consentAt) })}
+      />
+    );
   }
   return (
     <Notice tone="warning" icon="hourglass" text={t('story.pendingText', { name })}>

@@ -30,7 +30,9 @@ function InviteAction({ person }) {
     <Button
       icon="person-add"
       title={t('story.new.invite', { name: formatShortName(person) })}
-      onPress={() => navigation.navigate('Invites', { personId: person.id, inviteeName: formatPersonName(person) })}
+      onPress={() =>
+        navigation.navigate('Invites', { personId: person.id, inviteeName: formatPersonName(person) })
+      }
     />
   );
 }
@@ -68,7 +70,10 @@ function ConsentStep({ person }) {
       {subjectKind === 'notInvited' ? (
         <InviteAction person={person} />
       ) : (
-        <RequestAction person={person} title={subjectKind === 'self' ? t('story.new.start') : t('story.new.request')} />
+        <RequestAction
+          person={person}
+          title={subjectKind === 'self' ? t('story.new.start') : t('story.new.request')}
+        />
       )}
     </StoryLayout>
   );

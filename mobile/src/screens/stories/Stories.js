@@ -53,7 +53,11 @@ export default function Stories({ navigation }) {
         feed={consentFeed}
         renderRow={(consent) => <ConsentRow key={consent.id} consent={consent} />}
       />
-      <FeedGroup label={t('stories.own')} feed={storyFeed} renderRow={(story) => <StoryRow key={story.id} story={story} />} />
+      <FeedGroup
+        label={t('stories.own')}
+        feed={storyFeed}
+        renderRow={(story) => <StoryRow key={story.id} story={story} />}
+      />
       {unloadedFeed && <FeedState feed={unloadedFeed} />}
       {isEmpty && <EmptyState icon="book" title={t('stories.empty')} text={t('stories.emptyText')} />}
       {entitlements.ai ? (

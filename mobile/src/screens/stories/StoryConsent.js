@@ -19,7 +19,9 @@ import StoryLayout from './StoryLayout';
 
 function AnswerButton({ consent, status, ...buttonProps }) {
   const answerTask = useThunk(answerStoryConsent);
-  return <Button {...buttonProps} busy={answerTask.busy} onPress={() => answerTask.run(consent.id, status)} />;
+  return (
+    <Button {...buttonProps} busy={answerTask.busy} onPress={() => answerTask.run(consent.id, status)} />
+  );
 }
 
 function WithdrawButton({ consent }) {

@@ -25,7 +25,12 @@ function DeleteButton({ onDelete }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button look="quiet" icon="trash-outline" title={t('story.delete')} onPress={() => setIsConfirming(true)} />
+      <Button
+        look="quiet"
+        icon="trash-outline"
+        title={t('story.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={t('story.deleteTitle')}

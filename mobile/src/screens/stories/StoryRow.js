@@ -12,6 +12,10 @@ export default function StoryRow({ story }) {
       ? { icon: 'book', color: 'pink', detail: t('story.publishedBy', { name: authorName }) }
       : { icon: 'create', color: 'amber', detail: t(`story.draftStatus.${story.consentStatus}`) };
   return (
-    <Row {...props} title={formatStoryTitle(story)} onPress={() => navigation.navigate('Story', { storyId: story.id })} />
+    <Row
+      {...props}
+      title={formatStoryTitle(story)}
+      onPress={() => navigation.navigate('Story', { storyId: story.id })}
+    />
   );
 }

@@ -1,7 +1,8 @@
 import { intlFormat } from 'date-fns/intlFormat';
 import { t } from '../../i18n';
 
-export const formatStoryTitle = ({ title, personName }) => title.trim() || t('story.untitled', { name: personName });
+export const formatStoryTitle = ({ title, personName }) =>
+  title.trim() || t('story.untitled', { name: personName });
 
 export const formatConsentTime = (timeMs) => intlFormat(timeMs, { dateStyle: 'long', timeStyle: 'short' });
 

@@ -7,6 +7,7 @@ import Withheld from '../../../components/Withheld';
 import { useMe } from '../../../hooks/useFamily';
 import { t } from '../../../i18n';
 import { formatShortName } from '../../../utils/persons';
+import PersonStories from '../../stories/PersonStories';
 import PersonLoader from '../PersonLoader';
 import UndoBar from '../UndoBar';
 import ClaimNotices from './ClaimNotices';
@@ -37,6 +38,7 @@ function PersonProfile({ person, treeState }) {
       <ClaimNotices person={person} tree={treeState.tree} />
       <PersonActions person={person} />
       <PersonDetails person={person} />
+      <PersonStories person={person} />
       <Relatives person={person} tree={treeState.tree} />
       <Withheld permission="editTree" />
       <PersonManagement person={person} tree={treeState.tree} />
