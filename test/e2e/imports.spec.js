@@ -205,6 +205,22 @@ test('@import a newcomer starts a family from a chat export, and no message leav
   });
 });
 
+test('@import the readers load only when an import page opens', async ({ device }) => {
+  const page = await device(await createPerson('Ann'));
+  const isReaderLoaded = () =>
+    page.evaluate(async () => {
+      const scripts = performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.js'));
+      const sources = await Promise.all(scripts.map(async ({ name }) => (await fetch(name)).text()));
+      return sources.some((source) => source.includes('BEGIN:VCARD'));
+    });
+  await expect(button(page, 'Start from a group chat')).toBeVisible();
+  await inspect(page, 'group-entry');
+  expect(await isReaderLoaded()).toBe(false);
+  await button(page, 'Start from a group chat').click();
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  expect(await isReaderLoaded()).toBe(true);
+});
+
 test('@import a pasted list survives a reload until it is discarded', async ({ device }) => {
   const { ann } = await makeFamilyWithTree();
   const page = await device(ann, { path: '/import/group' });

@@ -7,6 +7,7 @@ import {
   queryMergedPersons,
   queryPersonsByLastMerge,
 } from '@porchlight/core/queries/imports';
+import { queryStoryConsents } from '@porchlight/core/queries/stories';
 import { queryTreeClaims } from '@porchlight/core/queries/tree';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { getLinkedMemberIds } from '@porchlight/core/tree/access';
@@ -42,6 +43,7 @@ async function findKeepReasons(ctx, persons, otherRelations) {
     edited: await listDocumentIds(ctx, queryEditedPersons()),
     invited: await listReferencedPersonIds(ctx, queryOpenInvites(ctx.now)),
     claimed: await listReferencedPersonIds(ctx, queryTreeClaims()),
+    consent: await listReferencedPersonIds(ctx, queryStoryConsents()),
     story: await listReferencedPersonIds(ctx, queryAllStories()),
     member: persons.filter((person) => getLinkedMemberIds(person).length > 0).map(({ id }) => id),
   };

@@ -31,7 +31,7 @@ export default {
   'handoff.confirm_switch': 'Sign out and switch',
 
   'gedcom.drop': 'Drop your GEDCOM file here',
-  'gedcom.dropHint': '.ged or .gdz, with up to 50,000 people and 100 MB',
+  'gedcom.dropHint': '.ged or .gdz, with up to 50,000 people and 100\u00a0MB',
   'gedcom.steps': 'How it works',
   'gedcom.step.export': 'Export from your old program',
   'gedcom.step.exportText': 'Look for Export or Download in its tree settings, and choose GEDCOM.',
@@ -158,6 +158,7 @@ export default {
   'importUndo.kept_one': '1 person will stay',
   'importUndo.kept_other': '{{count, number}} people will stay',
   'importUndo.reason.member': 'Linked to a member',
+  'importUndo.reason.consent': 'Someone asked to write their story',
   'importUndo.reason.story': 'Has a story',
   'importUndo.reason.claimed': 'A member says this is them',
   'importUndo.reason.invited': 'Has been invited',

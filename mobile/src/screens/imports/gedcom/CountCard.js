@@ -9,7 +9,7 @@ import { t } from '../../../i18n';
 export default function CountCard({ icon, color, title, detail, counts, children }) {
   return (
     <FrostedCard>
-      <Down gap={16} style={styles.content}>
+      <Down gap={16}>
         <Across gap={12}>
           <IconTile icon={icon} color={color} size={48} />
           <Down grow gap={1}>
@@ -34,7 +34,6 @@ export default function CountCard({ icon, color, title, detail, counts, children
 }
 
 const styles = StyleSheet.create({
-  content: { padding: 16 },
   counts: { alignItems: 'flex-start' },
-  count: { flexGrow: 1, flexBasis: 76 },
+  count: { flexGrow: 1, flexBasis: 72 },
 });

@@ -16,7 +16,7 @@ export default function ImportReport({ record: { id, fileName, report } }) {
   const counts = {
     added: report.addedCount,
     links: report.relationCount,
-    merged: report.mergedCount,
+    ...(report.mergedCount > 0 && { merged: report.mergedCount }),
     ...(report.knownCount > 0 && { known: report.knownCount }),
   };
 

@@ -88,7 +88,7 @@ export default function ImportReview({ record }) {
 
   const { personCount, relationCount, knownCount, sampleNames, notices, encoding, duplicates } = preview.data;
   const isReloading = preview.status === 'loading';
-  const counts = { people: personCount, links: relationCount, known: knownCount };
+  const counts = { people: personCount, links: relationCount, ...(knownCount > 0 && { known: knownCount }) };
 
   const intro = (
     <>
