@@ -1,9 +1,8 @@
-import { View } from 'react-native';
 import { t } from '../i18n';
 import { themed } from '../theme';
 import Button from './Button';
-import Gradient from './Gradient';
 import { Across, Down } from './Layout';
+import ProgressBar from './ProgressBar';
 import Txt from './Txt';
 
 /** Compression progress and a cancel button for `attach`, the result of `useAttach`. Renders nothing when idle. */
@@ -19,17 +18,7 @@ export default function AttachProgress({ attach, style }) {
         <Txt size={13} weight="600">
           {label}
         </Txt>
-        <View
-          accessible
-          role="progressbar"
-          aria-label={label}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <Gradient style={[styles.bar, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar label={label} percent={percent} />
       </Down>
       <Button
         small
@@ -52,6 +41,4 @@ const useStyles = themed((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.panel,
   },
-  track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.outline },
-  bar: { height: '100%' },
 }));

@@ -35,6 +35,7 @@ export default function More() {
       </RowGroup>
       <RowGroup label={t('more.family')}>
         {isAdmin && <LinkRow routeName="Invites" icon="person-add" color="pink" title={t('invites.title')} />}
+        <LinkRow routeName="Imports" icon="swap-vertical" color="aqua" title={t('imports.title')} />
         <LinkRow routeName="Households" icon="home" color="positive" title={t('households.title')} />
         {isAdmin && <LinkRow routeName="Reports" icon="flag" color="amber" title={t('more.reports')} />}
         <LinkRow routeName="AdminLog" icon="receipt" color="link" title={t('adminLog.title')} />
