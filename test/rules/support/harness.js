@@ -25,15 +25,20 @@ import { fullPath } from '@porchlight/core/queries/parts/paths';
 import { mapTimes } from '@porchlight/core/stored';
 import { stack } from '../../../dev/stack/current.js';
 import { assembleRules } from '../../../scripts/rules.js';
+import { createMutantDetector } from '../../mutation/detector.js';
 
 export { assertFails as denied, assertSucceeds as allowed } from '@firebase/rules-unit-testing';
 
 setLogLevel('silent');
 
 // A project of its own, so that no trigger runs on these documents.
+const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
+const { rules, runRequest } = process.env.MUTATE_RULES
+  ? await createMutantDetector(projectId)
+  : { rules: await assembleRules(), runRequest: ({ send }) => send() };
 const environment = await initializeTestEnvironment({
-  projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
-  firestore: { host: stack.host, port: stack.ports.firestore, rules: await assembleRules() },
+  projectId,
+  firestore: { host: stack.host, port: stack.ports.firestore, rules },
 });
 after(() => environment.cleanup());
 
@@ -89,27 +94,27 @@ export async function familyWith(documents = {}) {
 
   function as(uid, claims) {
     const db = connectionOf(uid, claims);
+    const sendRequest = (method, paths, send) =>
+      runRequest({ uid, method, paths: paths.map((path) => refTo(db, path).path), send });
     return {
-      get: (path) => getDocFromServer(refTo(db, path)),
-      set: (path, data) => setDoc(refTo(db, path), stored(data)),
-      update: (path, data) => updateDoc(refTo(db, path), stored(data)),
-      remove: (path) => deleteDoc(refTo(db, path)),
+      get: (path) => sendRequest('get', [path], () => getDocFromServer(refTo(db, path))),
+      set: (path, data) => sendRequest('set', [path], () => setDoc(refTo(db, path), stored(data))),
+      update: (path, data) => sendRequest('update', [path], () => updateDoc(refTo(db, path), stored(data))),
+      remove: (path) => sendRequest('delete', [path], () => deleteDoc(refTo(db, path))),
       /** Sets several documents in one batch. */
       setAll: (byPath) =>
-        Object.entries(byPath)
-          .reduce((batch, [path, data]) => batch.set(refTo(db, path), stored(data)), writeBatch(db))
-          .commit(),
-      /** Runs a catalogue entry. */
-      list: ({ where: filters = [], orderBy: orders = [], ...entry }) =>
-        getDocsFromServer(
-          query(
-            entry.scope === 'group'
-              ? collectionGroup(db, entry.from)
-              : collection(db, fullPath(entry, familyId)),
-            and(...filters.map(toFilter)),
-            ...orders.map((order) => orderBy(...order)),
-          ),
+        sendRequest('set', Object.keys(byPath), () =>
+          Object.entries(byPath)
+            .reduce((batch, [path, data]) => batch.set(refTo(db, path), stored(data)), writeBatch(db))
+            .commit(),
         ),
+      /** Runs a catalogue entry. */
+      list({ where: filters = [], orderBy: orders = [], ...entry }) {
+        const path = fullPath(entry, familyId);
+        const source = entry.scope === 'group' ? collectionGroup(db, entry.from) : collection(db, path);
+        const target = query(source, and(...filters.map(toFilter)), ...orders.map((order) => orderBy(...order)));
+        return sendRequest('list', [`/${path}/anyId`], () => getDocsFromServer(target));
+      },
     };
   }
 
