@@ -1,5 +1,6 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { Refusal } from '@porchlight/core/refusal';
 import { plainDocument } from '@porchlight/core/stored';
@@ -19,8 +20,19 @@ const STATUS_OF = {
   notAllowed: 'permission-denied',
   notFound: 'not-found',
   badInput: 'invalid-argument',
+  requestTooLarge: 'invalid-argument',
   tooFast: 'resource-exhausted',
 };
+
+/** Every result has `details.reason`, which lets a client distinguish a failed action from a network failure. */
+function convertToHttpsError(error) {
+  if (error instanceof Refusal) {
+    const { reason, values } = error;
+    return new HttpsError(STATUS_OF[reason] ?? 'failed-precondition', reason, { reason, values });
+  }
+  logger.error('An action threw an unexpected error.', error);
+  return new HttpsError('internal', 'serverError', { reason: 'serverError' });
+}
 
 // Google's front end appends the address that it saw; whatever comes before it is the caller's own claim.
 const callerAddress = (request) => request.headers['x-forwarded-for']?.split(',').at(-1).trim() ?? 'direct';
@@ -34,9 +46,7 @@ export function createBackend(makeServices) {
     try {
       return await route(actions, context(), { data, token: auth?.token, ip: callerAddress(rawRequest) });
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      const { reason, values } = error;
-      throw new HttpsError(STATUS_OF[reason] ?? 'failed-precondition', reason, { reason, values });
+      throw convertToHttpsError(error);
     }
   });
 

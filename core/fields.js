@@ -2,7 +2,14 @@ import * as z from 'zod';
 
 // Pieces of input schemas, shared by forms and the server. An error is the name of a refusal.
 
-export const idField = z.string().regex(/^[\w@-][\w@.-]{0,199}$/);
+// Firestore throws on an id of the form `__name__`.
+const hasNoReservedId = (path) => !path.split('/').some((id) => id.startsWith('__') && id.endsWith('__'));
+
+export const idField = z
+  .string()
+  .regex(/^[\w@-][\w@.-]{0,199}$/)
+  .refine(hasNoReservedId);
+export const pathField = z.string().max(400).refine(hasNoReservedId);
 
 /** Free text as typed, less the space around it. */
 export const textField = (max) => z.string().trim().max(max, 'tooLong');

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { textField } from './fields.js';
+import { pathField, textField } from './fields.js';
 
 export const TICKET_TEXT_MAX = 4000;
 export const TICKET_MESSAGES_MAX = 50;
@@ -24,7 +24,7 @@ export const getReportTargetKind = (targetPath) =>
   Object.keys(REPORT_TARGET_PATTERNS).find((kind) => REPORT_TARGET_PATTERNS[kind].test(targetPath));
 
 export const reportSchema = z.object({
-  targetPath: z.string().max(400).refine(getReportTargetKind),
+  targetPath: pathField.refine(getReportTargetKind),
   recipient: z.enum(REPORT_RECIPIENTS),
   reason: z.enum(REPORT_REASONS, 'reportReasonMissing'),
   note: textField(REPORT_NOTE_MAX),

@@ -20,6 +20,17 @@ export const mapTimes = (value, convert) =>
     (item) => convert(item.$time),
   );
 
+const SURROGATE_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+/** Replaces each lone surrogate in the strings of `value` with U+FFFD. Firestore fails on one, such as half an emoji. */
+export function replaceLoneSurrogates(value) {
+  if (typeof value === 'string')
+    return value.replace(SURROGATE_PATTERN, (match) => (match.length === 2 ? match : '\ufffd'));
+  if (Array.isArray(value)) return value.map(replaceLoneSurrogates);
+  if (!value || Object.getPrototypeOf(value) !== Object.prototype) return value;
+  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, replaceLoneSurrogates(item)]));
+}
+
 /** A snapshot from either Firestore SDK as plain JSON with its id, or null when there is no such document. */
 export function plainDocument(snapshot, data = snapshot.data()) {
   if (!data) return null;

@@ -2,14 +2,32 @@ import * as z from 'zod';
 import { describeIssue, idField } from '@porchlight/core/fields';
 import { acceptsSignIn, can, isActive, isAdmin } from '@porchlight/core/permissions';
 import { Refusal, refuseUnless } from '@porchlight/core/refusal';
+import { replaceLoneSurrogates } from '@porchlight/core/stored';
 import { inFamily } from './context.js';
 import { checkPace, withinRate } from './rates.js';
+
+// The largest valid request, the merge list of a 50,000-person import, is about 5 MB and 4 levels deep.
+const REQUEST_MEGABYTES_MAX = 8;
+export const REQUEST_BYTES_MAX = REQUEST_MEGABYTES_MAX * 1e6;
+export const REQUEST_DEPTH_MAX = 16;
 
 const envelope = z.object({
   action: z.string().max(100),
   familyId: idField.nullish(),
   input: z.unknown().optional(),
 });
+
+function exceedsDepth(value, maxDepth) {
+  if (value === null || typeof value !== 'object') return false;
+  return maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1));
+}
+
+function checkRequestLimits(data) {
+  // Depth is checked first, because JSON.stringify overflows the stack on deep nesting.
+  refuseUnless(!exceedsDepth(data, REQUEST_DEPTH_MAX), 'badInput');
+  const byteCount = Buffer.byteLength(JSON.stringify(data ?? null));
+  refuseUnless(byteCount <= REQUEST_BYTES_MAX, 'requestTooLarge', { limit: REQUEST_MEGABYTES_MAX });
+}
 
 function parse(schema, value) {
   const result = schema.safeParse(value);
@@ -58,11 +76,12 @@ function admit(ctx, action, token, familyId) {
  */
 export async function route(actions, base, { data, token, ip }) {
   checkPace(token?.uid ?? ip, base.now);
+  checkRequestLimits(data);
   const request = parse(envelope, data);
   refuseUnless(Object.hasOwn(actions, request.action), 'unknownAction');
   const action = actions[request.action];
   const ctx = await admit(base, action, token, request.familyId);
-  const input = parse(action.input, request.input ?? {});
+  const input = parse(action.input, replaceLoneSurrogates(request.input ?? {}));
   const run = async () => (await action.run(ctx, input)) ?? null;
   if (!action.rate) return run();
   return withinRate(ctx, `${action.rate.name ?? request.action} ${ctx.uid ?? ip}`, action.rate, run);

@@ -9,6 +9,7 @@ import { isActive } from '@porchlight/core/permissions';
 import { queryChannelsByMember } from '@porchlight/core/queries/chat';
 import { runAll } from '../lib/runAll.js';
 import { deleteAlertsBySource } from './alerts.js';
+import { removeMemberFromChannelShares } from './locationShares.js';
 
 /** Adds the removal of `memberId` from the channel to `tx`. */
 export function removeChannelMember({ family }, tx, channelId, memberId) {
@@ -19,9 +20,10 @@ export function removeChannelMember({ family }, tx, channelId, memberId) {
   tx.delete(family.ref(getReadMarkPath(memberId, channelId)));
 }
 
-/** Deletes a departed member's alerts about the channel, and deletes a custom group that has no members left. */
+/** Removes a departed member's alerts and live locations in the channel, and deletes a custom group that is empty. */
 export async function cleanUpAfterDeparture(ctx, channelId, memberId) {
   const path = `channels/${channelId}`;
+  await removeMemberFromChannelShares(ctx, channelId, memberId);
   await deleteAlertsBySource(ctx, path, [memberId]);
   const channel = await ctx.family.get(path);
   if (channel?.memberIds.length === 0 && isCustomGroup(channel))

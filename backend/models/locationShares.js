@@ -1,6 +1,6 @@
 import { getPositionPath, getRenewedEndsAt, getSharePath, isShareLive } from '@porchlight/core/location';
 import { can, isActive } from '@porchlight/core/permissions';
-import { queryActiveSharesBySharer } from '@porchlight/core/queries/location';
+import { queryActiveSharesBySharer, querySharesByViewer } from '@porchlight/core/queries/location';
 import { runAll } from '../lib/runAll.js';
 import { isBlockedBetween } from './blocks.js';
 
@@ -49,6 +49,17 @@ export const removeViewer = (ctx, shareId, viewerId) =>
     tx.update(ctx.family.ref(getSharePath(shareId)), { viewerIds });
     if (viewerIds.length === 0) writeShareEnd(ctx, share, tx);
   });
+
+/** Removes `memberId` as a viewer of the shares started in `channelId`, and ends those that they started there. */
+export async function removeMemberFromChannelShares(ctx, channelId, memberId) {
+  const isInChannel = (share) => share.channelId === channelId;
+  const [viewedShares, ownShares] = await Promise.all([
+    ctx.family.list(querySharesByViewer(memberId)),
+    ctx.family.list(queryActiveSharesBySharer(memberId)),
+  ]);
+  await runAll(viewedShares.filter(isInChannel), (share) => removeViewer(ctx, share.id, memberId));
+  await runAll(ownShares.filter(isInChannel), (share) => endShare(ctx, share.id));
+}
 
 export async function listLiveShares({ family, now }, sharerId, tx) {
   const shares = await family.list(queryActiveSharesBySharer(sharerId), tx);

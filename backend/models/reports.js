@@ -1,5 +1,5 @@
 import { canSee } from '@porchlight/core/audience';
-import { getHistoryStart } from '@porchlight/core/chat';
+import { getHistoryStart, isChannelMember } from '@porchlight/core/chat';
 import { getReportTargetKind } from '@porchlight/core/help';
 import { mediaTypeOf } from '@porchlight/core/media';
 import { refuseUnless } from '@porchlight/core/refusal';
@@ -20,7 +20,7 @@ export async function readReportTarget({ family, member }, targetPath) {
   const targetKind = getReportTargetKind(targetPath);
   if (targetKind === 'member') return { reportedMemberId: target.id, text: '', mediaIds: [] };
   if (targetKind === 'message') {
-    refuseUnless(topLevelDocument.memberIds.includes(member.id), 'notFound');
+    refuseUnless(isChannelMember(topLevelDocument, member), 'notFound');
     refuseUnless(target.sentAt >= getHistoryStart(topLevelDocument, member.id), 'notFound');
     const mediaIds = target.mediaId ? [target.mediaId] : [];
     return { reportedMemberId: target.senderId, text: target.text ?? '', mediaIds };

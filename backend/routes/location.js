@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { isChannelMember } from '@porchlight/core/chat';
 import { MEMBERS_MAX } from '@porchlight/core/family';
 import { idField } from '@porchlight/core/fields';
 import { ownedId } from '@porchlight/core/ids';
@@ -60,8 +61,11 @@ export default {
     rate: START_RATE,
     async run(ctx, { mode, channelId }) {
       const channel = await ctx.family.get(`channels/${channelId}`);
-      refuseUnless(channel?.memberIds.includes(ctx.uid), 'notFound');
-      return createShare(ctx, { mode, memberIds: channel.memberIds, channelId });
+      refuseUnless(isChannelMember(channel, ctx.member), 'notFound');
+      // `channel.memberIds` is outdated between a household move and its trigger.
+      const members = await ctx.family.getAll(channel.memberIds.map((id) => `members/${id}`));
+      const memberIds = members.filter((member) => isChannelMember(channel, member)).map(({ id }) => id);
+      return createShare(ctx, { mode, memberIds, channelId });
     },
   },
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField } from '@porchlight/core/fields';
+import { idField, pathField } from '@porchlight/core/fields';
 import { isOwnedBy } from '@porchlight/core/ids';
 import {
   CONTENT_TYPES,
@@ -18,7 +18,7 @@ import { objectKey, objectsOf, removeMedia, reserveMedia, storageOf } from '../m
 const UPLOAD_SECONDS = 3600;
 const READ_SECONDS = 900;
 
-const holderField = z.string().max(400).refine(describeHolder);
+const holderField = pathField.refine(describeHolder);
 const mediaIdField = idField.refine((id) => Object.hasOwn(CONTENT_TYPES, mediaTypeOf(id)));
 const measure = z.number().nonnegative().nullable().default(null);
 

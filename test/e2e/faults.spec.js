@@ -66,7 +66,9 @@ test.beforeAll(async () => {
 });
 test.afterAll(() => proxy.stop());
 
-test(`none of ${ITEM_COUNT} items is lost, doubled or reordered (seed ${SEED}) @faults`, async ({ device }) => {
+test(`none of ${ITEM_COUNT} items is lost, doubled or reordered (seed ${SEED}) @faults`, async ({
+  device,
+}) => {
   test.setTimeout(4 * MINUTE + ITEM_COUNT * SECOND);
   const rounds = await generateRounds();
   const senders = await createSenders(device, proxy);

@@ -31,7 +31,9 @@ export async function createMutantDetector(projectId) {
 
   function isGovernedBy(mutant, method, { path, document }) {
     const setMethod = document ? 'update' : 'create';
-    return mutant.methods.includes(method === 'set' ? setMethod : method) && mutant.pathPattern.test(`/${path}`);
+    return (
+      mutant.methods.includes(method === 'set' ? setMethod : method) && mutant.pathPattern.test(`/${path}`)
+    );
   }
 
   async function replayUnderMutants({ send, ...request }) {

@@ -35,7 +35,10 @@ async function runTestFile(testFile) {
 }
 
 await main(async () => {
-  const { values, positionals } = parseArgs({ options: { resume: { type: 'boolean' } }, allowPositionals: true });
+  const { values, positionals } = parseArgs({
+    options: { resume: { type: 'boolean' } },
+    allowPositionals: true,
+  });
   if (!values.resume) clearResults();
   await provide(['backend']);
 

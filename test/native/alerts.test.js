@@ -48,7 +48,9 @@ function createProductionNotifier(uid = 'ann') {
 
 const waitForSettingsWrite = (api, name, merge) =>
   waitFor(() =>
-    expect(api.write).toHaveBeenCalledWith([{ path: `members/ann/settings/${name}`, merge }], 'f'),
+    expect(api.commitOnce).toHaveBeenCalledWith(
+      expect.objectContaining({ writes: [{ path: `members/ann/settings/${name}`, merge }] }),
+    ),
   );
 
 beforeEach(async () => {

@@ -50,3 +50,11 @@ test('on a full device the cache is evicted to store a draft', async () => {
   await openDrawer('ann', 'drafts').keep('post', { text: 'Hello' });
   expect(await AsyncStorage.getAllKeys()).toEqual(['porchlight/ann/drafts/post']);
 });
+
+test('a write that fails on a full device removes the outdated value', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  await cache.write('posts', buildDocuments(1));
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await cache.write('posts', buildDocuments(2));
+  expect(await cache.read('posts')).toBeUndefined();
+});

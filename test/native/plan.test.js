@@ -64,7 +64,9 @@ test('an event opened from Plan accepts an RSVP', async () => {
     path: 'events/ben_1/rsvps/ann',
     set: { eventId: 'ben_1', memberId: 'ann', answer: 'maybe' },
   };
-  await waitFor(() => expect(api.write).toHaveBeenCalledWith([expected], 'f'));
+  await waitFor(() =>
+    expect(api.commitOnce).toHaveBeenCalledWith(expect.objectContaining({ writes: [expected] })),
+  );
 });
 
 test('Add to calendar shares an .ics file', async () => {
@@ -105,7 +107,7 @@ test('an empty date field stores the picked due date as a date key', async () =>
 test('the assignee completes a task through the server action', async () => {
   const { api } = await renderApp({ path: 'task/ben_2', documents });
   await pressControl('Mark as done');
-  const expectedInput = { taskId: 'ben_2', status: 'done' };
+  const expectedInput = { taskId: 'ben_2', status: 'done', receiptId: expect.stringMatching(/^ann_/) };
   await waitFor(() =>
     expect(api.act).toHaveBeenCalledWith('task.setStatus', expectedInput, { familyId: 'f' }),
   );

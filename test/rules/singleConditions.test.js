@@ -23,7 +23,8 @@ describe('creating a receipt', () => {
   const path = 'members/owner/receipts/owner_2';
   test('is allowed when valid', () => allowed(owner.set('members/owner/receipts/owner_3', RECEIPT)));
   test('is denied under another member', () => denied(owner.set('members/member/receipts/owner_2', RECEIPT)));
-  test('is denied with another member’s id', () => denied(owner.set('members/owner/receipts/member_2', RECEIPT)));
+  test('is denied with another member’s id', () =>
+    denied(owner.set('members/owner/receipts/member_2', RECEIPT)));
   test('is denied with an extra field', () => denied(owner.set(path, { ...RECEIPT, extra: 1 })));
   test('is denied with a client time', () => denied(owner.set(path, { at: timeAt(0) })));
 });
@@ -34,7 +35,8 @@ describe('editing a post', () => {
   test('is denied with empty text', () => denied(editPost({ text: '' })));
   test('is denied with a client time', () => denied(editPost({ editedAt: timeAt(0) })));
   test('is denied in another member’s name', () => denied(editPost({ editedBy: 'admin' })));
-  test('is denied to another member', () => denied(as('member').update(POST, { ...EDIT, editedBy: 'member' })));
+  test('is denied to another member', () =>
+    denied(as('member').update(POST, { ...EDIT, editedBy: 'member' })));
   test('is denied without the post permission', async () => {
     const family = await familyWith({ [POST]: post() });
     await family.withhold('owner', 'post');

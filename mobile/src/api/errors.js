@@ -9,7 +9,7 @@ const REASONS = {
   unavailable: 'unreachable',
   aborted: 'unreachable',
   'deadline-exceeded': 'unreachable',
-  // A dropped connection and a fault on the server look the same from here.
+  // The SDK reports a dropped connection as 'internal'. A failed action has `details.reason` instead.
   'functions/internal': 'unreachable',
   'functions/unknown': 'unreachable',
   'functions/not-found': 'unreachable',

@@ -1,6 +1,6 @@
 import { doc, getDocFromServer, serverTimestamp, writeBatch } from 'firebase/firestore';
 import { fullPath } from '@porchlight/core/queries/parts/paths';
-import { SERVER_TIME, mapTimes } from '@porchlight/core/stored';
+import { SERVER_TIME, mapTimes, replaceLoneSurrogates } from '@porchlight/core/stored';
 
 const stored = (data) => mapTimes(data, (time) => (time === 'server' ? serverTimestamp() : new Date(time)));
 const refTo = (db, path, familyId) => doc(db, fullPath({ doc: path }, familyId));
@@ -8,7 +8,7 @@ const refTo = (db, path, familyId) => doc(db, fullPath({ doc: path }, familyId))
 /** Applies writes together. Each is `{path}` with one of `set`, `merge`, `update` or `remove: true`. */
 export async function writeNow(db, writes, familyId) {
   const batch = writeBatch(db);
-  for (const { path, set, merge, update } of writes) {
+  for (const { path, set, merge, update } of replaceLoneSurrogates(writes)) {
     const ref = refTo(db, path, familyId);
     if (update) batch.update(ref, stored(update));
     else if (set || merge) batch.set(ref, stored(set ?? merge), { merge: !set });

@@ -16,7 +16,7 @@ export default function createMediaStore(api) {
           signal,
           onProgress: name === file.id ? onProgress : null,
         });
-        if (status >= 300 && status !== ALREADY_THERE) throw new Refusal('uploadInterrupted');
+        if (status >= 300 && status !== ALREADY_THERE) throw new Refusal('serverError');
       }
       return api.act('media.confirm', { id: file.id }, { familyId });
     },

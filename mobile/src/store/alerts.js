@@ -16,5 +16,5 @@ export const markAlertsRead = asMe((me, alerts) =>
 /** Merges `fields` into the member's private settings document `name`. */
 export const saveMemberSettings = asMe((me, name, fields) => {
   const path = queryMemberSettings(me.id, name).doc;
-  return send({ lane: path, slot: `${path}:${Object.keys(fields)}`, writes: [{ path, merge: fields }] });
+  return send({ lane: path, writes: [{ path, merge: fields }] });
 });

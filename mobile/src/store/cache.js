@@ -43,7 +43,13 @@ export default function createCache() {
       sizes.delete(oldest);
       await target.remove(oldest);
     }
-    await target.write(name, { docs, savedAt: Date.now() });
+    try {
+      await target.write(name, { docs, savedAt: Date.now() });
+    } catch (error) {
+      // The previous value may hold documents that have since been deleted or hidden.
+      await target.remove(name);
+      throw error;
+    }
   }
 
   return {

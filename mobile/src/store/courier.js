@@ -1,7 +1,9 @@
+import { refuseUnless } from '@porchlight/core/refusal';
 import { SECOND } from '@porchlight/core/time';
 import { dropAttachment } from '../device/attachments';
 import { newId } from '../utils/ids';
 import { logFailure } from '../utils/log';
+import createSerialQueue from '../utils/serialQueue';
 import deliver from './deliver';
 import openDrawer from './drawer';
 import { parcelDropped, parcelProgressed, parcelSaved, selectParcel, selectParcels } from './slices/outbox';
@@ -9,6 +11,8 @@ import { selectFamilyId, selectOnline } from './slices/session';
 import { showError } from './slices/toasts';
 
 const WORTH_RETRYING = ['unreachable', 'uploadInterrupted', 'tooFast', 'signInAgain'];
+// About two minutes of backoff. An entry that still fails is refused, so that it stops blocking its lane.
+const SERVER_ERROR_RETRIES_MAX = 8;
 const LONGEST_WAIT = 30 * SECOND;
 const SHOW_AFTER_SENDING = 10 * SECOND;
 
@@ -23,10 +27,13 @@ const isParcel = ({ id, lane, order }) => typeof id === 'string' && typeof lane 
  *   "Sending", and after a refusal is reported and dropped.
  * - `shows`: writes for screens to display meanwhile, when the real change is made by the server.
  * - `slot`: for a value where only the latest matters. It replaces waiting parcels of that slot, and takes no receipt.
+ *   A replay can therefore overwrite a newer value, so use it only where that is harmless.
  * - `permission` and `deniedReason`: how to explain a denial by the rules.
  */
 export default function createCourier({ api, mediaStore, pictures, store: { dispatch, getState } }) {
   const lanes = new Map();
+  const serverErrorCounts = new Map();
+  const enqueueAppend = createSerialQueue();
   let account = null;
   let lastOrder = 0;
 
@@ -43,15 +50,20 @@ export default function createCourier({ api, mediaStore, pictures, store: { disp
     await Promise.all((parcel.files ?? []).map(dropAttachment));
   }
 
-  // Storage has the last word, since another tab of this account may have added or sent parcels.
+  // Storage is authoritative, since another tab of this account may have added or sent entries.
   async function refresh() {
+    if (!account) return;
     const { drawer } = account;
-    const known = parcels();
-    const names = await drawer.names();
-    const gone = known.filter(({ id, status }) => status !== 'sent' && !names.includes(id));
-    gone.forEach(({ id }) => dispatch(parcelDropped(id)));
-    const added = await Promise.all(names.filter((id) => !selectParcel(getState(), id)).map(drawer.read));
-    if (account?.drawer === drawer) added.filter(Boolean).forEach((parcel) => dispatch(parcelSaved(parcel)));
+    const knownEntries = parcels();
+    const storedIds = await drawer.names();
+    const removedEntries = knownEntries.filter(
+      ({ id, status }) => status !== 'sent' && !storedIds.includes(id),
+    );
+    removedEntries.forEach(({ id }) => dispatch(parcelDropped(id)));
+    const addedIds = storedIds.filter((id) => !selectParcel(getState(), id));
+    const addedEntries = (await Promise.all(addedIds.map(drawer.read))).filter(Boolean);
+    if (account?.drawer !== drawer) return;
+    addedEntries.forEach((entry) => dispatch(parcelSaved(entry)));
   }
 
   async function discard(parcel) {
@@ -70,13 +82,18 @@ export default function createCourier({ api, mediaStore, pictures, store: { disp
   }
 
   async function refuse(parcel, error) {
-    if (!(await account.drawer.read(parcel.id))) return;
+    const { drawer } = account;
+    if (!(await drawer.read(parcel.id))) return;
     report(error);
+    if (!parcel.about) return discard(parcel);
     const refusal = { reason: error.reason ?? 'unexpected', values: error.values };
-    await (parcel.about ? save({ ...parcel, status: 'refused', refusal }) : discard(parcel));
+    const refusedEntry = { ...parcel, status: 'refused', refusal };
+    // A full device must not block the lane. The stored entry then stays 'waiting', and is retried after a restart.
+    await drawer.keep(parcel.id, refusedEntry).catch(logFailure('Storing a refusal'));
+    dispatch(parcelSaved(refusedEntry));
   }
 
-  /** Gives false when the parcel should be tried again later. */
+  /** Returns false if `parcel` must be retried later. */
   async function attempt(parcel, lane) {
     Object.assign(lane, { parcelId: parcel.id, cancel: new AbortController() });
     const { signal } = lane.cancel;
@@ -84,30 +101,38 @@ export default function createCourier({ api, mediaStore, pictures, store: { disp
     const error = await deliver(parcel, { api, mediaStore, signal, onProgress }).catch((thrown) => thrown);
     if (signal.aborted) return true;
     if (WORTH_RETRYING.includes(error?.reason)) return false;
+    const serverErrorCount = serverErrorCounts.get(parcel.id) ?? 0;
+    if (error?.reason === 'serverError' && serverErrorCount < SERVER_ERROR_RETRIES_MAX) {
+      serverErrorCounts.set(parcel.id, serverErrorCount + 1);
+      return false;
+    }
+    serverErrorCounts.delete(parcel.id);
     await (error ? refuse(parcel, error) : settle(parcel));
     return true;
   }
 
-  async function drain(name, failures = 0) {
+  async function drain(name, previousFailureCount = 0) {
     if (lanes.get(name)?.busy) return;
     clearTimeout(lanes.get(name)?.timer);
     const lane = { busy: true };
     lanes.set(name, lane);
+    let failureCount = previousFailureCount;
     const isOpen = () => lanes.get(name) === lane && account && selectOnline(getState());
+    function scheduleRetry() {
+      const delayMs = Math.min(SECOND * 2 ** failureCount, LONGEST_WAIT);
+      lane.timer = setTimeout(() => drain(name, failureCount + 1), delayMs);
+    }
     try {
-      while (isOpen()) {
+      while (isOpen() && !lane.timer) {
         await refresh();
         const parcel = isOpen() && parcels().find((each) => each.lane === name && each.status === 'waiting');
         if (!parcel) break;
-        if (await attempt(parcel, lane)) continue;
-        lane.timer = setTimeout(
-          () => drain(name, failures + 1),
-          Math.min(SECOND * 2 ** failures, LONGEST_WAIT),
-        );
-        break;
+        if (await attempt(parcel, lane)) failureCount = 0;
+        else scheduleRetry();
       }
     } catch (error) {
-      report(error);
+      if (failureCount === 0) report(error);
+      scheduleRetry();
     }
     lane.busy = false;
     if (!lane.timer && lanes.get(name) === lane) lanes.delete(name);
@@ -119,17 +144,25 @@ export default function createCourier({ api, mediaStore, pictures, store: { disp
     new Set(parcels().map(({ lane }) => lane)).forEach((name) => drain(name));
   }
 
-  /** Resolves once the parcel is safe on this device. */
+  async function appendEntry(contents) {
+    await refresh();
+    refuseUnless(account?.uid === contents.uid, 'signInAgain');
+    // Exceeds every stored `order`, including another tab's, so that a clock set back cannot reorder a lane.
+    lastOrder = Math.max(Date.now(), lastOrder + 1, (parcels().at(-1)?.order ?? 0) + 1);
+    const entry = { ...contents, order: lastOrder, status: 'waiting', refusal: null };
+    const outdatedEntries = parcels().filter(
+      ({ id, slot }) => slot && slot === entry.slot && id !== entry.id,
+    );
+    await save(entry);
+    await Promise.all(outdatedEntries.map(discard));
+  }
+
+  /** Resolves once `contents` is stored on this device. Concurrent calls are stored in call order. */
   async function send(contents) {
     const { uid } = account;
-    // Counted on from the newest parcel, so that a clock set back cannot reorder a lane.
-    lastOrder = Math.max(Date.now(), lastOrder + 1, (parcels().at(-1)?.order ?? 0) + 1);
     const defaults = { id: newId(uid), uid, familyId: selectFamilyId(getState()) };
-    const parcel = { ...defaults, ...contents, order: lastOrder, status: 'waiting', refusal: null };
-    const outdated = parcels().filter(({ id, slot }) => slot && slot === parcel.slot && id !== parcel.id);
-    await save(parcel);
-    await Promise.all(outdated.map(discard));
-    drain(parcel.lane);
+    await enqueueAppend(() => appendEntry({ ...defaults, ...contents }));
+    drain(contents.lane);
   }
 
   return {

@@ -1,4 +1,4 @@
-import { can } from '@porchlight/core/permissions';
+import { acceptsSignIn, can, isActive } from '@porchlight/core/permissions';
 import { memberWithId } from '@porchlight/core/queries/family';
 import { Refusal, refuseUnless } from '@porchlight/core/refusal';
 
@@ -14,6 +14,8 @@ async function uploadFiles({ files = [], familyId }, { mediaStore, signal, onPro
 // The rules give no reason for a denial, so the likely one is looked up.
 async function explainDenial({ uid, familyId, permission, deniedReason = 'notAllowed' }, api) {
   const [member] = await api.read(memberWithId(uid), familyId);
+  if (!isActive(member)) return new Refusal('notMember');
+  if (!acceptsSignIn(member, await api.auth.time())) return new Refusal('signInAgain');
   return permission && !can(member, permission)
     ? new Refusal('withheld', { permission })
     : new Refusal(deniedReason);

@@ -1,7 +1,9 @@
+import { logFailure } from '../utils/log';
 import { feedAnswered, feedClosed, feedFailed, feedRecalled } from './slices/live';
 import { selectFamilyId } from './slices/session';
 
 const SAVE_AFTER = 250;
+const RECONNECT_DELAY_MS = 100;
 
 export const feedKey = (entry, { pageSize = null, cache = true } = {}) =>
   JSON.stringify([entry, pageSize, cache]);
@@ -9,6 +11,15 @@ export const feedKey = (entry, { pageSize = null, cache = true } = {}) =>
 /** Live queries, shared by every screen that asks for the same one. Each shows its cached answer first. */
 export default function createFeeds({ api, store: { dispatch, getState }, cache }) {
   const feeds = new Map();
+  let reconnectTimer = null;
+
+  // When a commit denies a listener, the emulator withholds that commit from the other listeners until the next one.
+  // That could hide the member's own removal, so the client reconnects, once for all denials that arrive together.
+  function scheduleReconnect() {
+    clearTimeout(reconnectTimer);
+    const reconnect = () => api.reconnect().catch(logFailure('Reconnecting after a denied listener'));
+    reconnectTimer = setTimeout(reconnect, RECONNECT_DELAY_MS);
+  }
 
   function start(key, feed) {
     const [entry, pageSize, cached] = JSON.parse(key);
@@ -22,6 +33,8 @@ export default function createFeeds({ api, store: { dispatch, getState }, cache 
       feed.timer ??= setTimeout(() => save(key, feed), SAVE_AFTER);
     };
     const onError = ({ reason = 'unexpected' }) => {
+      const wasLive = getState().live[key]?.status === 'live';
+      if (reason === 'notAllowed' && wasLive) scheduleReconnect();
       stop(feed);
       dispatch(feedFailed({ key, reason }));
       if (reason === 'notAllowed') cache.remove(key);

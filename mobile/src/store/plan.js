@@ -54,7 +54,6 @@ export const deleteTask = (task) => enqueueDeletion(`tasks/${task.id}`, task.tit
 export const saveRsvp = asMe((me, event, answer) => {
   const path = `events/${event.id}/rsvps/${me.id}`;
   return enqueueChange({
-    slot: path,
     deniedReason: 'rsvpClosed',
     about: { what: t('unsent.rsvp'), text: event.title },
     writes: [{ path, set: { eventId: event.id, memberId: me.id, answer } }],
@@ -74,12 +73,11 @@ export const saveTask = asMe((me, values, original) =>
   }),
 );
 
-export function setTaskStatus(task, status) {
+export const setTaskStatus = asMe((me, task, status) => {
   const path = `tasks/${task.id}`;
   return enqueueChange({
-    slot: `${path}/status`,
     about: { what: t('unsent.taskStatus'), text: task.title },
-    action: { name: 'task.setStatus', input: { taskId: task.id, status } },
+    action: { name: 'task.setStatus', input: { taskId: task.id, status, receiptId: newId(me.id) } },
     shows: [{ path, update: { status, completedAt: status === 'done' ? SERVER_TIME : null } }],
   });
-}
+});

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { PERMISSIONS, acceptsSignIn, can, isActive } from '@porchlight/core/permissions';
 import { accountOf, memberWithId } from '@porchlight/core/queries/family';
 import { SECOND } from '@porchlight/core/time';
@@ -126,7 +127,12 @@ export default function createSession({
   return {
     start() {
       dispatch(loadAppearance()).catch(report);
+      // A browser tab that becomes visible takes over the outbox entries of a tab that was closed.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') courier.drainAll().catch(report);
+      });
       const stops = [
+        () => appStateSubscription.remove(),
         watchOnline((online) => onOnline(online).catch(report)),
         api.auth.watch((uid) => inTurn(() => onUid(uid))),
       ];

@@ -2,7 +2,7 @@ import { Refusal, refuseUnless } from '@porchlight/core/refusal';
 import { act } from './act';
 import { selectOnline } from './slices/session';
 
-const TRANSIENT_REASONS = ['offline', 'unreachable', 'storeUnreachable'];
+const TRANSIENT_REASONS = ['offline', 'unreachable', 'serverError', 'storeUnreachable'];
 
 const submitReceipt = (receipt) => act('subscription.submitReceipt', { receipt });
 

@@ -5,7 +5,7 @@ import { act, asMe, send } from './act';
 import { selectFamilyId, selectOnline } from './slices/session';
 import { treeEditRemoved, treeEditSaved } from './slices/treeEdits';
 
-const RETRYABLE_REASONS = ['offline', 'unreachable', 'tooFast'];
+const RETRYABLE_REASONS = ['offline', 'unreachable', 'serverError', 'tooFast'];
 
 /** Runs an undoable action and pushes it on the undo stack. `input` includes its `editId`. */
 export const saveTreeEdit = (actionName, input, description) => async (dispatch) => {

@@ -45,7 +45,8 @@ export default class Sender {
   }
 
   async sendItems(itemCount, page = this.page) {
-    for (let index = 0; index < itemCount; index += 1) await this.submitItem(await this.enterItem(page), page);
+    for (let index = 0; index < itemCount; index += 1)
+      await this.submitItem(await this.enterItem(page), page);
   }
 
   async waitUntilOutboxEmpty() {

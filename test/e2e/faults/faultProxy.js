@@ -6,7 +6,10 @@ import { stack } from '../../../dev/stack/current.js';
 // The stack does not use offset 10 from its web port.
 const PROXY_PORT = stack.ports.web + 10;
 const STACK_ORIGINS = Object.values(stack.urls);
-const CORS_HEADERS = { 'access-control-allow-origin': stack.urls.web, 'access-control-allow-credentials': 'true' };
+const CORS_HEADERS = {
+  'access-control-allow-origin': stack.urls.web,
+  'access-control-allow-credentials': 'true',
+};
 
 // Only an outbox entry's commit contains a receipt.
 const isCommit = (url, body) => url.pathname.endsWith('/Write/channel') && body.includes('receipts');
@@ -54,7 +57,8 @@ class Connection {
 function forwardRequest({ url, method, headers }, body, response, isLosingResponses = () => false) {
   const canRespond = () => !isLosingResponses() && !response.writableEnded;
   const upstreamRequest = sendRequest(url, { method, headers, agent: false }, (upstreamResponse) => {
-    if (canRespond()) response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers).flushHeaders();
+    if (canRespond())
+      response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers).flushHeaders();
     upstreamResponse.on('data', (chunk) => canRespond() && response.write(chunk));
     upstreamResponse.on('end', () => canRespond() && response.end());
   });
@@ -74,7 +78,9 @@ export async function startFaultProxy() {
     const [{ value: body }] = await Promise.allSettled([buffer(request)]);
     if (!body || !STACK_ORIGINS.includes(origin)) return response.destroy();
     const connection = origin !== stack.urls.web && connectionsByUserAgent.get(request.headers['user-agent']);
-    return connection ? connection.handleRequest(request, body, response) : forwardRequest(request, body, response);
+    return connection
+      ? connection.handleRequest(request, body, response)
+      : forwardRequest(request, body, response);
   });
   await once(server.listen(PROXY_PORT, stack.host), 'listening');
 

@@ -96,4 +96,12 @@ async function fillStorage(sender, { firstCount, secondCount }) {
   await sender.sendItems(firstCount + secondCount - 1);
 }
 
-export const FAULTS = [dropConnection, loseResponse, killApp, restartBackend, setWrongClock, useTwoTabs, fillStorage];
+export const FAULTS = [
+  dropConnection,
+  loseResponse,
+  killApp,
+  restartBackend,
+  setWrongClock,
+  useTwoTabs,
+  fillStorage,
+];

@@ -112,7 +112,11 @@ export async function familyWith(documents = {}) {
       list({ where: filters = [], orderBy: orders = [], ...entry }) {
         const path = fullPath(entry, familyId);
         const source = entry.scope === 'group' ? collectionGroup(db, entry.from) : collection(db, path);
-        const target = query(source, and(...filters.map(toFilter)), ...orders.map((order) => orderBy(...order)));
+        const target = query(
+          source,
+          and(...filters.map(toFilter)),
+          ...orders.map((order) => orderBy(...order)),
+        );
         return sendRequest('list', [`/${path}/anyId`], () => getDocsFromServer(target));
       },
     };

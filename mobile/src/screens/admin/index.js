@@ -1,5 +1,3 @@
-import MembershipRecheck from './MembershipRecheck';
-
 export default {
   routes: [
     { name: 'Members', path: 'members', screen: () => require('./Members').default },
@@ -14,5 +12,4 @@ export default {
     },
     { name: 'AdminLog', path: 'admin-log', screen: () => require('./AdminLog').default },
   ],
-  Companion: MembershipRecheck,
 };

@@ -2,7 +2,7 @@ import { HEARTBEAT_INTERVAL_MS, SEAT_LEASE_MS } from '@porchlight/core/calls';
 import { Refusal } from '@porchlight/core/refusal';
 import { act } from '../act';
 
-const TRANSIENT_REASONS = ['offline', 'unreachable', 'tooFast'];
+const TRANSIENT_REASONS = ['offline', 'unreachable', 'serverError', 'tooFast'];
 
 /**
  * Renews the lease on `seat` (`{callId, seatNumber}`) until the returned function is called. Each response carries a
