@@ -6,16 +6,48 @@ const FIREBASE = { group: ['firebase', 'firebase/*'], message: 'Only src/api tal
 const zone = (target, from) => ({ target, from });
 const src = (...folders) => folders.map((folder) => `./mobile/src/${folder}`);
 
-// Node and browsers have these and Hermes does not, so only lint can catch them.
-const MISSING_IN_HERMES = [
-  { property: 'toSorted' },
-  { object: 'crypto', property: 'getRandomValues' },
-  { object: 'crypto', property: 'randomUUID' },
-  ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({
-    object: 'Intl',
-    property,
-  })),
-].map((entry) => ({ ...entry, message: 'Hermes, the engine on phones, lacks it.' }));
+const HERMES_MESSAGE = 'Hermes, the engine on phones, lacks it.';
+const restrictProperties = (object, properties) =>
+  properties.map((property) => ({ object, property, message: HERMES_MESSAGE }));
+
+// Node or browsers have these and Hermes (260318099.0.5) does not, so only lint can catch them.
+const PROPERTIES_MISSING_IN_HERMES = [
+  ...['toSorted', 'toBase64', 'toHex', 'getOrInsert', 'getOrInsertComputed', 'formatRange'].map(
+    (property) => ({ property, message: HERMES_MESSAGE }),
+  ),
+  ...restrictProperties('Array', ['fromAsync']),
+  ...restrictProperties('JSON', ['rawJSON']),
+  ...restrictProperties('RegExp', ['escape']),
+  ...restrictProperties('Uint8Array', ['fromBase64', 'fromHex']),
+  ...restrictProperties('Intl', [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ]),
+];
+const GLOBALS_MISSING_IN_HERMES = [
+  'Atomics',
+  'BroadcastChannel',
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'DOMParser',
+  'SharedArrayBuffer',
+  'Temporal',
+  'WebAssembly',
+  'crypto',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+].map((name) => ({ name, message: HERMES_MESSAGE }));
 
 export default [
   { ignores: ['**/dist/', '**/.expo/', '.data/', 'test-results/'] },
@@ -57,7 +89,11 @@ export default [
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['mobile/**', 'core/**', 'dev/app/**'],
-    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+    ignores: ['**/*.web.js', 'mobile/map-page/**', '**/public/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+    },
   },
   {
     files: ['mobile/**'],

@@ -1,3 +1,5 @@
+const { withInfoPlist } = require('expo/config-plugins');
+
 const APP_ID = 'app.porchlight.family';
 const NIGHT = '#0F172A';
 
@@ -9,6 +11,15 @@ const SAVE_PHOTOS = 'Porchlight adds the photos and videos that you save to your
 const LOCATION = 'Porchlight shows where you are to the relatives you choose, only while you share it.';
 const LOCATION_ALWAYS =
   'With Always sharing on, Porchlight updates the relatives you chose about hourly, even while it is closed.';
+const LOCAL_NETWORK = 'Porchlight connects your calls directly to relatives who are on the same Wi-Fi.';
+
+/** expo-task-manager always adds the `fetch` background mode. The app's only task is a location task. */
+const removeBackgroundFetchMode = (config) =>
+  withInfoPlist(config, (plistConfig) => {
+    const infoPlist = plistConfig.modResults;
+    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes.filter((mode) => mode !== 'fetch');
+    return plistConfig;
+  });
 
 const asset = (name) => require.resolve(`./assets/${name}.png`);
 
@@ -21,13 +32,25 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   backgroundColor: NIGHT,
   icon: asset('icon'),
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: { UIBackgroundModes: ['audio'] } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: LOCAL_NETWORK,
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: asset('mark'), backgroundColor: NIGHT },
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   web: { favicon: asset('icon'), output: 'single', themeColor: NIGHT },
   plugins: [
@@ -50,11 +73,14 @@ module.exports = {
         locationWhenInUsePermission: LOCATION,
         locationAlwaysAndWhenInUsePermission: LOCATION_ALWAYS,
         locationAlwaysPermission: LOCATION_ALWAYS,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
     ],
     'expo-notifications',
+    removeBackgroundFetchMode,
   ],
 };
