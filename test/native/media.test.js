@@ -74,6 +74,16 @@ describe('video preparation', () => {
     expect(Video.compress.mock.calls[0][1]).toMatchObject({ compressionMethod: 'manual', maxSize: 1280 });
   });
 
+  test('queues the file with the extension that AVPlayer requires', async () => {
+    const { uri } = await queuedFiles.link((await prepareAsset()).id);
+    expect(uri).toMatch(/\.mp4$/);
+  });
+
+  test('lists the queued file under its media id', async () => {
+    const { id } = await prepareAsset();
+    expect(await queuedFiles.list()).toContainEqual(expect.objectContaining({ name: id }));
+  });
+
   test('removes GPS from the queued file', async () => {
     const file = await queuedFiles.open((await prepareAsset()).id);
     expect(await file.text()).not.toContain(GPS_COORDINATES);

@@ -1,5 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+// AVPlayer on iOS detects the format of a local file only from its extension.
+const convertToFileName = (name) => name.replace(/\.video$/, '.video.mp4');
+const convertFromFileName = (fileName) => fileName.replace(/\.video\.mp4$/, '.video');
+
 /** A named folder of files. A `durable` one is never cleared by the system. */
 export default function openShelf(shelfName, { durable }) {
   function folder() {
@@ -7,7 +11,7 @@ export default function openShelf(shelfName, { durable }) {
     directory.create({ idempotent: true });
     return directory;
   }
-  const fileFor = (name) => new File(folder(), name);
+  const fileFor = (name) => new File(folder(), convertToFileName(name));
 
   // Written under another name first, so that a killed app leaves no half file.
   async function add(name, write) {
@@ -36,6 +40,6 @@ export default function openShelf(shelfName, { durable }) {
     list: async () =>
       folder()
         .list()
-        .map((file) => ({ name: file.name, bytes: file.size, savedAt: file.lastModified })),
+        .map((file) => ({ name: convertFromFileName(file.name), bytes: file.size, savedAt: file.lastModified })),
   };
 }
