@@ -41,7 +41,9 @@ function recordConsoleProblems(page) {
 async function inspectRoute(page, name) {
   const loadingIndicators = page.getByRole('progressbar', { name: 'Loading' }).filter({ visible: true });
   await expect.soft(loadingIndicators, `${name}: loading indicators`).toHaveCount(0, { timeout: 8000 });
-  await expect.soft(shown(page, 'Something went wrong'), `${name}: crash screen`).toHaveCount(0, { timeout: 100 });
+  await expect
+    .soft(shown(page, 'Something went wrong'), `${name}: crash screen`)
+    .toHaveCount(0, { timeout: 100 });
   expect.soft(await listOverflowingElements(page), `${name}: horizontal overflow`).toEqual([]);
   expect.soft(await listUnfocusableControls(page), `${name}: keyboard access`).toEqual([]);
   await inspect(page, `route-${name}`);
@@ -89,4 +91,11 @@ test('the keyboard moves between tabs @finish', async ({ device }) => {
   await page.keyboard.press('Tab');
   await page.keyboard.press('Enter');
   await expect(tab(page, 'Chat')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('the space key selects a radio button @finish', async ({ device }) => {
+  const page = await device(admin, { path: '/settings/appearance' });
+  const lightTheme = page.getByRole('radio', { name: 'Light' });
+  await lightTheme.press('Space');
+  await expect(lightTheme).toBeChecked();
 });

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme';
@@ -11,6 +12,7 @@ export default function Banner({ icon, text, tone = 'info', action }) {
   const look = { backgroundColor: useColors().toast[tone], paddingTop: useSafeAreaInsets().top };
   return (
     <Across role="status" style={[styles.strip, look]}>
+      <StatusBar style="light" />
       <Icon name={icon} size={16} color="onFill" />
       <Txt size={13} weight="600" color="onFill" style={styles.text}>
         {text}

@@ -45,6 +45,8 @@ export default function Screen({
       )}
       {header === undefined ? <Header title={title} actions={actions} back={!onTab} /> : header}
       <AboveKeyboard
+        // A banner moves the screen down, so the position within the parent is not the position in the window.
+        automaticOffset
         behavior="padding"
         enabled={!scroll || Boolean(footer)}
         keyboardVerticalOffset={footer ? -clearance : 0}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { COLUMN, themed, tint, useColors } from '../theme';
 import IconButton from './IconButton';
 import { AboveKeyboard } from './Keyboard';
 import { Across } from './Layout';
+import { ModalToasts } from './Toasts';
 import Txt from './Txt';
 
 /** A panel over the foot of the screen. With `scroll={false}` it is tall, and a list fills it. A `footer` stays in view. */
@@ -20,20 +22,30 @@ export default function Sheet({
 }) {
   const styles = useStyles();
   const { fill } = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // A Modal would otherwise cover a screen that opens above its own, such as an accepted call.
+  const isFocused = useIsFocused();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      visible={visible}
+      visible={visible && isFocused}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <AboveKeyboard behavior="padding" style={styles.scrim}>
+      <AboveKeyboard
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[styles.scrim, { paddingTop: top }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
-        <View style={[styles.panel, !scroll && styles.tall, { paddingBottom: bottom }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, !scroll && styles.tall, { paddingBottom: bottom }]}
+        >
           <LinearGradient colors={[tint(fill, 0.12), tint(fill, 0)]} style={styles.wash} />
           <View style={styles.handle} />
           <Across style={styles.top}>
@@ -52,6 +64,7 @@ export default function Sheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </AboveKeyboard>
+      <ModalToasts />
     </Modal>
   );
 }

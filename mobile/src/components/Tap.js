@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../theme';
 
 /** Everything that can be pressed: it has a name, is large enough for a thumb, and shows the press. */
@@ -13,6 +13,14 @@ export default function Tap({
   ...props
 }) {
   if (!label) throw new Error('A Tap needs a label.');
+
+  // react-native-web handles the space key only for buttons.
+  function handleKeyDown(event) {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  }
+
   return (
     <Pressable
       role={role}
@@ -21,6 +29,7 @@ export default function Tap({
       aria-selected={selected}
       disabled={disabled}
       onPress={onPress && (() => onPress())}
+      onKeyDown={Platform.select({ web: handleKeyDown })}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

@@ -17,8 +17,11 @@ export function dayName(time, now) {
   );
 }
 
+export const formatDayAndTime = (time, now) =>
+  t('time.dayAt', { day: dayName(time, now), time: clockTime(time) });
+
 export function timeAgo(time, now) {
   if (now - time < MINUTE) return t('time.justNow');
   if (now - time < HOUR) return t('time.minutesAgo', { count: Math.floor((now - time) / MINUTE) });
-  return t('time.dayAt', { day: dayName(time, now), time: clockTime(time) });
+  return formatDayAndTime(time, now);
 }

@@ -9,7 +9,7 @@ import Txt from '../Txt';
 
 const BUTTON_PROPS = { color: 'onFill', fill: null, iconSize: 24 };
 
-/** The viewer's top bar. The result of saving is shown inline, because toasts are drawn beneath a Modal. */
+/** The viewer's top bar. The progress and result of saving replace the caption. */
 export default function LightboxBar({ item, caption, position, isZoomed, onToggleZoom, onClose, children }) {
   const save = useSaveMedia({ inline: true });
   const [savedItemId, setSavedItemId] = useState(null);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Modal } from 'react-native';
@@ -10,6 +11,7 @@ import { themed } from '../../theme';
 import Pager from '../Pager';
 import Picture from '../Picture';
 import StoredVideo from '../StoredVideo';
+import { ModalToasts } from '../Toasts';
 import LightboxBar from './LightboxBar';
 import ZoomableView from './ZoomableView';
 
@@ -25,6 +27,7 @@ export default function LightboxModal({
   onClose,
 }) {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const [index, setIndex] = usePagerIndex(items, start);
   const [zoomedId, setZoomedId] = useState(null);
   const currentItem = items[index];
@@ -67,6 +70,7 @@ export default function LightboxModal({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={t('picture.viewer')}
+      visible={isFocused}
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
@@ -92,6 +96,7 @@ export default function LightboxModal({
               style={styles.fill}
             />
           </SafeAreaView>
+          <ModalToasts />
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>

@@ -82,7 +82,6 @@ export default {
   'person.deathRecordedBy': 'Recorded by {{names}}',
   'person.member': 'On Porchlight',
   'person.memberAs': 'On Porchlight as {{name}}',
-  'person.message': 'Message',
   'person.showInTree': 'Show in tree',
   'person.invite': 'Invite to Porchlight',
   'person.missing': 'Not in the tree',

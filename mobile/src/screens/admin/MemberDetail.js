@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isActive } from '@porchlight/core/permissions';
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import FeedState from '../../components/FeedState';
 import { Across, Down } from '../../components/Layout';
@@ -11,15 +10,13 @@ import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import Txt from '../../components/Txt';
-import Withheld from '../../components/Withheld';
 import { useHousehold, useIsAdmin, useMembersFeed } from '../../hooks/useAdmin';
 import { useMe, useMember } from '../../hooks/useFamily';
-import useOpenDirectChat from '../../hooks/useOpenDirectChat';
 import usePersonByMember from '../../hooks/usePersonByMember';
 import { t } from '../../i18n';
 import { formatDate } from '../../utils/format';
-import CallButtons from '../calls/CallButtons';
 import MemberSafetyRows from '../help/MemberSafetyRows';
+import ContactActions from './ContactActions';
 import HouseholdPickerSheet from './HouseholdPickerSheet';
 import HouseholdRequests from './HouseholdRequests';
 import PermissionMatrix from './PermissionMatrix';
@@ -40,25 +37,6 @@ function MemberSummary({ member }) {
           <Txt kind="caption">{t('memberDetail.joined', { date: formatDate(member.joinedAt) })}</Txt>
         )}
       </Across>
-    </Down>
-  );
-}
-
-function ContactActions({ memberId }) {
-  const openChat = useOpenDirectChat();
-  return (
-    <Down gap={8}>
-      <Withheld permission="chat">
-        <Button
-          icon="chatbubble"
-          title={t('memberDetail.message')}
-          busy={openChat.busy}
-          onPress={() => openChat.run(memberId)}
-        />
-      </Withheld>
-      <Withheld permission="call">
-        <CallButtons memberId={memberId} />
-      </Withheld>
     </Down>
   );
 }

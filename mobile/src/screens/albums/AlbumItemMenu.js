@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { can, isAdmin } from '@porchlight/core/permissions';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import IconButton from '../../components/IconButton';
@@ -11,10 +10,10 @@ import { removeAlbumItem, updateAlbum } from '../../store/albums';
 import ItemDateSheet from './ItemDateSheet';
 
 export default function AlbumItemMenu({ album, item }) {
-  const dispatch = useDispatch();
   const me = useMe();
   const ownerName = nameOf(useMember(item.ownerId));
   const setCover = useThunk(() => updateAlbum(album.id, { coverId: item.id }));
+  const remove = useThunk(() => removeAlbumItem(item));
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -34,6 +33,12 @@ export default function AlbumItemMenu({ album, item }) {
   ];
   if (!actions.some(Boolean)) return null;
 
+  // Not awaited, so that the sheet closes first: removing the last item closes the viewer, and iOS cannot dismiss two
+  // stacked Modals at once.
+  function startRemoval() {
+    remove.run();
+  }
+
   return (
     <>
       <IconButton
@@ -42,6 +47,7 @@ export default function AlbumItemMenu({ album, item }) {
         fill={null}
         iconSize={24}
         label={t('albumItem.options')}
+        disabled={remove.busy}
         onPress={() => setOpenSheet('menu')}
       />
       <MenuSheet
@@ -56,7 +62,7 @@ export default function AlbumItemMenu({ album, item }) {
           title={isOwner ? t('albumItem.deleteTitle') : t('albumItem.returnTitle')}
           text={isOwner ? t('albumItem.deleteText') : t('albumItem.returnText', { name: ownerName })}
           confirm={removeLabel}
-          onConfirm={() => dispatch(removeAlbumItem(item))}
+          onConfirm={startRemoval}
           onClose={closeSheet}
         />
       )}

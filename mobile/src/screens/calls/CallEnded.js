@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import OpenSettingsButton from '../../components/OpenSettingsButton';
 import { useOpenCall } from '../../hooks/useCalls';
 import { explain, t } from '../../i18n';
 import CallPrompt from './CallPrompt';
@@ -43,7 +44,7 @@ export default function CallEnded({ session, onClose }) {
       {Boolean(upgradeText) && (
         <Button icon="sparkles" title={t('common.upgrade')} onPress={() => navigation.navigate('Paywall')} />
       )}
-      {canOpenSettings && <Button title={t('common.openSettings')} onPress={() => Linking.openSettings()} />}
+      {canOpenSettings && <OpenSettingsButton />}
       {(canRetry || canRedial) && (
         <Button
           look={upgradeText || canOpenSettings ? 'outline' : 'main'}

@@ -1,12 +1,12 @@
-import { Linking, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import OpenSettingsButton from '../../components/OpenSettingsButton';
 import { explain, t } from '../../i18n';
 
 /** Problems that do not end the call: an unusable camera, or a peer that needs a relay when none is configured. */
 export default function CallNotices({ session: { media, peers, iceConfiguration, controls } }) {
   const { cameraError } = media;
-  const canOpenSettings = cameraError?.reason === 'callCameraDenied' && Platform.OS !== 'web';
   const hasUnreachablePeer = Object.values(peers).some(({ status }) => status === 'unreachable');
   return (
     <>
@@ -15,14 +15,7 @@ export default function CallNotices({ session: { media, peers, iceConfiguration,
       )}
       {cameraError && (
         <Notice tone="info" icon="videocam-off" text={explain(cameraError)} style={styles.notice}>
-          {canOpenSettings && (
-            <Button
-              small
-              look="quiet"
-              title={t('common.openSettings')}
-              onPress={() => Linking.openSettings()}
-            />
-          )}
+          {cameraError.reason === 'callCameraDenied' && <OpenSettingsButton small look="quiet" />}
           <Button small look="quiet" title={t('call.dismissNotice')} onPress={controls.clearCameraError} />
         </Notice>
       )}

@@ -17,8 +17,8 @@ import useThunk from '../../hooks/useThunk';
 import useWriteRestriction from '../../hooks/useWriteRestriction';
 import { t } from '../../i18n';
 import { deleteMessage, reactToMessage } from '../../store/messages';
+import { formatDayAndTime } from '../../utils/dates';
 import EditMessageSheet from './EditMessageSheet';
-import { formatDayAndTime } from './formatting';
 import { useThreadActions } from './threadContext';
 
 function MessageInfo({ channel, message, isOwn }) {

@@ -9,7 +9,7 @@ import useNow from '../../hooks/useNow';
 import useThunk from '../../hooks/useThunk';
 import { t } from '../../i18n';
 import { muteChannel } from '../../store/channels';
-import { formatDayAndTime } from './formatting';
+import { formatDayAndTime } from '../../utils/dates';
 
 const MUTED_INDEFINITELY = Number.MAX_SAFE_INTEGER;
 

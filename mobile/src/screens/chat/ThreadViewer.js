@@ -7,7 +7,7 @@ import { useGetSenderName } from '../../hooks/useMessageSummary';
 import useNow from '../../hooks/useNow';
 import { useMessages } from '../../hooks/useThread';
 import { t } from '../../i18n';
-import { formatDayAndTime } from './formatting';
+import { formatDayAndTime } from '../../utils/dates';
 
 /** Pages through the thread's loaded photos and videos, starting at `messageId`. */
 export default function ThreadViewer({ channel, messageId, onClose }) {

@@ -49,5 +49,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.panel,
   },
   next: { borderColor: colors.violet },
-  input: { color: 'transparent', outlineWidth: 0, outlineStyle: 'solid' },
+  // Android treats a transparent text colour as unset. iOS ignores touches below an opacity of 0.01.
+  input: { color: 'transparent', opacity: 0.02, outlineWidth: 0, outlineStyle: 'solid' },
 }));

@@ -31,6 +31,7 @@ export default function Location({ navigation, route }) {
         onFocus={handleFocus}
       />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.panel}
         contentContainerStyle={[styles.content, { paddingBottom: 24 + bottomClearance }]}
       >

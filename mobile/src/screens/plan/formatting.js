@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { getUtcMidnight } from '@porchlight/core/dateKeys';
 import { getEventDates } from '@porchlight/core/plan/events';
 import { t } from '../../i18n';
-import { clockTime, dayName } from '../../utils/dates';
+import { clockTime, dayName, formatDayAndTime } from '../../utils/dates';
 
 // Created once: constructing a formatter is slow on Hermes, and the calendar formats every day of a month.
 const fullDateFormat = new Intl.DateTimeFormat(undefined, {
@@ -14,7 +14,6 @@ const fullDateFormat = new Intl.DateTimeFormat(undefined, {
 });
 
 const formatRange = (start, end) => (start === end ? start : t('event.range', { start, end }));
-const formatDayAndTime = (time, now) => t('time.dayAt', { day: dayName(time, now), time: clockTime(time) });
 
 // parseISO reads a date key as local midnight, so the displayed date is the same in every time zone.
 export const formatShortDate = (dateKey, now) => dayName(parseISO(dateKey), now);

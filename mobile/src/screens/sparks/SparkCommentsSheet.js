@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import LinkedText from '../../components/LinkedText';
 import Sheet from '../../components/Sheet';
@@ -7,10 +6,8 @@ import CommentBar from '../wall/CommentBar';
 import Comments from '../wall/Comments';
 
 export default function SparkCommentsSheet({ spark, onClose }) {
-  // A Modal would cover a screen opened from a comment's menu.
-  const isFocused = useIsFocused();
   return (
-    <Sheet visible={isFocused} scroll={false} title={t('sparks.comments')} onClose={onClose}>
+    <Sheet scroll={false} title={t('sparks.comments')} onClose={onClose}>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {Boolean(spark.text) && <LinkedText selectable size={15} text={spark.text} />}
         <Comments postId={spark.id} />

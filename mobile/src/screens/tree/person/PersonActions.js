@@ -3,34 +3,19 @@ import { StyleSheet } from 'react-native';
 import { isActive } from '@porchlight/core/permissions';
 import Button from '../../../components/Button';
 import { Across, Down } from '../../../components/Layout';
-import Withheld from '../../../components/Withheld';
 import { useMe, useMember } from '../../../hooks/useFamily';
-import useOpenDirectChat from '../../../hooks/useOpenDirectChat';
 import { t } from '../../../i18n';
-import CallButtons from '../../calls/CallButtons';
+import ContactActions from '../../admin/ContactActions';
 import navigateToTree from '../navigateToTree';
 
 export default function PersonActions({ person: { id: personId, memberId } }) {
   const navigation = useNavigation();
-  const openChat = useOpenDirectChat();
   const isOwn = useMe().id === memberId;
   const isReachable = isActive(useMember(memberId)) && !isOwn;
 
   return (
     <Down gap={8}>
-      {isReachable && (
-        <>
-          <Withheld permission="chat">
-            <Button
-              icon="chatbubble"
-              title={t('person.message')}
-              busy={openChat.busy}
-              onPress={() => openChat.run(memberId)}
-            />
-          </Withheld>
-          <CallButtons memberId={memberId} />
-        </>
-      )}
+      {isReachable && <ContactActions memberId={memberId} />}
       <Across wrap>
         <Button
           small
