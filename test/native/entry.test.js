@@ -14,7 +14,7 @@ test('founding a family asks for both names', async () => {
   await renderApp({
     documents: { 'accounts/ann': { address: 'ann@example.com', status: 'active', familyId: null } },
   });
-  await fireEvent.press(await screen.findByLabelText('Start a family'));
+  await fireEvent.press(await screen.findByLabelText(/^Start a family,/));
   await fireEvent.press(await screen.findByLabelText('Create family'));
   expect(await screen.findAllByText('This cannot be empty.')).toHaveLength(2);
 });

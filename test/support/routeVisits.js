@@ -2,7 +2,8 @@ import { FAMILY_CHANNEL_ID } from '@porchlight/core/chat';
 
 const findId = async (family, from, isMatch = () => true) => (await family.list({ from })).find(isMatch).id;
 const findPostId = (family) => findId(family, 'posts', ({ text }) => text.startsWith('Sunset'));
-const findMemberId = (family) => findId(family, 'members', ({ displayName }) => displayName.startsWith('Ada'));
+const findMemberId = (family) =>
+  findId(family, 'members', ({ displayName }) => displayName.startsWith('Ada'));
 
 const getPersonParams = () => ({ personId: 'rosa' });
 const getChannelParams = () => ({ channelId: FAMILY_CHANNEL_ID });

@@ -6,6 +6,12 @@ import { scene } from '../pictures.js';
 const POSTS = [
   {
     by: 'miguel',
+    hoursAgo: 200,
+    text: 'Forward this to ten relatives and win a free cruise!',
+    report: { by: 'ada', reason: 'spam', note: 'I think Abuelo fell for another one.' },
+  },
+  {
+    by: 'miguel',
     hoursAgo: 120,
     text: 'First snow on Orchard Lane. The pear tree is holding up better than I am.',
     scenes: ['snow'],
@@ -41,10 +47,14 @@ const POSTS = [
 ];
 
 export default async function seedWall({ ctx: { family, now }, people }) {
-  for (const { by, hoursAgo, scenes = [], reactions = {}, comments = [], ...post } of POSTS) {
+  for (const { by, hoursAgo, scenes = [], reactions = {}, comments = [], report, ...post } of POSTS) {
     const createdAt = now - hoursAgo * HOUR;
     const photos = await Promise.all(scenes.map((name, index) => scene(name, index)));
     const { id: postId, path } = await postAs(people[by], { ...post, photos, createdAt });
+    if (report) {
+      const { by: reporter, ...fields } = report;
+      await people[reporter].act('report.create', { ...fields, targetPath: path, recipient: 'admins' });
+    }
     for (const [key, name] of Object.entries(reactions)) {
       const memberId = people[key].uid;
       await family.ref(`${path}/reactions/${memberId}`).set({ postId, memberId, emoji: REACTIONS[name] });

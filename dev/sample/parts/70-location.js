@@ -1,6 +1,8 @@
+import { getHouseholdChannelId } from '@porchlight/core/chat';
 import { getPositionPath } from '@porchlight/core/location';
 import { getPlacePath } from '@porchlight/core/places';
 import { MINUTE } from '@porchlight/core/time';
+import { sendMessageAs } from '../../chatDriver.js';
 
 const SHARES = [
   {
@@ -23,7 +25,7 @@ const SHARES = [
   },
   {
     sharer: 'david',
-    viewers: ['elena', 'ada'],
+    channelId: getHouseholdChannelId('harbour'),
     mode: 'h8',
     lat: 51.4478,
     lng: -2.5871,
@@ -37,10 +39,19 @@ const PLACES = [
   { owner: 'rosa', watched: 'miguel', name: 'The allotment', lat: 51.4441, lng: -2.6232, radiusM: 200 },
 ];
 
+/** Starts a share with `viewers`, or with the members of `channelId` as a message in that chat. */
+async function startShare(people, { sharer, mode, viewers, channelId }) {
+  if (!channelId) {
+    return people[sharer].act('location.start', { mode, viewerIds: viewers.map((key) => people[key].uid) });
+  }
+  const share = await people[sharer].act('location.startInChannel', { mode, channelId });
+  await sendMessageAs(people[sharer], channelId, { locationShareId: share.id });
+  return share;
+}
+
 export default async function seedLocation({ ctx: { family, now }, people }) {
-  for (const { sharer, viewers, mode, lat, lng, accuracyM, ageMinutes } of SHARES) {
-    const viewerIds = viewers.map((key) => people[key].uid);
-    const share = await people[sharer].act('location.start', { mode, viewerIds });
+  for (const { lat, lng, accuracyM, ageMinutes, ...options } of SHARES) {
+    const share = await startShare(people, options);
     const lastAt = new Date(now - ageMinutes * MINUTE);
     await family
       .ref(getPositionPath(share.id))

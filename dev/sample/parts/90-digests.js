@@ -5,6 +5,10 @@ import digestJobs from '../../../backend/jobs/digests.js';
 import { syncPostResponse } from '../../../backend/models/digests/postResponses.js';
 import { getSchedulePath } from '../../../backend/models/digests/schedule.js';
 import { getSettingsPath } from '../../../backend/models/memberSettings.js';
+import { setAiBehavior } from '../../backend/ai.js';
+
+const ELENA_DIGEST_BODY =
+  'A full week! Kenji turned six among his blue balloons, the first snow reached Orchard Lane, and Rosa went back to the bench where Miguel proposed. Tamales at Abuela’s are coming up, and the corn husks are your job.';
 
 /** Records the sample's comments for digests without waiting for their triggers. */
 async function recordComments(ctx) {
@@ -29,6 +33,8 @@ export default async function seedDigests({ ctx, people }) {
   for (const path of schedulePaths) {
     await family.ref(path).set({ dueAt: new Date(nowMs), periodStart: weekAgo, scannedUntil: weekAgo });
   }
+  await setAiBehavior(people.elena.uid, { reply: ELENA_DIGEST_BODY });
   // The job ends a period one minute before its own clock.
   await digestJobs.digests.run({ ...ctx, now: nowMs + MINUTE }, await family.getAll(schedulePaths));
+  await setAiBehavior(people.elena.uid, {});
 }

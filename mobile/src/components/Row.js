@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../hooks/useIsLargeText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import { Down } from './Layout';
@@ -19,6 +20,7 @@ export default function Row({
   style,
   ...tap
 }) {
+  const isValueBelow = useIsLargeText();
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} color={danger ? 'negative' : color} />)}
@@ -27,8 +29,13 @@ export default function Row({
           {title}
         </Txt>
         {Boolean(detail) && <Txt kind="caption">{detail}</Txt>}
+        {Boolean(value) && isValueBelow && (
+          <Txt size={13} weight="600">
+            {value}
+          </Txt>
+        )}
       </Down>
-      {Boolean(value) && (
+      {Boolean(value) && !isValueBelow && (
         <Txt size={13} color="supporting" style={styles.value}>
           {value}
         </Txt>

@@ -40,6 +40,10 @@ export default function openShelf(shelfName, { durable }) {
     list: async () =>
       folder()
         .list()
-        .map((file) => ({ name: convertFromFileName(file.name), bytes: file.size, savedAt: file.lastModified })),
+        .map((file) => ({
+          name: convertFromFileName(file.name),
+          bytes: file.size,
+          savedAt: file.lastModified,
+        })),
   };
 }

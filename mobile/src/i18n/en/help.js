@@ -25,16 +25,16 @@ export default {
 
   'faq.invite.question': 'How do I invite a relative?',
   'faq.invite.answer':
-    'A family admin opens More, then Members, and makes an invite. Send the link, read out the code or show the QR picture. Nobody can join without one.',
+    'A family admin opens More, then Invites, and chooses Create invite. Send the link, read out the code or show the QR picture. Nobody can join without one.',
   'faq.audience.question': 'Who can see what I post?',
   'faq.audience.answer':
     'You choose each time: the whole family, only your household, or only you. An admin sees no more than anyone else, and nothing is ever public.',
   'faq.signIn.question': 'I forgot my password',
   'faq.signIn.answer':
-    'You do not need one. Sign in with your email address or phone number, and we send you a six-digit code. You can choose a new password in Settings.',
+    'You do not need one. Sign in with your email address or phone number, and we send you a six-digit code. With an email address, you can then choose a new password in Settings.',
   'faq.textSize.question': 'Can I make the text larger?',
   'faq.textSize.answer':
-    'Yes. Open More, then Settings, and pick a text size. You can switch to a light page there too.',
+    'Yes. Open More, then Settings, then Appearance, and pick a text size. You can switch to a light page there too.',
   'faq.offline.question': 'What happens when I have no signal?',
   'faq.offline.answer':
     'You can still read what this device has already seen. New posts and messages show “Sending” and go out by themselves when you are back online. Calls and location need a connection.',
@@ -43,7 +43,7 @@ export default {
     'Only if you turn sharing on, and only the people you pick. A strip at the top of every screen shows while you share, and Stop ends it at once.',
   'faq.alerts.question': 'I get too many alerts',
   'faq.alerts.answer':
-    'In Settings you can move each kind of alert to your digest, turn it off, or set quiet hours. You can also mute a single chat.',
+    'Open More, then Settings, then Notifications. There you can move each kind of alert to your digest, turn it off, or set quiet hours. You can also mute a single chat.',
   'faq.safety.question': 'Someone is upsetting me',
   'faq.safety.answer':
     'Open their page under Members to block or report them. You can also report a post, comment or message from its menu. If anyone is in danger, call your local emergency number first.',

@@ -14,7 +14,7 @@ export default {
   'settings.account': 'Account',
   'settings.preferences': 'Preferences',
   'settings.notifications': 'Notifications',
-  'settings.digests': 'Digest preferences',
+  'settings.digests': 'Digest settings',
   'settings.safety': 'Privacy and safety',
   'settings.blocked': 'Blocked members',
   'settings.about': 'About',

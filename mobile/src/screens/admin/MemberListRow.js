@@ -22,7 +22,7 @@ function MemberListRow({ member }) {
   const labelParts = [
     name,
     householdName,
-    t(`memberRole.${member.role}`),
+    isAdmin(member) && t('memberRole.admin'),
     isRestricted && t('members.restricted'),
   ];
 

@@ -10,6 +10,7 @@ import { Across, Down } from '../../components/Layout';
 import Tap from '../../components/Tap';
 import Txt from '../../components/Txt';
 import { useMe } from '../../hooks/useFamily';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import useMessageSummary, { useGetSenderName } from '../../hooks/useMessageSummary';
 import useNow from '../../hooks/useNow';
 import { t } from '../../i18n';
@@ -35,6 +36,7 @@ export default function ChatRow({ chat }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const now = useNow();
+  const lineCount = useIsLargeText() ? 2 : 1;
   const previewText = usePreviewText(chat);
   const { id, title, lastMessage, unreadCount, isMuted } = chat;
 
@@ -72,7 +74,7 @@ export default function ChatRow({ chat }) {
             size={isCard ? 16 : 15}
             weight={isUnread || isCard ? '800' : '600'}
             color={primaryColor}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.fill}
           >
             {title}
@@ -86,7 +88,7 @@ export default function ChatRow({ chat }) {
             size={13}
             weight={isUnread ? '600' : '400'}
             color={isUnread ? primaryColor : secondaryColor}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.fill}
           >
             {previewText}

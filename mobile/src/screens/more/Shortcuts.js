@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import IconTile from '../../components/IconTile';
 import { Across } from '../../components/Layout';
 import Tap from '../../components/Tap';
 import Txt from '../../components/Txt';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
-import { useTextScale } from '../../theme';
 
 const SHORTCUTS = [
   { routeName: 'Members', icon: 'people', color: 'violet' },
@@ -15,12 +15,10 @@ const SHORTCUTS = [
   { routeName: 'Digests', icon: 'newspaper', color: 'aqua' },
   { routeName: 'Alerts', icon: 'notifications', color: 'pink' },
 ];
-const THREE_COLUMN_MAX_SCALE = 1.3;
 
 export default function Shortcuts() {
   const navigation = useNavigation();
-  const textScale = useTextScale() * useWindowDimensions().fontScale;
-  const width = textScale > THREE_COLUMN_MAX_SCALE ? '50%' : '33.3%';
+  const width = useIsLargeText() ? '50%' : '33.3%';
   return (
     <Across wrap gap={0} style={styles.grid}>
       {SHORTCUTS.map(({ routeName, icon, color }) => (

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { getUtcMidnight } from '@porchlight/core/dateKeys';
 import { getEventDates } from '@porchlight/core/plan/events';
@@ -31,5 +32,10 @@ export function formatEventTime(event, now) {
     : formatRange(formatDayAndTime(event.startsAt, now), formatDayAndTime(event.endsAt, now));
 }
 
-export const formatDueDate = (task, now) =>
-  task.dueAt ? t('task.due', { day: formatShortDate(task.dueAt, now) }) : t('task.noDueDate');
+const DUE_CONTEXT_BY_DAY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+export function formatDueDate({ dueAt }, now) {
+  if (!dueAt) return t('task.noDueDate');
+  const context = DUE_CONTEXT_BY_DAY_OFFSET[differenceInCalendarDays(parseISO(dueAt), now)];
+  return t('task.due', { day: formatShortDate(dueAt, now), context });
+}
