@@ -36,6 +36,7 @@ const ACTIONS_ACCEPTING_UNKNOWN_IDS = [
   'call.decline',
   'call.heartbeat',
   'call.leave',
+  'groupImport.create',
   'media.urls',
   'tree.addPerson',
 ];

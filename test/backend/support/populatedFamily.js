@@ -5,7 +5,7 @@ import { createTaskAs } from '../../../dev/plan.js';
 import { createGroupChat } from '../../support/chat.js';
 import { startShare } from '../../support/location.js';
 import { readTree, runTreeEdit } from '../../support/tree.js';
-import { makeFamily, postAs, scene, uploadAs } from '../../support/world.js';
+import { addPlan, makeFamily, postAs, scene, uploadAs } from '../../support/world.js';
 
 export const PRIVATE_TEXT = 'Only for this family';
 
@@ -31,12 +31,16 @@ export async function createPopulatedFamily() {
   const { personId } = await runTreeEdit(ann, 'addPerson', { profile });
   await runTreeEdit(ann, 'addPartner', { personId, relative: { profile } });
   const [relation] = (await readTree(ann)).relations;
+  const { importId } = await ann.act('import.create', { fileName: PRIVATE_TEXT, bytes: 1 });
+  await addPlan(ann, 'plus');
+  const { storyId } = await ann.act('story.requestConsent', await ann.act('tree.addSelf'));
 
   const pathsByField = {
     albumId: album.path,
     callId: `calls/${call.id}`,
     channelId: `channels/${channelId}`,
     householdId: 'households/north',
+    importId: `imports/${importId}`,
     inviteId: `invites/${invite.id}`,
     mediaId: `media/${mediaId}`,
     memberId: `members/${ben.uid}`,
@@ -45,6 +49,7 @@ export async function createPopulatedFamily() {
     relationId: `relations/${relation.id}`,
     reportId: `reports/${reportId}`,
     shareId: `locationShares/${share.id}`,
+    storyId: `stories/${storyId}`,
     taskId: task.path,
     ticketId: `helpTickets/${ticketId}`,
   };
