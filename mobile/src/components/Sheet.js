@@ -1,13 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { COLUMN, themed, tint, useColors } from '../theme';
 import IconButton from './IconButton';
 import { AboveKeyboard } from './Keyboard';
 import { Across } from './Layout';
-import { ModalToasts } from './Toasts';
+import ScreenModal from './ScreenModal';
 import Txt from './Txt';
 
 /** A panel over the foot of the screen. With `scroll={false}` it is tall, and a list fills it. A `footer` stays in view. */
@@ -23,16 +22,11 @@ export default function Sheet({
   const styles = useStyles();
   const { fill } = useColors();
   const { top, bottom } = useSafeAreaInsets();
-  // A Modal would otherwise cover a screen that opens above its own, such as an accepted call.
-  const isFocused = useIsFocused();
   return (
-    <Modal
+    <ScreenModal
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      visible={visible && isFocused}
+      visible={visible}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
@@ -64,8 +58,7 @@ export default function Sheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </AboveKeyboard>
-      <ModalToasts />
-    </Modal>
+    </ScreenModal>
   );
 }
 

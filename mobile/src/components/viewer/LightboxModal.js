@@ -1,7 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { isVideoId } from '@porchlight/core/media';
@@ -10,8 +8,8 @@ import { t } from '../../i18n';
 import { themed } from '../../theme';
 import Pager from '../Pager';
 import Picture from '../Picture';
+import ScreenModal from '../ScreenModal';
 import StoredVideo from '../StoredVideo';
-import { ModalToasts } from '../Toasts';
 import LightboxBar from './LightboxBar';
 import ZoomableView from './ZoomableView';
 
@@ -27,7 +25,6 @@ export default function LightboxModal({
   onClose,
 }) {
   const styles = useStyles();
-  const isFocused = useIsFocused();
   const [index, setIndex] = usePagerIndex(items, start);
   const [zoomedId, setZoomedId] = useState(null);
   const currentItem = items[index];
@@ -65,14 +62,7 @@ export default function LightboxModal({
 
   // A Modal is a separate native window, so it needs its own gesture root and safe area provider.
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={t('picture.viewer')}
-      visible={isFocused}
-      onRequestClose={onClose}
-    >
+    <ScreenModal aria-label={t('picture.viewer')} onRequestClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={styles.page}>
         <SafeAreaProvider>
@@ -96,10 +86,9 @@ export default function LightboxModal({
               style={styles.fill}
             />
           </SafeAreaView>
-          <ModalToasts />
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }
 
