@@ -36,7 +36,9 @@ async function buildProductionBundles() {
 /** Returns the project-relative paths of the sources listed in the source maps that match `pattern`. */
 function listBundledSources(pattern) {
   return globSync(inProject(pattern)).flatMap((mapPath) => {
-    const { sources } = JSON.parse(readFileSync(mapPath, 'utf8'));
+    const sourceMap = JSON.parse(readFileSync(mapPath, 'utf8'));
+    // The web bundle's map is an index map, with one section for each module.
+    const sources = sourceMap.sources ?? sourceMap.sections.flatMap((section) => section.map.sources);
     // Metro writes paths from the workspace root with a leading slash; esbuild writes them relative to the map.
     const resolveSource = (source) =>
       source.startsWith('/') ? join(inProject(), source) : resolve(dirname(mapPath), source);
