@@ -5,7 +5,6 @@ import alerts from './alerts.js';
 import ask from './ask.js';
 import calls from './calls.js';
 import chat from './chat.js';
-import digests from './digests.js';
 import help from './help.js';
 import households from './households.js';
 import imports from './imports.js';
@@ -31,7 +30,6 @@ export default {
   ...ask,
   ...calls,
   ...chat,
-  ...digests,
   ...help,
   ...households,
   ...imports,
