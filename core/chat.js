@@ -1,6 +1,3 @@
-import * as z from 'zod';
-import { MEMBERS_MAX, nameField } from './family.js';
-import { idField } from './fields.js';
 import { mediaTypeOf } from './media.js';
 import { isActive } from './permissions.js';
 import { excerpt } from './text.js';
@@ -25,10 +22,6 @@ export const getDirectChannelId = (memberId, otherMemberId) =>
 export const getChannelLink = (channelId) => `/chat/${channelId}`;
 export const getMessagePath = ({ channelId, id }) => `channels/${channelId}/messages/${id}`;
 export const getReadMarkPath = (memberId, channelId) => `readMarks/${memberId}_${channelId}`;
-
-export const groupNameSchema = z.object({ name: nameField });
-export const groupMembersField = z.array(idField).min(1, 'chatNeedsMembers').max(MEMBERS_MAX);
-export const newGroupSchema = groupNameSchema.extend({ memberIds: groupMembersField });
 
 /** Returns true for a group that members created. The family and household channels follow membership instead. */
 export const isCustomGroup = (channel) =>

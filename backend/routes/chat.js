@@ -1,12 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import {
-  getGroupOwnerId,
-  groupMembersField,
-  groupNameSchema,
-  isCustomGroup,
-  newGroupSchema,
-} from '@porchlight/core/chat';
+import { getGroupOwnerId, isCustomGroup } from '@porchlight/core/chat';
+import { groupMembersField, groupNameSchema, newGroupSchema } from '@porchlight/core/chatSchemas';
 import { idField } from '@porchlight/core/fields';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { cleanUpAfterDeparture, removeChannelMember } from '../models/channelMembership.js';

@@ -1,13 +1,13 @@
 import {
-  onAuthStateChanged,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
 } from 'firebase/auth';
 import { throwAsRefusal } from './errors';
+import watchUid from './watchUid';
 
 export const signInWith = (auth) => ({
-  watch: (onUid) => onAuthStateChanged(auth, (user) => onUid(user?.uid ?? null)),
+  watch: (onUid) => watchUid(auth, onUid),
   uid: () => auth.authStateReady().then(() => auth.currentUser?.uid ?? null),
   /** When this device signed in, in seconds. */
   time: () =>

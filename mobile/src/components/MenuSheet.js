@@ -1,12 +1,16 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import Row from './Row';
 import RowGroup from './RowGroup';
 import Sheet from './Sheet';
 
 /** A choice of actions, each with a `Row`'s props; false ones are left out. Keep it mounted, and switch `visible`. */
-export default function MenuSheet({ actions, children, ...sheet }) {
+export default function MenuSheet({ visible = true, actions, children, ...sheet }) {
   const chosen = useRef(null);
+  // A list has one menu per row, so each is rendered only from its first opening.
+  const [hasOpened, setHasOpened] = useState(visible);
+  if (visible && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
 
   function finish() {
     chosen.current?.();
@@ -21,7 +25,7 @@ export default function MenuSheet({ actions, children, ...sheet }) {
   }
 
   return (
-    <Sheet {...sheet} onDismiss={finish}>
+    <Sheet {...sheet} visible={visible} onDismiss={finish}>
       {children}
       <RowGroup>
         {actions.filter(Boolean).map((action) => (

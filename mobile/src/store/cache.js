@@ -22,6 +22,13 @@ export default function createCache() {
     return turn;
   }
 
+  // Waits for earlier writes but not for other reads, so the queries of one screen resolve in one render.
+  async function readDocuments(name) {
+    const storage = drawer;
+    await turn;
+    return (await storage?.read(name))?.docs;
+  }
+
   async function measure(target) {
     const saved = await Promise.all(
       (await target.names()).map(async (name) => ({ name, ...(await target.read(name)) })),
@@ -56,7 +63,7 @@ export default function createCache() {
     open(uid) {
       drawer = uid && openDrawer(uid, 'cache', isList);
     },
-    read: (name) => inTurn(async (target) => (await target.read(name))?.docs),
+    read: (name) => readDocuments(name).catch(logFailure('Reading the offline cache')),
     write: (name, docs) => inTurn((target) => write(target, name, docs)),
     remove: (name) => inTurn((target) => target.remove(name)),
     wipe: () =>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { groupNameSchema } from '@porchlight/core/chat';
+import { groupNameSchema } from '@porchlight/core/chatSchemas';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import FormField from '../../components/FormField';

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { newGroupSchema } from '@porchlight/core/chat';
+import { newGroupSchema } from '@porchlight/core/chatSchemas';
 import Button from '../../components/Button';
 import FormField from '../../components/FormField';
 import { Down } from '../../components/Layout';

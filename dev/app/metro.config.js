@@ -1,0 +1,3 @@
+const createMetroConfig = require('@porchlight/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
