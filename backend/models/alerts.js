@@ -12,8 +12,8 @@ import { queryAlertsBySource } from '@porchlight/core/queries/alerts';
 import { excerpt } from '@porchlight/core/text';
 import { deleteDocuments } from '../lib/batches.js';
 import { runAll } from '../lib/runAll.js';
-import { isBlockedBetween } from './blocks.js';
-import { loadRecipients } from './memberSettings.js';
+import { listBlockedMemberIds } from './blocks.js';
+import { getMemberTimeZone, loadRecipients } from './memberSettings.js';
 import { pushToMembers } from './pushTokens.js';
 
 // A digest reads Wall and chat activity from the source documents, so only these kinds are stored for it.
@@ -36,23 +36,26 @@ function acceptsKind(notifications, kind) {
   return mode === 'instant' || (mode === 'digest' && KINDS_HELD_FOR_DIGEST.includes(kind));
 }
 
+/** Returns the end of the recipient's current quiet hours, or null. Reads the time zone only if they are enabled. */
+async function loadQuietHoursEnd(ctx, { member, notifications }) {
+  if (!notifications.quietHoursEnabled) return null;
+  return getQuietHoursEnd(notifications, await getMemberTimeZone(ctx, member.id), ctx.now);
+}
+
 /** Returns `{member, delivery, quietUntil}` for each recipient who should receive the alert. */
 async function selectRecipients(ctx, { recipientIds, actorId, kind }) {
   const memberIds = [...new Set(recipientIds)].filter((memberId) => memberId !== actorId);
   const candidates = (await loadRecipients(ctx, memberIds)).filter(
     ({ member, notifications }) => isActive(member) && acceptsKind(notifications, kind),
   );
-  const blockedFlags = await runAll(
-    candidates,
-    ({ member }) => actorId !== null && isBlockedBetween(ctx, member.id, actorId),
-  );
-  return candidates
-    .filter((_, index) => !blockedFlags[index])
-    .map(({ member, notifications, timeZone }) => ({
-      member,
-      delivery: notifications[kind],
-      quietUntil: getQuietHoursEnd(notifications, timeZone, ctx.now),
-    }));
+  if (candidates.length === 0) return [];
+  const blockedIds = actorId === null ? new Set() : await listBlockedMemberIds(ctx, actorId);
+  const recipients = candidates.filter(({ member }) => !blockedIds.has(member.id));
+  return runAll(recipients, async (recipient) => ({
+    member: recipient.member,
+    delivery: recipient.notifications[kind],
+    quietUntil: await loadQuietHoursEnd(ctx, recipient),
+  }));
 }
 
 function buildRecipientFields({ member, delivery, quietUntil }) {

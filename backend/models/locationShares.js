@@ -2,7 +2,7 @@ import { getPositionPath, getRenewedEndsAt, getSharePath, isShareLive } from '@p
 import { can, isActive } from '@porchlight/core/permissions';
 import { queryActiveSharesBySharer, querySharesByViewer } from '@porchlight/core/queries/location';
 import { runAll } from '../lib/runAll.js';
-import { isBlockedBetween } from './blocks.js';
+import { isBlockedBetween, listBlockedMemberIds } from './blocks.js';
 
 function writeShareEnd({ family, now }, share, tx) {
   tx.update(family.ref(getSharePath(share.id)), {
@@ -70,8 +70,8 @@ export async function listLiveShares({ family, now }, sharerId, tx) {
 export async function filterEligibleViewers(ctx, memberIds) {
   const otherIds = [...new Set(memberIds)].filter((id) => id !== ctx.uid);
   const members = (await ctx.family.getAll(otherIds.map((id) => `members/${id}`))).filter(isActive);
-  const blockedFlags = await runAll(members, (member) => isBlockedBetween(ctx, ctx.uid, member.id));
-  return members.filter((_, index) => !blockedFlags[index]).map((member) => member.id);
+  const blockedIds = await listBlockedMemberIds(ctx, ctx.uid);
+  return members.map((member) => member.id).filter((memberId) => !blockedIds.has(memberId));
 }
 
 /** Returns true if `viewerId` may see the position of `sharerId` now. Mirrors the security rules. */

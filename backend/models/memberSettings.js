@@ -9,17 +9,15 @@ export async function getMemberTimeZone({ family }, memberId, tx) {
   return resolveTimeZone(settings?.timeZone);
 }
 
-/** Returns `{member, notifications, timeZone}` for each of `memberIds`. `member` is null for an unknown id. */
+/** Returns `{member, notifications}` for each of `memberIds`. `member` is null for an unknown id. */
 export async function loadRecipients({ family }, memberIds, tx) {
   const loadAll = (getPath) => family.getAll(memberIds.map(getPath), tx);
-  const [members, notificationSettings, timeZoneSettings] = await Promise.all([
+  const [members, notificationSettings] = await Promise.all([
     loadAll((memberId) => `members/${memberId}`),
     loadAll((memberId) => getSettingsPath(memberId, 'notifications')),
-    loadAll((memberId) => getSettingsPath(memberId, 'timeZone')),
   ]);
   return members.map((member, index) => ({
     member,
     notifications: { ...DEFAULT_NOTIFICATION_SETTINGS, ...notificationSettings[index] },
-    timeZone: resolveTimeZone(timeZoneSettings[index]?.timeZone),
   }));
 }

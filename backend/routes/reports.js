@@ -1,15 +1,14 @@
 import * as z from 'zod';
 import { idField } from '@porchlight/core/fields';
 import { getReportTargetKind, reportSchema } from '@porchlight/core/help';
-import { isAdmin } from '@porchlight/core/permissions';
-import { activeMembers } from '@porchlight/core/queries/family';
+import { queryActiveAdmins } from '@porchlight/core/queries/family';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { notifyMembers } from '../models/alerts.js';
 import { closeReport, readReportTarget, signReportMedia } from '../models/reports.js';
 
 /** Returns the ids of the admins who may review a report: all except its subject and its reporter. */
 async function listReviewerIds({ family, uid }, reportedMemberId) {
-  const admins = (await family.list(activeMembers())).filter(isAdmin);
+  const admins = await family.list(queryActiveAdmins());
   const reviewerIds = admins.map(({ id }) => id).filter((id) => id !== reportedMemberId && id !== uid);
   refuseUnless(reviewerIds.length > 0, 'noReviewer');
   return reviewerIds;

@@ -40,7 +40,6 @@ export const queryCommentsByAuthor = (memberId) => queryGroupByField('comments',
 export const queryMessagesBySender = (memberId) => queryGroupByField('messages', 'senderId', memberId);
 export const queryReactionsByMember = (memberId) => queryGroupByField('reactions', 'memberId', memberId);
 export const queryRsvpsByMember = (memberId) => queryGroupByField('rsvps', 'memberId', memberId);
-export const queryBlocksByBlockedMember = (memberId) => queryGroupByField('blocks', 'blockedId', memberId);
 
 export const queryPushTokensByAccount = (uid) => ({
   scope: 'root',

@@ -11,6 +11,10 @@ export const theFamily = () => ({ doc: '' });
 export const memberWithId = (id) => ({ doc: `members/${id}` });
 export const allMembers = () => ({ from: 'members' });
 export const activeMembers = () => ({ from: 'members', where: [['status', '==', 'active']] });
+export const queryActiveAdmins = () => ({
+  from: 'members',
+  where: [...activeMembers().where, ['role', '==', 'admin']],
+});
 export const allHouseholds = () => ({ from: 'households', orderBy: [['name', 'asc']] });
 
 export const invitesWithCode = (code) => ({ scope: 'group', from: 'invites', where: [['code', '==', code]] });

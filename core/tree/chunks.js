@@ -31,8 +31,12 @@ const isRelation = (record) => 'fromPersonId' in record;
 
 /** Returns `{persons, relations}` from `chunks`, each `{records}`. */
 export function unpackChunks(chunks) {
-  const records = chunks.flatMap((chunk) => chunk.records);
-  return { persons: records.filter((record) => !isRelation(record)), relations: records.filter(isRelation) };
+  const persons = [];
+  const relations = [];
+  for (const { records } of chunks) {
+    for (const record of records) (isRelation(record) ? relations : persons).push(record);
+  }
+  return { persons, relations };
 }
 
 /**

@@ -1,5 +1,6 @@
 import * as queries from '@porchlight/core/queries/account';
 import { queryAnswersByMember } from '@porchlight/core/queries/ask';
+import { queryBlocksByBlockedMember } from '@porchlight/core/queries/blocks';
 import { queryReadMarksByMember } from '@porchlight/core/queries/chat';
 import { queryDigestsByMember } from '@porchlight/core/queries/digests';
 import { queryTicketsByMember } from '@porchlight/core/queries/help';
@@ -45,7 +46,7 @@ export const DELETION_POLICIES = {
   'members/settings': { familySteps: [deleteMemberCollection('settings')] },
   'members/receipts': { familySteps: [deleteMemberCollection('receipts')] },
   'members/blocks': {
-    familySteps: [deleteMemberCollection('blocks'), deleteByQuery(queries.queryBlocksByBlockedMember)],
+    familySteps: [deleteMemberCollection('blocks'), deleteByQuery(queryBlocksByBlockedMember)],
   },
   households: { cascadesFrom: 'members' },
   householdRequests: { cascadesFrom: 'members' },

@@ -2,7 +2,7 @@ import { DIGEST_RETENTION_MS, buildPlainContent, getNextDigestTime } from '@porc
 import { buildDigestSections } from '@porchlight/core/digestSections';
 import { isActive } from '@porchlight/core/permissions';
 import { queryBlocksByMember } from '@porchlight/core/queries/blocks';
-import { loadRecipients } from '../memberSettings.js';
+import { getMemberTimeZone, loadRecipients } from '../memberSettings.js';
 import { listUnreadCounts } from '../unreadCounts.js';
 import { DELIVERY_RETRY_MS } from './delivery.js';
 import { getDigestSettings, getSchedulePath, syncDigestSchedule } from './schedule.js';
@@ -23,15 +23,17 @@ async function loadSections(ctx, recipient, activity, period) {
 export async function createDigest(ctx, schedule, activity, untilMs) {
   const { db, family, now } = ctx;
   const memberId = schedule.id;
-  const [[recipient], { digestFrequency }] = await Promise.all([
+  const [[recipient], { digestFrequency }, timeZone] = await Promise.all([
     loadRecipients(ctx, [memberId]),
     getDigestSettings(ctx, memberId),
+    getMemberTimeZone(ctx, memberId),
   ]);
   if (!isActive(recipient.member)) {
     await syncDigestSchedule(ctx, memberId);
     return null;
   }
-  const sections = await loadSections(ctx, recipient, activity, { sinceMs: schedule.scannedUntil, untilMs });
+  const period = { sinceMs: schedule.scannedUntil, untilMs };
+  const sections = await loadSections(ctx, { ...recipient, timeZone }, activity, period);
 
   return db.runTransaction(async (tx) => {
     const schedulePath = getSchedulePath(memberId);
@@ -40,7 +42,7 @@ export async function createDigest(ctx, schedule, activity, untilMs) {
 
     const isEmpty = sections.length === 0;
     tx.update(family.ref(schedulePath), {
-      dueAt: new Date(getNextDigestTime(digestFrequency, recipient.timeZone, now)),
+      dueAt: new Date(getNextDigestTime(digestFrequency, timeZone, now)),
       scannedUntil: new Date(untilMs),
       periodStart: new Date(isEmpty ? schedule.periodStart : untilMs),
     });

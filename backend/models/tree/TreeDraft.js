@@ -1,9 +1,9 @@
 import { refuseUnless } from '@porchlight/core/refusal';
-import { personOf } from '@porchlight/core/tree';
 
-const applyChanges = (records, changes) => [
-  ...records.filter(({ id }) => !changes.has(id)),
-  ...[...changes.values()].filter(Boolean),
+/** Returns the records that satisfy `isMatch` after `changes` are applied to `records`. */
+const applyChanges = (records, changes, isMatch = () => true) => [
+  ...records.filter((record) => isMatch(record) && !changes.has(record.id)),
+  ...[...changes.values()].filter((record) => record !== null && isMatch(record)),
 ];
 
 /** The uncommitted changes of one transaction, over a `loadTree` snapshot. Reads include those changes. */
@@ -20,32 +20,32 @@ export default class TreeDraft {
     this.snapshot = snapshot;
   }
 
-  /** Returns every person; unchanged ones as summaries. */
-  listPersons() {
-    return applyChanges(this.snapshot.persons, this.personChanges);
+  /** Returns the persons that satisfy the optional `isMatch`; unchanged ones as summaries. */
+  listPersons(isMatch) {
+    return applyChanges(this.snapshot.persons, this.personChanges, isMatch);
   }
 
-  listRelations() {
-    return applyChanges(this.snapshot.relations, this.relationChanges);
+  listRelations(isMatch) {
+    return applyChanges(this.snapshot.relations, this.relationChanges, isMatch);
   }
 
   listRelationsByPerson(personId) {
-    return this.listRelations().filter(
+    return this.listRelations(
       ({ fromPersonId, toPersonId }) => fromPersonId === personId || toPersonId === personId,
     );
   }
 
   listParentRelations(childId) {
-    return this.listRelations().filter(({ type, toPersonId }) => type === 'parent' && toPersonId === childId);
+    return this.listRelations(({ type, toPersonId }) => type === 'parent' && toPersonId === childId);
   }
 
   findPersonIdByMember(memberId) {
-    return this.listPersons().find((person) => person.memberId === memberId)?.id ?? null;
+    return this.listPersons((person) => person.memberId === memberId)[0]?.id ?? null;
   }
 
   hasPerson(personId) {
     if (this.personChanges.has(personId)) return this.personChanges.get(personId) !== null;
-    return personOf(this.snapshot.tree, personId) !== null;
+    return this.snapshot.persons.some(({ id }) => id === personId);
   }
 
   /** Returns the full document. Refuses with `personGone` if `personId` is not in the tree. */
@@ -77,7 +77,7 @@ export default class TreeDraft {
   }
 
   findRelation(relationId) {
-    return this.listRelations().find(({ id }) => id === relationId) ?? null;
+    return this.listRelations(({ id }) => id === relationId)[0] ?? null;
   }
 
   /** Returns true if a relation of `type` joins the two persons. A spouse relation has no direction. */

@@ -1,5 +1,4 @@
-import { isAdmin } from '@porchlight/core/permissions';
-import { activeMembers } from '@porchlight/core/queries/family';
+import { queryActiveAdmins } from '@porchlight/core/queries/family';
 import { getLinkedMemberIds } from '@porchlight/core/tree/access';
 import { getFullName } from '@porchlight/core/tree/person';
 import { notifyMembers } from '../alerts.js';
@@ -38,7 +37,7 @@ export function notifyMemberUnlinked(ctx, person) {
 }
 
 export async function notifyClaimRequested(ctx, person) {
-  const admins = (await ctx.family.list(activeMembers())).filter(isAdmin);
+  const admins = await ctx.family.list(queryActiveAdmins());
   await notifyAboutPerson(ctx, person, {
     id: `tree-claim-${ctx.uid}-${ctx.now}`,
     recipientIds: admins.map(({ id }) => id),

@@ -5,10 +5,26 @@ import { addDocumentWrites, listDocumentWrites } from './documents.js';
 import { publishTreeChanges } from './storage.js';
 import TreeDraft from './TreeDraft.js';
 
+/** Returns the draft's tree reduced to `personIds` and their ancestors, which is all that a cycle check needs. */
+function buildAncestorTree(draft, personIds) {
+  const parentRelations = draft.listRelations(({ type }) => type === 'parent');
+  const relationsByChild = Map.groupBy(parentRelations, ({ toPersonId }) => toPersonId);
+  const includedIds = new Set(personIds);
+  const relations = [];
+  for (const personId of includedIds) {
+    for (const relation of relationsByChild.get(personId) ?? []) {
+      includedIds.add(relation.fromPersonId);
+      relations.push(relation);
+    }
+  }
+  return buildTree({ persons: draft.listPersons(({ id }) => includedIds.has(id)), relations });
+}
+
 function validateRelations(draft) {
   const changedRelations = [...draft.relationChanges.values()].filter(Boolean);
   if (changedRelations.length === 0) return;
-  const tree = buildTree({ persons: draft.listPersons(), relations: draft.listRelations() });
+  const targetIds = changedRelations.map(({ toPersonId }) => toPersonId);
+  const tree = buildAncestorTree(draft, targetIds);
   for (const { type, fromPersonId, toPersonId } of changedRelations) {
     refuseUnless(draft.hasPerson(fromPersonId) && draft.hasPerson(toPersonId), 'personGone');
     const hasCycle = type === 'parent' && wouldBeOwnAncestor(tree, fromPersonId, toPersonId);

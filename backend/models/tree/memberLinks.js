@@ -1,7 +1,6 @@
 import { isOwnedBy } from '@porchlight/core/ids';
 import { isActive, isAdmin } from '@porchlight/core/permissions';
 import { refuseUnless } from '@porchlight/core/refusal';
-import { personOf } from '@porchlight/core/tree';
 import {
   canUnlinkMember,
   getLinkedMemberIds,
@@ -41,7 +40,7 @@ async function linkMember(draft, personId, memberId) {
 async function ensureMemberPerson(draft, member) {
   const linkedId = draft.findPersonIdByMember(member.id);
   if (linkedId) return linkedId;
-  const invitedPerson = personOf(draft.snapshot.tree, member.invitedAsPersonId);
+  const [invitedPerson] = draft.listPersons(({ id }) => id === member.invitedAsPersonId);
   const personId =
     invitedPerson && isClaimable(invitedPerson) && !getLinkedMemberIds(invitedPerson).includes(member.id)
       ? invitedPerson.id

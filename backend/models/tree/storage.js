@@ -23,6 +23,20 @@ function cacheSnapshot(familyId, snapshot) {
   return snapshot;
 }
 
+function createSnapshot(chunks) {
+  const records = unpackChunks(chunks);
+  let tree = null;
+  return {
+    ...records,
+    chunks,
+    // Built on first use, because most edits do not need the index.
+    get tree() {
+      tree ??= buildTree(records);
+      return tree;
+    },
+  };
+}
+
 async function readSnapshot({ family }, tx) {
   const chunkIds = (await family.get(MANIFEST_PATH, tx))?.chunkIds ?? [];
   const cached = snapshotCache.get(family.id);
@@ -35,8 +49,7 @@ async function readSnapshot({ family }, tx) {
     chunksById.set(id, { id, records: JSON.parse(json) });
   }
   const chunks = chunkIds.map((id) => chunksById.get(id));
-  const records = unpackChunks(chunks);
-  return cacheSnapshot(family.id, { ...records, chunks, tree: buildTree(records) });
+  return cacheSnapshot(family.id, createSnapshot(chunks));
 }
 
 /**
