@@ -1,8 +1,4 @@
-import {
-  signInWithCustomToken,
-  signInWithEmailAndPassword,
-  signOut,
-} from 'firebase/auth';
+import { signInWithCustomToken, signInWithEmailAndPassword, signOut } from 'firebase/auth';
 import { throwAsRefusal } from './errors';
 import watchUid from './watchUid';
 

@@ -5,7 +5,8 @@ import { logFailure } from '../utils/log';
 const LAST_UID_KEY = 'porchlight/device/auth/lastUid';
 const INITIAL_STATE_TIMEOUT_MS = 1000;
 
-const saveLastUid = (uid) => (uid ? AsyncStorage.setItem(LAST_UID_KEY, uid) : AsyncStorage.removeItem(LAST_UID_KEY));
+const saveLastUid = (uid) =>
+  uid ? AsyncStorage.setItem(LAST_UID_KEY, uid) : AsyncStorage.removeItem(LAST_UID_KEY);
 
 /**
  * Calls `onUid` with the signed-in uid, or null, now and on each change. Returns the function that unsubscribes.
