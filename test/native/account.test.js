@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Refusal } from '@porchlight/core/refusal';
 import { DAY } from '@porchlight/core/time';
@@ -107,11 +108,24 @@ test('leaving calls family.leave after a confirmation', async () => {
   );
 });
 
-test('saving an archive downloads it to a file and opens the share sheet', async () => {
-  const { api } = await renderApp({ path: 'settings/download', documents: buildExport() });
-  api.act.mockResolvedValue({ url: 'http://127.0.0.1/0.zip', fileName: 'porchlight.zip' });
-  await pressButton('Save the zip file (2 GB)');
-  await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*porchlight\.zip$/)),
-  );
+describe('a saved archive', () => {
+  async function saveArchive() {
+    shareAsync.mockClear();
+    const { api, session } = await renderApp({ path: 'settings/download', documents: buildExport() });
+    api.act.mockResolvedValue({ url: 'http://127.0.0.1/0.zip', fileName: 'porchlight.zip' });
+    await pressButton('Save the zip file (2 GB)');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    return { session, sharedFile: new File(shareAsync.mock.lastCall[0]) };
+  }
+
+  test('reaches the share sheet as a downloaded file', async () => {
+    const { sharedFile } = await saveArchive();
+    expect([sharedFile.name, sharedFile.exists]).toEqual(['porchlight.zip', true]);
+  });
+
+  test('is deleted from the cache at sign-out', async () => {
+    const { session, sharedFile } = await saveArchive();
+    await act(() => session.signOut());
+    expect(sharedFile.exists).toBe(false);
+  });
 });

@@ -73,6 +73,7 @@ export const DELETION_POLICIES = {
   'members/groupImports': { cascadesFrom: 'imports' },
   stories: { familySteps: [purgeStoriesByMember] },
   storyConsents: { cascadesFrom: 'stories' },
+  // Triggers redact others' answers that quote the member. One that only names them expires within 30 days.
   answers: { familySteps: [deleteByQuery(queryAnswersByMember)] },
 
   // Media precedes its holders, whose triggers would otherwise contend for the usage document.

@@ -2,13 +2,21 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Refusal, refuseUnless } from '@porchlight/core/refusal';
 
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
+/** Deletes the app's copy of the last file that was saved or shared. */
+export function deleteExportedFile() {
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
+}
+
 /**
  * Returns a File named `fileName` in an empty cache directory. The previous export is deleted here rather than after
  * sharing, because on Android the receiving app can still be reading it when `shareAsync` resolves.
  */
 function createExportFile(fileName) {
-  const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) directory.delete();
+  deleteExportedFile();
+  const directory = getExportDirectory();
   directory.create();
   // `fileName` can come from another member, so it must not be able to form a path.
   return new File(directory, fileName.replace(/[/\\:*?"<>|%#]|^\.+/g, '_'));

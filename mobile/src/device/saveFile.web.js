@@ -17,3 +17,6 @@ export async function saveTextFile({ text, fileName, mimeType }) {
 }
 
 export const saveToPhotoLibrary = saveRemoteFile;
+
+/** Does nothing, because a browser download leaves no copy in the app's storage. */
+export function deleteExportedFile() {}

@@ -1,3 +1,4 @@
+import { deleteExportedFile } from '../device/saveFile';
 import { clearShelf, queuedFiles } from '../device/shelves';
 import { clearStoredValues, listStorageOwners } from './drawer';
 
@@ -14,6 +15,7 @@ export async function deleteOrphanedLocalData({ api, pictures }) {
   if (uids.length === 0) return;
   const { deletedUids = [] } = await api.act('account.listDeleted', { uids });
   if (deletedUids.length === 0) return;
+  deleteExportedFile();
   await pictures.wipe();
   await Promise.all(deletedUids.map(deleteLocalAccountData));
 }

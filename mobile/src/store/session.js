@@ -3,6 +3,7 @@ import { PERMISSIONS, acceptsSignIn, can, isActive } from '@porchlight/core/perm
 import { accountOf, memberWithId } from '@porchlight/core/queries/family';
 import { SECOND } from '@porchlight/core/time';
 import { watchOnline } from '../device/network';
+import { deleteExportedFile } from '../device/saveFile';
 import { clearShelf, queuedFiles } from '../device/shelves';
 import { logFailure } from '../utils/log';
 import { DIRECTORY } from './directory';
@@ -105,6 +106,7 @@ export default function createSession({
     if (previous && previous !== uid) {
       await change({ uid: null, account: null, me: null, stage: 'signedOut' });
       await Promise.all([cache.wipe(), drawerOf(previous).clear()]);
+      deleteExportedFile();
     }
     cache.open(uid);
     const saved = uid && (await drawerOf(uid).read('last'));

@@ -1,0 +1,3 @@
+export default async function seedDataExport({ people: { elena } }) {
+  await elena.act('dataExport.create');
+}
