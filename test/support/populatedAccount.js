@@ -143,7 +143,14 @@ async function populateAi({ subject, ann, marker, personId }) {
     });
   }
   const { storyId } = await subject.act('story.requestConsent', { personId });
-  await subject.act('story.publish', { storyId, title: marker, text: marker, editedAt: Date.now() });
+  await subject.act('story.publish', {
+    storyId,
+    title: marker,
+    text: marker,
+    branchId: null,
+    baseEditedAt: 0,
+    editedAt: Date.now(),
+  });
 }
 
 async function populateHelp({ family, subject, ben, cat, marker, ownPost, otherPost, getClientRef }) {
@@ -204,6 +211,7 @@ export async function createPopulatedAccount() {
   ]) {
     Object.assign(fixture, await populate(fixture));
   }
+  await subject.act('dataExport.create');
   await terminate(clientDb);
   return fixture;
 }

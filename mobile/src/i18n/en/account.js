@@ -16,7 +16,7 @@ export default {
   'deletion.title': 'Delete account',
   'deletion.heading': 'Delete your Porchlight account',
   'deletion.text':
-    'You are signed out everywhere at once. Within 30 days your things are removed from every family you have been in.',
+    'You will be signed out everywhere at once. Within 30 days your things will be removed from every family that you have belonged to.',
   'deletion.payer':
     'You pay for a plan. Deleting your account does not stop the payments, so cancel it in the App Store or Google Play. The family loses your plan at once.',
   'deletion.possiblePayer':
