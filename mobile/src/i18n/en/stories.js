@@ -111,7 +111,8 @@ export default {
   'story.report': 'Report the author',
   'story.edit': 'Edit or take down',
   'story.editTitle': 'Make it a draft again?',
-  'story.editText': 'It comes off the profile, and only you can see it until you publish it again.',
+  'story.editText':
+    'It comes off the profile, and only you can see it until you publish it again. Publishing needs Plus or Ultra.',
   'story.editConfirm': 'Back to draft',
 
   'refusal.storyConflict':

@@ -54,7 +54,7 @@ export default function StoryEditor({ story }) {
     <>
       <StoryCover personId={story.personId} personName={story.personName} />
       <ConsentNotice story={story} />
-      {!entitlements.ai && <UpgradeNotice text={t('story.planRequired')} />}
+      {!entitlements.ai && isEditable && <UpgradeNotice text={t('story.planRequired')} />}
       {story.conflictText !== '' && isEditable && <ConflictCard story={story} onAppend={appendText} />}
       <Field
         label={t('story.titleLabel')}
