@@ -60,19 +60,24 @@ async function encodeVideoInPage({
 
 const DEFAULT_OPTIONS = { width: 180, height: 320, seconds: 1, frameRate: 5, bitrate: 200_000, rotation: 0 };
 
-/** Returns an H.264 MP4 made from the JPEG buffer `image` with the browser's encoder. See `encodeVideoInPage`. */
-export async function generateVideo(browser, image, options) {
+/** Runs `encodeInPage(parameters)` in a page that has mediabunny loaded, and returns its base64 result as a Buffer. */
+export async function encodeInBrowser(browser, encodeInPage, parameters) {
   const page = await browser.newPage();
   try {
     // WebCodecs needs a secure context, which a loopback origin is and about:blank is not.
     await page.route('**', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
     await page.goto(PHONE.baseURL);
     await page.addScriptTag({ path: BROWSER_BUNDLE_PATH });
-    const parameters = { ...DEFAULT_OPTIONS, ...options, imageBase64: image.toString('base64') };
-    return Buffer.from(await page.evaluate(encodeVideoInPage, parameters), 'base64');
+    return Buffer.from(await page.evaluate(encodeInPage, parameters), 'base64');
   } finally {
     await page.close();
   }
+}
+
+/** Returns an H.264 MP4 made from the JPEG buffer `image` with the browser's encoder. See `encodeVideoInPage`. */
+export function generateVideo(browser, image, options) {
+  const parameters = { ...DEFAULT_OPTIONS, ...options, imageBase64: image.toString('base64') };
+  return encodeInBrowser(browser, encodeVideoInPage, parameters);
 }
 
 /** Returns the displayed `width` and `height` of the MP4 in `buffer`, and the duration of its audio. */

@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { FAMILY_CHANNEL_ID, getHouseholdChannelId } from '@porchlight/core/chat';
 import { MINUTE } from '@porchlight/core/time';
 import { REACTIONS } from '@porchlight/core/wall';
+import { encodeWaveform } from '@porchlight/core/waveform';
 import { markReadAs, reactToMessageAs, sendMessageAs, syncChannels } from '../../chatDriver.js';
 import { scene } from '../pictures.js';
 
@@ -10,6 +12,13 @@ const RECIPE = {
   content: Buffer.from(
     '6 eggs, 1 tin condensed milk, 1 tin evaporated milk, vanilla.\nBake in a water bath for an hour.\n',
   ),
+};
+
+const VOICE_NOTE = {
+  type: 'audio',
+  content: await readFile(new URL('../clips/melody.m4a', import.meta.url)),
+  durationMs: 7000,
+  waveform: encodeWaveform(Array(14).fill([0.9, 0.5, 0.2]).flat()),
 };
 
 const FAMILY_MESSAGES = [
@@ -33,6 +42,8 @@ const FAMILY_MESSAGES = [
   { by: 'miguel', minutesAgo: 12, text: 'Bring an appetite. She is already cooking.' },
 ];
 const HOUSEHOLD_MESSAGES = [
+  { by: 'ada', minutesAgo: 242, text: 'My recital piece, with no mistakes at last!' },
+  { by: 'ada', minutesAgo: 241, attachment: VOICE_NOTE },
   { by: 'ada', minutesAgo: 240, text: 'Practice ends at 5 today. Can someone pick me up?' },
   { by: 'david', minutesAgo: 236, text: 'I will. Milk too?' },
   { by: 'elena', minutesAgo: 230, text: 'Yes please, and six eggs.', reactions: { david: 'like' } },

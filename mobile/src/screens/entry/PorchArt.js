@@ -16,6 +16,7 @@ export default function PorchArt({ share, children }) {
         accessibilityLabel=""
         aria-hidden
         contentFit="cover"
+        contentPosition={{ top: '30%', left: '50%' }}
         style={StyleSheet.absoluteFill}
       />
       {children}

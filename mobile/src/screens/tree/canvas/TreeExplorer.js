@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomClearance } from '../../../components/Screen';
 import useTreeHighlight from '../../../hooks/useTreeHighlight';
 import useTreeView from '../../../hooks/useTreeView';
+import { tint, useColors } from '../../../theme';
 import { formatKinshipSentence } from '../../../utils/persons';
 import MessageBar from '../MessageBar';
 import UndoBar from '../UndoBar';
@@ -19,6 +21,7 @@ const TOOLBAR_HEIGHT = 56;
 function SizedExplorer({ treeState, savedViewport, size }) {
   const navigation = useNavigation();
   const bottomClearance = useBottomClearance();
+  const { page } = useColors();
   const { tree, ownPersonId } = treeState;
   const view = useTreeView({ tree, ownPersonId, savedViewport, size });
   const { highlight, kinship, clearHighlight } = useTreeHighlight({
@@ -39,6 +42,7 @@ function SizedExplorer({ treeState, savedViewport, size }) {
         onMoveEnd={view.moveCamera}
         onPressPerson={openPerson}
       />
+      <LinearGradient colors={[page, tint(page, 0.85), tint(page, 0)]} style={styles.filterBackdrop} />
       {ownPersonId && (
         <SideFilter
           treeState={treeState}
@@ -96,6 +100,7 @@ export default function TreeExplorer({ treeState, savedViewport }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  filterBackdrop: { position: 'absolute', width: '100%', height: 1.6 * SIDE_FILTER_HEIGHT, pointerEvents: 'none' },
   bottomOverlay: {
     position: 'absolute',
     width: '100%',
