@@ -100,7 +100,12 @@ export default function TreeExplorer({ treeState, savedViewport }) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  filterBackdrop: { position: 'absolute', width: '100%', height: 1.6 * SIDE_FILTER_HEIGHT, pointerEvents: 'none' },
+  filterBackdrop: {
+    position: 'absolute',
+    width: '100%',
+    height: 1.6 * SIDE_FILTER_HEIGHT,
+    pointerEvents: 'none',
+  },
   bottomOverlay: {
     position: 'absolute',
     width: '100%',
