@@ -7,6 +7,7 @@ import { HOUR, SECOND } from './time.js';
 export const CALL_KINDS = ['voice', 'video'];
 export const CALL_SIZE_MAX = TIERS.ultra.callSize;
 export const RING_TIMEOUT_MS = 45 * SECOND;
+export const RING_RATE = { limit: 30, minutes: 15 };
 export const HEARTBEAT_INTERVAL_MS = 15 * SECOND;
 export const SEAT_LEASE_MS = 50 * SECOND;
 export const ENDED_CALL_RETENTION_MS = HOUR;
@@ -82,6 +83,15 @@ export const removeMembers = (call, memberIds) => ({
   seats: omitKeys(call.seats, memberIds),
   invitations: omitKeys(call.invitations, memberIds),
 });
+
+/**
+ * Separates two members of `call` after `blockerId` has blocked `blockedId`. The blocker leaves, so that a block
+ * cannot eject anyone from a group call, unless `blockedId` is only ringing.
+ */
+export function separateBlockedMembers(call, blockerId, blockedId) {
+  if (Object.hasOwn(call.seats, blockedId)) return removeMembers(call, [blockerId]);
+  return Object.hasOwn(call.seats, blockerId) ? removeMembers(call, [blockedId]) : call;
+}
 
 export function declineInvitation(call, memberId) {
   if (!Object.hasOwn(call.invitations, memberId)) return call;

@@ -1,38 +1,60 @@
+import { RING_RATE } from '@porchlight/core/calls';
 import { isChannelMember } from '@porchlight/core/chat';
 import { can } from '@porchlight/core/permissions';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { entitlementsOf } from '@porchlight/core/tiers';
-import { isBlockedBetween } from './blocks.js';
+import { getRatePath } from '../lib/rates.js';
 
-/** Returns the call size of the family's tier at `ctx.now`. */
-export async function getCallSize({ family, member, now }) {
-  return entitlementsOf(member, await family.get(), now).callSize;
-}
-
-async function isBlockedWithAny(ctx, memberId, otherMemberIds) {
-  const blocks = await Promise.all(otherMemberIds.map((otherId) => isBlockedBetween(ctx, memberId, otherId)));
-  return blocks.includes(true);
-}
-
-/** Throws if the caller and anyone seated in `call` have a block between them, since a mesh connects every pair. */
-export async function requireNoBlockedParticipant(ctx, call) {
-  const isBlocked = await isBlockedWithAny(ctx, ctx.uid, Object.keys(call.seats));
-  refuseUnless(!isBlocked, 'callBlocked');
-}
-
-/** Throws unless the caller is in the call's channel, or was invited into a one-to-one call. */
-export async function requireCallAccess({ family, member }, call) {
-  if (call.isDirect && call.invitedIds.includes(member.id)) return;
-  const channel = await family.get(`channels/${call.channelId}`);
-  refuseUnless(isChannelMember(channel, member), 'notFound');
-}
-
-/** Returns the members among `memberIds` who have the `call` permission and no block with `participantIds`. */
-export async function listCallableMembers(ctx, memberIds, participantIds) {
-  const candidateIds = [...new Set(memberIds)].filter((memberId) => memberId !== ctx.uid);
-  const [members, blockedFlags] = await Promise.all([
-    ctx.family.getAll(candidateIds.map((memberId) => `members/${memberId}`)),
-    Promise.all(candidateIds.map((memberId) => isBlockedWithAny(ctx, memberId, participantIds))),
+const listBlockPaths = (memberId, otherIds) =>
+  otherIds.flatMap((otherId) => [
+    `members/${memberId}/blocks/${otherId}`,
+    `members/${otherId}/blocks/${memberId}`,
   ]);
-  return members.filter((member, index) => can(member, 'call') && !blockedFlags[index]);
+
+/**
+ * Returns `{callSize}`, after checking in the same batched read that the caller may join `call`. Throws
+ * `callBlocked` if they have a block with anyone seated, since a mesh connects every pair.
+ */
+export async function authorizeJoin({ family, member, uid, now }, call) {
+  const blockPaths = listBlockPaths(uid, Object.keys(call.seats));
+  const [familyRecord, channel, ...blocks] = await family.getAll([
+    '',
+    `channels/${call.channelId}`,
+    ...blockPaths,
+  ]);
+  const isInvitedGuest = call.isDirect && call.invitedIds.includes(uid);
+  refuseUnless(isInvitedGuest || isChannelMember(channel, member), 'notFound');
+  refuseUnless(!blocks.some(Boolean), 'callBlocked');
+  return { callSize: entitlementsOf(member, familyRecord, now).callSize };
+}
+
+/**
+ * Returns `{channel, callSize, callableMembers, ringRate}` from one batched read. `callableMembers` are those of
+ * `inviteeIds` who have the `call` permission and no block with `participantIds`. `ringRate` is the caller's
+ * argument for `consumeRate`.
+ */
+export async function loadInvitationContext(ctx, { channelId, inviteeIds, participantIds }) {
+  const { root, family, member, uid, now } = ctx;
+  const candidateIds = [...new Set(inviteeIds)].filter((inviteeId) => inviteeId !== uid);
+  const ratePath = getRatePath(`call.ring ${uid}`);
+  const paths = [
+    '',
+    `channels/${channelId}`,
+    ...candidateIds.flatMap((id) => [`members/${id}`, ...listBlockPaths(id, participantIds)]),
+  ];
+  const [storedPeriod, ...documents] = await root.getAll([
+    ratePath,
+    ...paths.map((path) => family.ref(path).path),
+  ]);
+  const [familyRecord, channel] = documents;
+  const getDocument = (path) => documents[paths.indexOf(path)];
+  return {
+    channel,
+    callSize: entitlementsOf(member, familyRecord, now).callSize,
+    callableMembers: candidateIds
+      .filter((id) => !listBlockPaths(id, participantIds).some(getDocument))
+      .map((id) => getDocument(`members/${id}`))
+      .filter((candidate) => can(candidate, 'call')),
+    ringRate: { ...RING_RATE, path: ratePath, storedPeriod },
+  };
 }

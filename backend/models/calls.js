@@ -19,13 +19,13 @@ export function saveCall({ family, now }, tx, changedCall) {
 }
 
 /**
- * Stores `applyChange(call)`, less its expired seats and invitations, in a transaction, and returns the stored
+ * Stores `applyChange(call, tx)`, less its expired seats and invitations, in a transaction, and returns the stored
  * state. Returns null without calling `applyChange` if the call is missing or has ended.
  */
 export function updateActiveCall(ctx, callId, applyChange) {
   return ctx.db.runTransaction(async (tx) => {
     const call = await ctx.family.get(getCallPath(callId), tx);
     if (call?.status !== 'active') return null;
-    return saveCall(ctx, tx, removeExpiredEntries(await applyChange(call), ctx.now));
+    return saveCall(ctx, tx, removeExpiredEntries(await applyChange(call, tx), ctx.now));
   });
 }

@@ -15,14 +15,10 @@ import { getDirectChannelId, isChannelMember } from '@porchlight/core/chat';
 import { idField } from '@porchlight/core/fields';
 import { queryActiveCallByChannel } from '@porchlight/core/queries/calls';
 import { refuseUnless } from '@porchlight/core/refusal';
-import {
-  getCallSize,
-  listCallableMembers,
-  requireCallAccess,
-  requireNoBlockedParticipant,
-} from '../models/callAccess.js';
+import { consumeRate } from '../lib/rates.js';
+import { authorizeJoin, loadInvitationContext } from '../models/callAccess.js';
 import { saveCall, updateActiveCall } from '../models/calls.js';
-import { ensureDirectChannel, getChannelName, requireChannel } from '../models/channels.js';
+import { ensureDirectChannel, getChannelName } from '../models/channels.js';
 
 const kindField = z.enum(CALL_KINDS);
 const inviteeIdsField = z
@@ -36,36 +32,32 @@ const getIceConfiguration = ({ services, uid, now }) => services.relay.getIceCon
 const holdsSeat = ({ uid }, call, seatNumber) => call.seats[uid]?.number === seatNumber;
 const getIds = (members) => members.map((member) => member.id);
 
-async function getTargetChannel(ctx, { channelId, memberId }) {
-  if (channelId) return requireChannel(ctx, channelId);
-  const existing = await ctx.family.get(`channels/${getDirectChannelId(ctx.uid, memberId)}`);
-  return existing ?? ensureDirectChannel(ctx, memberId);
-}
-
 /** Starts a call in the channel, or joins the one running there, so that simultaneous callers share one call. */
 function startOrJoinCall(ctx, { kind, ...target }) {
   const { db, family, uid, now } = ctx;
   const channelId = target.channelId ?? getDirectChannelId(uid, target.memberId);
+  const invitation = { channelId, inviteeIds: target.inviteeIds ?? [target.memberId], participantIds: [uid] };
   return db.runTransaction(async (tx) => {
-    const [channel, callSize, callableMembers, [storedCall]] = await Promise.all([
-      getTargetChannel(ctx, target),
-      getCallSize(ctx),
-      listCallableMembers(ctx, target.inviteeIds ?? [target.memberId], [uid]),
-      family.list(queryActiveCallByChannel(channelId), tx),
-    ]);
+    const [{ channel: storedChannel, callSize, callableMembers, ringRate }, [storedCall]] = await Promise.all(
+      [loadInvitationContext(ctx, invitation), family.list(queryActiveCallByChannel(channelId), tx)],
+    );
+    const isFirstDirectCall = !storedChannel && Boolean(target.memberId);
+    const channel = isFirstDirectCall ? await ensureDirectChannel(ctx, target.memberId) : storedChannel;
+    refuseUnless(isChannelMember(channel, ctx.member), 'chatNotMember');
     const inviteeIds = getIds(callableMembers.filter((member) => isChannelMember(channel, member)));
     refuseUnless(inviteeIds.length > 0, 'callUnavailable');
     refuseUnless(inviteeIds.length < callSize, 'callFull', { limit: callSize });
 
     let call = storedCall && removeExpiredEntries(removeMembers(storedCall, [uid]), now);
     if (call && Object.keys(call.seats).length > 0) {
-      await requireNoBlockedParticipant(ctx, call);
+      await authorizeJoin(ctx, call);
     } else {
       // Saving a call that has no seats ends it.
       if (call) saveCall(ctx, tx, call);
       const channelName = await getChannelName(ctx, channel);
       call = createCall({ id: family.newId(), channel, channelName, kind, startedBy: uid, now });
     }
+    consumeRate(ctx, tx, ringRate);
     const joinedCall = addParticipant(call, uid, { callSize, now });
     return saveCall(ctx, tx, addInvitations(joinedCall, inviteeIds, { callerId: uid, callSize, now }));
   });
@@ -74,11 +66,7 @@ function startOrJoinCall(ctx, { kind, ...target }) {
 function joinCall(ctx, { callId }) {
   return updateActiveCall(ctx, callId, async (storedCall) => {
     const call = removeExpiredEntries(storedCall, ctx.now);
-    const [callSize] = await Promise.all([
-      getCallSize(ctx),
-      requireCallAccess(ctx, call),
-      requireNoBlockedParticipant(ctx, call),
-    ]);
+    const { callSize } = await authorizeJoin(ctx, call);
     const isAbandoned = Object.keys(call.seats).length === 0;
     return isAbandoned ? call : addParticipant(call, ctx.uid, { callSize, now: ctx.now });
   });
@@ -94,19 +82,20 @@ const respondWithSeat = (seatCaller) => async (ctx, input) => {
 };
 
 async function inviteMembers(ctx, { callId, inviteeIds }) {
-  const updatedCall = await updateActiveCall(ctx, callId, async (storedCall) => {
+  const updatedCall = await updateActiveCall(ctx, callId, async (storedCall, tx) => {
     const call = removeExpiredEntries(storedCall, ctx.now);
     refuseUnless(call.seats[ctx.uid], 'notAllowed');
-    const [callSize, channel, callableMembers] = await Promise.all([
-      getCallSize(ctx),
-      ctx.family.get(`channels/${call.channelId}`),
-      listCallableMembers(ctx, inviteeIds, Object.keys(call.seats)),
-    ]);
+    const { channel, callSize, callableMembers, ringRate } = await loadInvitationContext(ctx, {
+      channelId: call.channelId,
+      inviteeIds,
+      participantIds: Object.keys(call.seats),
+    });
     const invitees = callableMembers.filter((member) => call.isDirect || isChannelMember(channel, member));
     refuseUnless(invitees.length > 0, 'callUnavailable');
     refuseUnless(invitees.length <= countAvailableInvitations(call, callSize), 'callFull', {
       limit: callSize,
     });
+    consumeRate(ctx, tx, ringRate);
     return addInvitations(call, getIds(invitees), { callerId: ctx.uid, callSize, now: ctx.now });
   });
   refuseUnless(updatedCall, 'callEnded');

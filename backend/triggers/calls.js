@@ -1,4 +1,9 @@
-import { getMissedMemberIds, isSeatedOrRinging, removeMembers } from '@porchlight/core/calls';
+import {
+  getMissedMemberIds,
+  isSeatedOrRinging,
+  removeMembers,
+  separateBlockedMembers,
+} from '@porchlight/core/calls';
 import { getChannelLink } from '@porchlight/core/chat';
 import { can } from '@porchlight/core/permissions';
 import { queryActiveCalls } from '@porchlight/core/queries/calls';
@@ -86,19 +91,32 @@ async function handleCallWrite(ctx, { before, after }) {
   if (after.status === 'ended') await recordEndedCall(ctx, after);
 }
 
+/** Applies `applyChange` to each active call in which `memberId` is seated or ringing. */
+async function updateCallsByMember(ctx, memberId, applyChange) {
+  const activeCalls = await ctx.family.list(queryActiveCalls());
+  await runAll(
+    activeCalls.filter((call) => isSeatedOrRinging(call, memberId)),
+    ({ id }) => updateActiveCall(ctx, id, applyChange),
+  );
+}
+
 /** Drops a member from every call when they leave the family or lose the `call` permission. */
 async function handleMemberWrite(ctx, { before, after, params: { memberId } }) {
   if (!can(before, 'call') || can(after, 'call')) return;
   const isPermittedAgain = can(await ctx.family.get(`members/${memberId}`), 'call');
   if (isPermittedAgain) return;
-  const activeCalls = await ctx.family.list(queryActiveCalls());
-  await runAll(
-    activeCalls.filter((call) => isSeatedOrRinging(call, memberId)),
-    ({ id }) => updateActiveCall(ctx, id, (call) => removeMembers(call, [memberId])),
-  );
+  await updateCallsByMember(ctx, memberId, (call) => removeMembers(call, [memberId]));
+}
+
+async function handleBlockWrite(ctx, { params: { memberId, blockedId } }) {
+  // Read again, because a late trigger must not act on a block that has been deleted.
+  const block = await ctx.family.get(`members/${memberId}/blocks/${blockedId}`);
+  if (!block) return;
+  await updateCallsByMember(ctx, memberId, (call) => separateBlockedMembers(call, memberId, blockedId));
 }
 
 export default [
   { document: 'calls/{callId}', run: handleCallWrite },
   { document: 'members/{memberId}', run: handleMemberWrite },
+  { document: 'members/{memberId}/blocks/{blockedId}', run: handleBlockWrite },
 ];

@@ -1,9 +1,19 @@
 import { deepEqual, equal, notEqual, partialDeepStrictEqual, throws } from 'node:assert/strict';
 import { createHmac } from 'node:crypto';
 import { before, describe, test } from 'node:test';
-import { ENDED_CALL_RETENTION_MS, RING_TIMEOUT_MS, SEAT_LEASE_MS } from '@porchlight/core/calls';
-import { addPlan, listAlerts, makeFamily, refused, sweep, waitUntil } from '../support/world.js';
+import { ENDED_CALL_RETENTION_MS, RING_RATE, RING_TIMEOUT_MS, SEAT_LEASE_MS } from '@porchlight/core/calls';
+import { MINUTE } from '@porchlight/core/time';
+import {
+  addPlan,
+  listAlerts,
+  makeFamily,
+  refused,
+  serverContext,
+  sweep,
+  waitUntil,
+} from '../support/world.js';
 import { createGroupChat, listMessages, openDirectChat } from '../support/chat.js';
+import { getRatePath } from '../../backend/lib/rates.js';
 import { createRelay } from '../../backend/services/relay.js';
 
 const { ann, ben, cat, dan, eve, fay, gus, family } = await makeFamily({
@@ -207,6 +217,19 @@ describe('blocks and permissions', () => {
     await refused(cat.act('call.join', { callId }), 'callBlocked');
   });
 
+  test('a block during a one-to-one call ends it', async (context) => {
+    const { call } = await cat.act('call.start', { kind: 'voice', memberId: fay.uid });
+    await fay.act('call.join', { callId: call.id });
+    await blockMember(context, fay, cat);
+    await waitUntil(async () => equal((await getCall(call.id)).status, 'ended'));
+  });
+
+  test('a block during a group call drops the blocker', async (context) => {
+    const { callId } = await startGroupCall({ members: [ben, gus], joiners: [ben, gus] });
+    await blockMember(context, gus, ben);
+    await waitUntil(async () => deepEqual((await getCall(callId)).participants, [ann.uid, ben.uid]));
+  });
+
   test('a member without the call permission cannot call', async (context) => {
     await withholdCalls(context, gus);
     await refused(gus.act('call.start', { kind: 'voice', memberId: ann.uid }), 'withheld');
@@ -215,6 +238,30 @@ describe('blocks and permissions', () => {
   test('a member without the call permission cannot be called', async (context) => {
     await withholdCalls(context, gus);
     await refused(ann.act('call.start', { kind: 'voice', memberId: gus.uid }), 'callUnavailable');
+  });
+});
+
+describe('a caller who has reached the ring limit', () => {
+  const now = Date.now();
+  const input = { kind: 'voice', memberId: dan.uid };
+  let callId;
+
+  before(async () => {
+    const period = { used: RING_RATE.limit - 1, expiresAt: new Date(now + MINUTE) };
+    await serverContext()
+      .root.ref(getRatePath(`call.ring ${fay.uid}`))
+      .set(period);
+    callId = (await fay.act('call.start', input, { now })).call.id;
+  });
+
+  test('cannot start a call', () => refused(fay.act('call.start', input, { now }), 'tooFast'));
+
+  test('cannot invite', () =>
+    refused(fay.act('call.invite', { callId, inviteeIds: [eve.uid] }, { now }), 'tooFast'));
+
+  test('can call again after the period', async () => {
+    const { call } = await fay.act('call.start', input, { now: now + MINUTE });
+    deepEqual(call.ringingIds, [dan.uid]);
   });
 });
 

@@ -31,5 +31,17 @@ function playRepeatingTone(frequenciesHz, volume) {
   };
 }
 
-export const playRingtone = () => playRepeatingTone([523, 659, 784], 0.12);
-export const playRingback = () => playRepeatingTone([440, 480], 0.04);
+// Creating an AudioContext blocks the main thread for about 10 ms, which must not delay the current render.
+function scheduleRepeatingTone(frequenciesHz, volume) {
+  let stopTone = null;
+  const timer = setTimeout(() => {
+    stopTone = playRepeatingTone(frequenciesHz, volume);
+  });
+  return () => {
+    clearTimeout(timer);
+    stopTone?.();
+  };
+}
+
+export const playRingtone = () => scheduleRepeatingTone([523, 659, 784], 0.12);
+export const playRingback = () => scheduleRepeatingTone([440, 480], 0.04);
