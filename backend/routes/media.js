@@ -41,9 +41,11 @@ function getAccessPaths({ holder, name }) {
 
 function canReadFile({ holder, name }, member, documentsByPath) {
   const { guardPath, canRead, sharedKeyPrefix } = describeHolder(holder);
+  const isInAudience = canRead(documentsByPath.get(guardPath), member);
+  if (!sharedKeyPrefix) return isInAudience;
   // With a shared key prefix, only the media record proves that the file belongs to `holder`.
-  if (sharedKeyPrefix && documentsByPath.get(getRecordPath(name))?.holder !== holder) return false;
-  return canRead(documentsByPath.get(guardPath), member);
+  const record = documentsByPath.get(getRecordPath(name));
+  return record?.holder === holder && (isInAudience || record.ownerId === member.id);
 }
 
 /** Returns a signed URL. A generic file is always served as an attachment, so a browser never renders it. */

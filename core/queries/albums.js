@@ -31,6 +31,13 @@ export const queryAlbumItemsOldestFirst = (albumId) => ({
   orderBy: [['sortAt', 'asc']],
 });
 
+// Ordering by `sortAt` excludes the media of posts and messages, which lack that field.
+export const queryAlbumItemsByOwner = (ownerId) => ({
+  from: 'media',
+  where: [['ownerId', '==', ownerId]],
+  orderBy: [['sortAt', 'desc']],
+});
+
 export const queryAlbumItemByOtherMember = (album) => ({
   from: 'media',
   where: [

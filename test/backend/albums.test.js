@@ -168,3 +168,26 @@ describe('a deleted album', () => {
     deepEqual(await listReturnedAlbums(album), [returnedAlbum]);
   });
 });
+
+describe('a household album whose contributor has moved out', () => {
+  let album, benItemId, catItemId;
+
+  before(async () => {
+    album = await createAlbumAs(ben, { audience: 'household' });
+    benItemId = await addPhoto(ben, album);
+    catItemId = await addPhoto(cat, album);
+    await family.ref(`members/${cat.uid}`).update({ householdId: 'north' });
+  });
+
+  test('serves the contributor’s item to the contributor', async () => {
+    equal((await fetch(await getUrl(cat, album.path, catItemId))).status, 200);
+  });
+
+  test('serves the contributor’s item to the household', async () => {
+    equal((await fetch(await getUrl(ben, album.path, catItemId))).status, 200);
+  });
+
+  test('hides its other items from the contributor', async () => {
+    equal(await getUrl(cat, album.path, benItemId), null);
+  });
+});

@@ -191,3 +191,19 @@ test('a photo seen before is not downloaded again, and shows offline @media', as
   await page.reload();
   await expect(thumbnail).toHaveJSProperty('naturalWidth', 480);
 });
+
+test('a contributor who has moved household still opens what they added @media', async ({ device }) => {
+  const { ann, ben, family } = await makeFamily({ Ann: 'north', Ben: 'north' });
+  const album = await createAlbumAs(ann, { audience: 'household' });
+  const photo = await scene('lake');
+  for (const person of [ann, ben]) await uploadAs(person, album.path, photo, { thumb: photo });
+  await family.ref(`members/${ben.uid}`).update({ householdId: null });
+
+  const page = await device(ben, { path: '/albums' });
+  await button(page, 'Added by me').click();
+  await expect(getCells(page)).toHaveCount(1);
+  await expect(getCells(page).locator('img')).toBeVisible();
+  await inspect(page, 'albums-added-by-me');
+  await getCells(page).click();
+  await expect(getViewer(page)).toContainText('Ben');
+});

@@ -215,6 +215,13 @@ describe('albums', () => {
     expect((await waitForFirstWrite(api)).set).toMatchObject({ title: 'Winter', audienceKey: 'family' });
   });
 
+  test('“Added by me” lists an own item whose album is not visible', async () => {
+    const item = { ownerId: 'ann', albumId: 'ben_9', holder: 'albums/ben_9', takenDate: '1984' };
+    await renderApp({ documents: { 'media/ann_9.image': item }, path: 'albums' });
+    await pressButton('Added by me');
+    expect(await screen.findByLabelText('Photo, Taken 1984')).toBeOnTheScreen();
+  });
+
   test('every picked file is uploaded to the album', async () => {
     launchImageLibraryAsync.mockResolvedValueOnce({ assets: [VIDEO_ASSET, VIDEO_ASSET] });
     const { mediaStore } = await renderApp({ documents, path: 'album/ann_1' });

@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { ALBUM_TITLE_MAX } from '@porchlight/core/albums';
-import { queryAlbumItemsOldestFirst } from '@porchlight/core/queries/albums';
+import { queryAlbumItemsByOwner, queryAlbumItemsOldestFirst } from '@porchlight/core/queries/albums';
 import { timeAt } from '@porchlight/core/stored';
 import { allowed, denied, familyWith } from './support/harness.js';
 import { ALBUM_PATH, buildAlbum, buildAlbumItem } from './table/albums.js';
@@ -54,3 +54,9 @@ for (const [description, fields] of Object.entries({
 
 test('the items of a deleted album cannot be listed', () =>
   denied(owner.list(queryAlbumItemsOldestFirst('owner_deleted'))));
+
+test('a member can list their own items in all albums', () =>
+  allowed(owner.list(queryAlbumItemsByOwner('owner'))));
+
+test('a member cannot list another member’s items by owner', () =>
+  denied(owner.list(queryAlbumItemsByOwner('member'))));

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { thumbOf } from '@porchlight/core/media';
 import {
   queryAlbumById,
+  queryAlbumItemsByOwner,
   queryAlbumItemsNewestFirst,
   queryAlbumItemsOldestFirst,
   queryAlbumsByMember,
@@ -43,6 +44,15 @@ export function useAlbum(albumId) {
   return listedAlbum ? { ...albums, docs: [listedAlbum], doc: listedAlbum } : feed;
 }
 
+function useItemFeed(query) {
+  const feed = useLive(query, { pageSize: ITEM_PAGE_SIZE });
+  usePrimedPictures(useMemo(() => feed.docs.slice(-2 * ITEM_PAGE_SIZE).map(getThumbnailFile), [feed.docs]));
+  return feed;
+}
+
+/** Returns the feed of the signed-in member's items in all albums, including albums that they can no longer see. */
+export const useOwnAlbumItems = () => useItemFeed(queryAlbumItemsByOwner(useMe().id));
+
 /**
  * Returns the feed of `album`'s items in `order` ('newest' or 'oldest'), preceded by the files in the outbox.
  * `parcels` lists the album's outbox entries.
@@ -50,8 +60,7 @@ export function useAlbum(albumId) {
 export function useAlbumItems(album, order) {
   // The rules deny the query until the album exists.
   const isUnsent = isAlbumUnsent(album);
-  const feed = useLive(isUnsent ? null : ITEM_QUERIES[order](album.id), { pageSize: ITEM_PAGE_SIZE });
-  usePrimedPictures(useMemo(() => feed.docs.slice(-2 * ITEM_PAGE_SIZE).map(getThumbnailFile), [feed.docs]));
+  const feed = useItemFeed(isUnsent ? null : ITEM_QUERIES[order](album.id));
 
   const unsent = useUnsent();
   const parcels = useMemo(

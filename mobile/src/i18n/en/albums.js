@@ -1,4 +1,8 @@
 export default {
+  'albums.own': 'Added by me',
+  'albums.ownHint': 'Everything you have added to an album. It stays yours, even if you move household.',
+  'albums.ownEmpty': 'Nothing added yet',
+  'albums.ownEmptyText': 'Open an album and add a photo or video. It will show here too.',
   'albums.title': 'Albums',
   'albums.new': 'New album',
   'albums.create': 'Create album',

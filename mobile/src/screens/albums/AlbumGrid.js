@@ -1,10 +1,9 @@
 import { BlurTargetView } from 'expo-blur';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { ALBUM_UPLOAD_BATCH_MAX } from '@porchlight/core/albums';
 import EmptyState from '../../components/EmptyState';
-import FeedList from '../../components/FeedList';
 import FloatingDisc from '../../components/FloatingDisc';
 import Screen from '../../components/Screen';
 import { useAlbumItems } from '../../hooks/useAlbums';
@@ -13,15 +12,10 @@ import { useCan } from '../../hooks/useFamily';
 import { t } from '../../i18n';
 import { addAlbumItem } from '../../store/albums';
 import { themed } from '../../theme';
-import AlbumCell from './AlbumCell';
 import AlbumHeader from './AlbumHeader';
 import AlbumNotices from './AlbumNotices';
 import AlbumViewer from './AlbumViewer';
-
-const COLUMN_COUNT = 3;
-
-// An inserted item shifts every later cell by one column, so no row can be used as a scroll anchor.
-const NO_SCROLL_ANCHOR = { disabled: true };
+import ItemGrid from './ItemGrid';
 
 export default function AlbumGrid({ album }) {
   const styles = useStyles();
@@ -36,11 +30,6 @@ export default function AlbumGrid({ album }) {
     mediaTypes: ['images', 'videos'],
   });
   const canAdd = useCan('post') && !attach.busy;
-
-  const renderCell = useCallback(
-    ({ item, index }) => <AlbumCell item={item} index={index} onOpen={setViewerIndex} />,
-    [],
-  );
 
   return (
     <Screen
@@ -58,13 +47,11 @@ export default function AlbumGrid({ album }) {
         <AlbumNotices album={album} attach={attach} parcels={items.parcels} />
       </AlbumHeader>
       <BlurTargetView ref={blurTargetRef} style={styles.grid}>
-        <FeedList
+        <ItemGrid
           key={order}
           testID="album-grid"
           feed={items}
-          numColumns={COLUMN_COUNT}
-          renderItem={renderCell}
-          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+          onOpen={setViewerIndex}
           ListHeaderComponent={<View style={{ height: headerHeight }} />}
           empty={
             <EmptyState

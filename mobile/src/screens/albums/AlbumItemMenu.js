@@ -18,7 +18,7 @@ export default function AlbumItemMenu({ album, item }) {
   const closeSheet = () => setOpenSheet(null);
 
   const isOwner = item.ownerId === me.id;
-  const isAuthor = album.authorId === me.id;
+  const isAuthor = album?.authorId === me.id;
   const canSetCover = isAuthor && can(me, 'post') && album.coverId !== item.id;
   const removeLabel = isOwner ? t('common.delete') : t('albumItem.return');
   const actions = [

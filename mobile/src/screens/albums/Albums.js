@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import FeedList from '../../components/FeedList';
 import FloatingDisc from '../../components/FloatingDisc';
@@ -32,6 +33,14 @@ export default function Albums({ navigation }) {
     <Screen
       scroll={false}
       title={t('albums.title')}
+      actions={
+        <Button
+          small
+          look="outline"
+          title={t('albums.own')}
+          onPress={() => navigation.navigate('OwnAlbumItems')}
+        />
+      }
       floating={canCreate && <FloatingDisc label={t('albums.new')} onPress={openForm} />}
     >
       <View style={styles.list}>
