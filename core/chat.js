@@ -40,6 +40,9 @@ export const isChannelMember = (channel, member) =>
   channel.memberIds.includes(member.id) &&
   (!channel.householdId || channel.householdId === member.householdId);
 
+/** Returns the id of the channel that contains the document or collection at `path`, or undefined. */
+export const getChannelIdFromPath = (path) => path?.match(/^channels\/([^/]+)\//)?.[1];
+
 /** Returns the earliest `sentAt` that `memberId` may read. Someone added to a group cannot read what came before. */
 export const getHistoryStart = (channel, memberId) => channel.historyStartAt?.[memberId] ?? 0;
 

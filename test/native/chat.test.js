@@ -3,7 +3,9 @@ import { requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio'
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 import { MESSAGE_TEXT_MAX } from '@porchlight/core/chat';
-import { queuedFiles } from '../../mobile/src/device/shelves';
+import { queryMessagesByChannel } from '@porchlight/core/queries/chat';
+import { queuedFiles, seenFiles } from '../../mobile/src/device/shelves';
+import { feedKey } from '../../mobile/src/store/feeds';
 import renderApp from './support/renderApp';
 
 const { player, recorder } = jest.requireMock('expo-audio');
@@ -180,4 +182,52 @@ test('muting writes the member’s private chat settings', async () => {
     merge: { mutedUntil: { siblings: expect.any(Number) } },
   };
   await waitFor(() => expect(api.write).toHaveBeenCalledWith([write], 'f'));
+});
+
+describe('losing access to a group', () => {
+  const getCacheKey = (channelId) => feedKey(queryMessagesByChannel(channelId));
+  const storedFileNames = new Set();
+
+  /** Caches one message and one picture for each of two channels, then applies `fields` to the Siblings group. */
+  async function cacheChatsAndUpdateGroup(fields) {
+    const { api, cache, pictures } = await renderChat('chat');
+    await screen.findByLabelText(/^Siblings/);
+    for (const channelId of ['siblings', 'family']) {
+      await cache.write(getCacheKey(channelId), [buildMessage({ id: 'ben_1', channelId })]);
+      await pictures.uriOf({
+        holder: `channels/${channelId}/messages/ben_0`,
+        name: `ben_${channelId}.image`,
+      });
+    }
+    await act(async () => api.put({ 'channels/siblings': { ...CHANNELS['channels/siblings'], ...fields } }));
+    return cache;
+  }
+
+  beforeEach(() => {
+    storedFileNames.clear();
+    jest.spyOn(seenFiles, 'download').mockImplementation(async (name) => storedFileNames.add(name));
+    jest.spyOn(seenFiles, 'remove').mockImplementation(async (name) => storedFileNames.delete(name));
+    jest
+      .spyOn(seenFiles, 'list')
+      .mockImplementation(async () => [...storedFileNames].map((name) => ({ name, bytes: 1 })));
+    jest
+      .spyOn(seenFiles, 'link')
+      .mockImplementation(async (name) => (storedFileNames.has(name) ? { uri: name, release() {} } : null));
+  });
+
+  test('removal purges only its cached messages', async () => {
+    const cache = await cacheChatsAndUpdateGroup({ memberIds: ['ben'] });
+    await waitFor(async () => expect(await cache.read(getCacheKey('siblings'))).toBeUndefined());
+    expect(await cache.read(getCacheKey('family'))).toHaveLength(1);
+  });
+
+  test('removal purges only its pictures', async () => {
+    await cacheChatsAndUpdateGroup({ memberIds: ['ben'] });
+    await waitFor(() => expect([...storedFileNames]).toEqual([expect.stringContaining('ben_family.image')]));
+  });
+
+  test('being added again purges the messages cached before', async () => {
+    const cache = await cacheChatsAndUpdateGroup({ historyStartAt: { ann: 2000 } });
+    await waitFor(async () => expect(await cache.read(getCacheKey('siblings'))).toBeUndefined());
+  });
 });

@@ -64,6 +64,7 @@ export default function createCache() {
       drawer = uid && openDrawer(uid, 'cache', isList);
     },
     read: (name) => readDocuments(name).catch(logFailure('Reading the offline cache')),
+    listNames: async () => (await inTurn((target) => target.names())) ?? [],
     write: (name, docs) => inTurn((target) => write(target, name, docs)),
     remove: (name) => inTurn((target) => target.remove(name)),
     wipe: () =>

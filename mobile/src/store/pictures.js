@@ -1,3 +1,4 @@
+import { getChannelIdFromPath } from '@porchlight/core/chat';
 import { URLS_MAX, mediaTypeOf, thumbOf } from '@porchlight/core/media';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { MINUTE, SECOND } from '@porchlight/core/time';
@@ -9,6 +10,14 @@ const GATHER_FOR = 15;
 const LINKS_MAX = 400;
 const SHELF_BYTES_MAX = 300e6;
 const TRIM_EVERY = 200;
+
+// A chat picture's local file name contains its channel id, so that it can be purged without its message.
+const CHAT_FILE_NAME_PATTERN = /^chat\.([^.]+)\.(.+)$/;
+
+function getLocalFileName({ holder, name }) {
+  const channelId = getChannelIdFromPath(holder);
+  return channelId ? `chat.${channelId}.${name}` : name;
+}
 
 /** Finds a stored file, `{holder, name}`: on this device if it is here, else through a signed URL. */
 export default function createPictures({ mediaStore, store }) {
@@ -50,19 +59,19 @@ export default function createPictures({ mediaStore, store }) {
   }
 
   async function fetchLink(file) {
-    const { name } = file;
-    const local = (await seenFiles.link(name)) ?? (await queuedFiles.link(name));
+    const fileName = getLocalFileName(file);
+    const local = (await seenFiles.link(fileName)) ?? (await queuedFiles.link(file.name));
     if (local) return local;
     const linksAtStart = links;
     // Waiting for `prime` puts this file in the same URL request as the rest of its page.
     await pendingLookup;
     const url = await urlOf(file);
-    await (url.startsWith('file:') ? seenFiles.copy(name, url) : seenFiles.download(name, url));
+    await (url.startsWith('file:') ? seenFiles.copy(fileName, url) : seenFiles.download(fileName, url));
     // `wipe` replaces `links`, and must also remove a file that was downloading at the time.
-    if (links !== linksAtStart) await seenFiles.remove(name);
+    if (links !== linksAtStart) await seenFiles.remove(fileName);
     if (downloads++ % TRIM_EVERY === 0)
       trimShelf(seenFiles, SHELF_BYTES_MAX).catch(logFailure('Trimming pictures'));
-    return seenFiles.link(name);
+    return seenFiles.link(fileName);
   }
 
   function forget(name) {
@@ -95,7 +104,9 @@ export default function createPictures({ mediaStore, store }) {
     /** Requests the URLs of all uncached `files` in one batch. Each picture reports its own failure when shown. */
     async prime(files) {
       pendingLookup = Promise.allSettled(
-        files.map(async ({ name }) => links.get(name)?.link ?? (await seenFiles.open(name))),
+        files.map(
+          async (file) => links.get(file.name)?.link ?? (await seenFiles.open(getLocalFileName(file))),
+        ),
       );
       const lookups = await pendingLookup;
       await Promise.allSettled(files.filter((_, index) => !lookups[index].value).map(urlOf));
@@ -110,11 +121,21 @@ export default function createPictures({ mediaStore, store }) {
     },
 
     /** Keeps a picture that this device has just sent, so that it is never downloaded. */
-    async adopt({ id }) {
+    async adopt({ id, holder }) {
       for (const name of mediaTypeOf(id) === 'image' ? [id, thumbOf(id)] : [thumbOf(id)]) {
         const link = await queuedFiles.link(name);
-        if (link) await seenFiles.copy(name, link.uri).finally(link.release);
+        if (link) await seenFiles.copy(getLocalFileName({ holder, name }), link.uri).finally(link.release);
         links.delete(name);
+      }
+    },
+
+    /** Deletes the local pictures of each channel for which `shouldPurge(channelId)` returns true. */
+    async purgeChannels(shouldPurge) {
+      for (const { name: fileName } of await seenFiles.list()) {
+        const [, channelId, name] = fileName.match(CHAT_FILE_NAME_PATTERN) ?? [];
+        if (!channelId || !shouldPurge(channelId)) continue;
+        forget(name);
+        await seenFiles.remove(fileName);
       }
     },
 

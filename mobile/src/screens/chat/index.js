@@ -1,4 +1,5 @@
 import { useUnreadMessageCount } from '../../hooks/useChatList';
+import RevokedChannelPurger from './RevokedChannelPurger';
 
 export default {
   tab: {
@@ -14,4 +15,5 @@ export default {
     { name: 'Thread', path: 'chat/:channelId', screen: () => require('./Thread').default },
     { name: 'ChatDetails', path: 'chat/:channelId/details', screen: () => require('./ChatDetails').default },
   ],
+  Companion: RevokedChannelPurger,
 };
