@@ -1,93 +1,133 @@
+import { ALERT_BODY_MAX, ALERT_TITLE_MAX } from '@porchlight/core/alerts';
 import { canSee, readersOf } from '@porchlight/core/audience';
 import { isAudienceReduced, summarizePost } from '@porchlight/core/postActivity';
 import { queryAlertsByKind } from '@porchlight/core/queries/alerts';
 import { activeMembers } from '@porchlight/core/queries/family';
 import { commentsOn } from '@porchlight/core/queries/wall';
+import { excerpt } from '@porchlight/core/text';
 import { runAll } from '../lib/runAll.js';
-import { deleteAlerts, listAlertsBySource, notifyMembers } from '../models/alerts.js';
+import { getAlertPath, listAlertsBySource, notifyMembers } from '../models/alerts.js';
 
 const RECENT_COMMENTS_MAX = 100;
 
-/** Deletes those of `alerts` whose source no longer exists or whose recipient can no longer see the post. */
-async function deleteInaccessibleAlerts(ctx, alerts) {
-  const accessFlags = await runAll(alerts, async ({ memberId, sourcePath, sourcePaths: [postPath] }) => {
-    const [member, post, source] = await ctx.family.getAll([`members/${memberId}`, postPath, sourcePath]);
-    return Boolean(source) && canSee(post, member);
+// Keyed by the collection of the alert's source. `action` completes the title after the actor's name.
+const TEXT_BUILDERS = {
+  posts: (post) => ({
+    action: post.kind === 'spark' ? 'shared a Spark' : 'shared a post',
+    body: summarizePost(post),
+  }),
+  comments: (post, comment) => ({ action: `commented on “${summarizePost(post, 40)}”`, body: comment.text }),
+  reactions: (post, reaction) => ({
+    action: `reacted ${reaction.emoji} to your post`,
+    body: summarizePost(post),
+  }),
+};
+
+/** Returns `{title, body}` for `source`, which is `post` itself or a comment or reaction on it. */
+function buildAlertText({ actor, post, source, sourcePath }) {
+  const { action, body } = TEXT_BUILDERS[sourcePath.split('/').at(-2)](post, source);
+  return {
+    title: excerpt(`${actor.displayName} ${action}`, ALERT_TITLE_MAX),
+    body: excerpt(body, ALERT_BODY_MAX),
+  };
+}
+
+/** Rewrites an alert from its current source. Deletes it if the source is gone or its recipient cannot see the post. */
+const refreshAlert = ({ db, family }, { memberId, id }) =>
+  db.runTransaction(async (tx) => {
+    const alertPath = getAlertPath(memberId, id);
+    // Read again, because a newer comment or reaction can take over the inbox row.
+    const alert = await family.get(alertPath, tx);
+    if (!alert) return;
+    const { actorId, sourcePath, sourcePaths } = alert;
+    const [postPath] = sourcePaths;
+    const paths = [`members/${memberId}`, `members/${actorId}`, postPath, sourcePath];
+    const [recipient, actor, post, source] = await family.getAll(paths);
+    if (!actor || !source || !canSee(post, recipient)) {
+      tx.delete(family.ref(alertPath));
+      return;
+    }
+    const text = buildAlertText({ actor, post, source, sourcePath });
+    if (text.title !== alert.title || text.body !== alert.body) tx.update(family.ref(alertPath), text);
   });
-  const inaccessibleAlerts = alerts.filter((_, index) => !accessFlags[index]);
-  await deleteAlerts(ctx, inaccessibleAlerts);
+
+async function refreshAlertsBySource(ctx, sourcePath) {
+  await runAll(await listAlertsBySource(ctx, sourcePath), (alert) => refreshAlert(ctx, alert));
 }
 
-async function revalidateAlerts(ctx, sourcePath) {
-  await deleteInaccessibleAlerts(ctx, await listAlertsBySource(ctx, sourcePath));
-}
+const isAlertOutdatedByPostChange = (before, after) =>
+  isAudienceReduced(before, after) || before.text !== after.text;
 
-/** Alerts those of `candidates` who can see `post`. `action` completes the title after the actor's name. */
-async function notifyReaders(ctx, post, candidates, { action, ...event }) {
-  const actor = await ctx.family.get(`members/${event.actorId}`);
+/** Alerts those of `candidates` who can see `post` to `source`, the document at `event.sourcePath`. */
+async function notifyReaders(ctx, candidates, { post, source, ...event }) {
+  const { actorId, sourcePath } = event;
+  const actor = await ctx.family.get(`members/${actorId}`);
   if (!actor) return;
   const notifiedIds = await notifyMembers(ctx, {
     ...event,
-    id: event.sourcePath,
+    ...buildAlertText({ actor, post, source, sourcePath }),
+    id: sourcePath,
     kind: 'wall',
     recipientIds: readersOf(post, candidates).map(({ id }) => id),
-    title: `${actor.displayName} ${action}`,
     link: `/post/${post.id}`,
   });
-  // The source can be deleted or narrowed, and its cleanup can finish, while the alerts are being written.
-  if (notifiedIds.length > 0) await revalidateAlerts(ctx, event.sourcePath);
+  if (notifiedIds.length === 0) return;
+
+  // The trigger of a concurrent edit, narrowing or deletion may have run before these alerts were stored.
+  const [currentPost, currentSource] = await ctx.family.getAll([`posts/${post.id}`, sourcePath]);
+  const hasSourceChanged = !currentSource || currentSource.text !== source.text;
+  if (hasSourceChanged || isAlertOutdatedByPostChange(post, currentPost))
+    await refreshAlertsBySource(ctx, sourcePath);
 }
 
 async function handlePostChange(ctx, { before, after, params: { postId } }) {
   const sourcePath = `posts/${postId}`;
   if (before) {
-    if (isAudienceReduced(before, after)) await revalidateAlerts(ctx, sourcePath);
+    if (isAlertOutdatedByPostChange(before, after)) await refreshAlertsBySource(ctx, sourcePath);
     return;
   }
   const post = await ctx.family.get(sourcePath);
   if (!post) return;
-  await notifyReaders(ctx, post, await ctx.family.list(activeMembers()), {
-    sourcePath,
-    actorId: post.authorId,
-    action: post.kind === 'spark' ? 'shared a Spark' : 'shared a post',
-    body: summarizePost(post),
-  });
+  const members = await ctx.family.list(activeMembers());
+  await notifyReaders(ctx, members, { post, source: post, sourcePath, actorId: post.authorId });
 }
 
-async function handleCommentChange(ctx, { params: { postId, commentId } }) {
+async function handleCommentChange(ctx, { before, params: { postId, commentId } }) {
   const sourcePath = `posts/${postId}/comments/${commentId}`;
   const [post, comment] = await ctx.family.getAll([`posts/${postId}`, sourcePath]);
-  if (!post || !comment) return revalidateAlerts(ctx, sourcePath);
+  if (before || !post || !comment) return refreshAlertsBySource(ctx, sourcePath);
 
   const recentComments = await ctx.family.list({ ...commentsOn(postId), limit: RECENT_COMMENTS_MAX });
   const earlierComments = recentComments.filter(({ createdAt }) => createdAt <= comment.createdAt);
   const participantPaths = new Set([post, ...earlierComments].map(({ authorId }) => `members/${authorId}`));
-  return notifyReaders(ctx, post, await ctx.family.getAll([...participantPaths]), {
+  return notifyReaders(ctx, await ctx.family.getAll([...participantPaths]), {
+    post,
+    source: comment,
     sourcePath,
     groupKey: `posts/${postId}/comments`,
     actorId: comment.authorId,
-    action: `commented on “${summarizePost(post, 40)}”`,
-    body: comment.text,
   });
 }
 
-async function handleReactionChange(ctx, { params: { postId, memberId } }) {
+async function handleReactionChange(ctx, { before, params: { postId, memberId } }) {
   const sourcePath = `posts/${postId}/reactions/${memberId}`;
   const [post, reaction] = await ctx.family.getAll([`posts/${postId}`, sourcePath]);
-  if (!post || !reaction) return revalidateAlerts(ctx, sourcePath);
+  if (before || !post || !reaction) return refreshAlertsBySource(ctx, sourcePath);
 
-  return notifyReaders(ctx, post, [await ctx.family.get(`members/${post.authorId}`)], {
+  return notifyReaders(ctx, [await ctx.family.get(`members/${post.authorId}`)], {
+    post,
+    source: reaction,
     sourcePath,
     groupKey: `posts/${postId}/reactions`,
     actorId: memberId,
-    action: `reacted ${reaction.emoji} to your post`,
-    body: summarizePost(post),
   });
 }
 
 async function handleHouseholdChange(ctx, { before, after, params: { memberId } }) {
   if (!before?.householdId || before.householdId === after?.householdId) return;
-  await deleteInaccessibleAlerts(ctx, await ctx.family.list(queryAlertsByKind(memberId, 'wall')));
+  await runAll(await ctx.family.list(queryAlertsByKind(memberId, 'wall')), (alert) =>
+    refreshAlert(ctx, alert),
+  );
 }
 
 export default [

@@ -1,4 +1,4 @@
-import { deepEqual } from 'node:assert/strict';
+import { deepEqual, partialDeepStrictEqual } from 'node:assert/strict';
 import { test } from 'node:test';
 import { setSettings } from '../support/alerts.js';
 import { listAlerts, makeFamily, postAs, waitUntil } from '../support/world.js';
@@ -21,6 +21,14 @@ function waitForRecipients(source, expected) {
       alerts.map(({ memberId }) => memberId),
       expected.map(({ uid }) => uid),
     );
+  });
+}
+
+/** Waits until the alert of `person` about the document `source` has the fields in `expected`. */
+function waitForAlertFields(person, source, expected) {
+  return waitUntil(async () => {
+    const alert = (await listAlerts(person, 'wall')).find(({ sourcePath }) => sourcePath === source.path);
+    partialDeepStrictEqual(alert, expected);
   });
 }
 
@@ -70,6 +78,27 @@ test('deleting a comment deletes its alert', async () => {
   await waitForRecipients(comment, [ben]);
   await family.ref(comment.path).delete();
   await waitForRecipients(comment, []);
+});
+
+test('editing a post rewrites its alerts', async () => {
+  const post = await createAlertedPost();
+  await family.ref(post.path).update({ text: 'Corrected' });
+  await waitForAlertFields(ann, post, { body: 'Corrected', unreadCount: 1 });
+});
+
+test('editing a post rewrites the comment alerts that quote it', async () => {
+  const post = await postAs(ben, { text: 'News' });
+  const comment = await addComment(ann, post);
+  await waitForRecipients(comment, [ben]);
+  await family.ref(post.path).update({ text: 'Corrected' });
+  await waitForAlertFields(ben, comment, { title: 'Ann commented on “Corrected”' });
+});
+
+test('editing a comment rewrites its alert', async () => {
+  const comment = await addComment(ann, await postAs(ben, { text: 'News' }));
+  await waitForRecipients(comment, [ben]);
+  await family.ref(comment.path).update({ text: 'Corrected' });
+  await waitForAlertFields(ben, comment, { body: 'Corrected', unreadCount: 1 });
 });
 
 test('a reaction alerts only the author', async () => {
