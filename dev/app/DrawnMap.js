@@ -5,14 +5,17 @@ import IconButton from '@porchlight/mobile/src/components/IconButton';
 import { t } from '@porchlight/mobile/src/i18n';
 import DrawnPin from './DrawnPin';
 import DrawnTerrain from './DrawnTerrain';
+import { layOutLabels } from './labelLayout';
 
 const ZOOM_MAX = 19;
 const DRAG_THRESHOLD_PX = 6;
+const ZOOM_CONTROLS_SIZE = { width: 60, height: 112 };
 
 /** The MapView stand-in: real Web Mercator positions over fictional streets, with no network access. */
 export default function DrawnMap({ pins, camera: requestedCamera, cameraKey, onPress, onPinPress }) {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [userCamera, setUserCamera] = useState(null);
+  const [labelSizeById, setLabelSizeById] = useState({});
   const gestureRef = useRef(null);
 
   const camera = userCamera && userCamera.cameraKey === cameraKey ? userCamera : requestedCamera;
@@ -27,6 +30,12 @@ export default function DrawnMap({ pins, camera: requestedCamera, cameraKey, onP
       y: y - origin.y,
       radiusPx: pin.radiusM / getMetresPerPixel(pin.lat, zoom),
     };
+  });
+
+  const labelBoxById = layOutLabels(projectedPins, {
+    labelSizeById,
+    mapSize: size,
+    reservedBoxes: [{ left: size.width - ZOOM_CONTROLS_SIZE.width, top: 0, ...ZOOM_CONTROLS_SIZE }],
   });
 
   const updateCamera = (changes) => setUserCamera({ ...camera, ...changes, cameraKey });
@@ -66,7 +75,13 @@ export default function DrawnMap({ pins, camera: requestedCamera, cameraKey, onP
         onResponderRelease={handleRelease}
       />
       {projectedPins.map((pin) => (
-        <DrawnPin key={pin.id} pin={pin} onPress={onPinPress} />
+        <DrawnPin
+          key={pin.id}
+          pin={pin}
+          labelBox={labelBoxById.get(pin.id)}
+          onLabelMeasured={(labelSize) => setLabelSizeById((sizes) => ({ ...sizes, [pin.id]: labelSize }))}
+          onPress={onPinPress}
+        />
       ))}
       <View style={styles.zoom}>
         <IconButton

@@ -2,16 +2,25 @@ import { Image, StyleSheet, View } from 'react-native';
 import Tap from '@porchlight/mobile/src/components/Tap';
 import Txt from '@porchlight/mobile/src/components/Txt';
 import { PILL, themed } from '@porchlight/mobile/src/theme';
+import { AVATAR_PX } from './labelLayout';
 
 const PIN_WIDTH_PX = 200;
-const AVATAR_PX = 48;
 const DOT_PX = 20;
 
-/** Draws `pin` centred on its `x` and `y`. */
-export default function DrawnPin({ pin, onPress }) {
+/** Draws `pin` centred on its `x` and `y`. Without a `labelBox`, its label is measured but not shown. */
+export default function DrawnPin({ pin, labelBox, onLabelMeasured, onPress }) {
   const styles = useStyles();
   const isMember = pin.kind === 'member';
   const position = { left: pin.x - PIN_WIDTH_PX / 2, top: pin.y - (isMember ? AVATAR_PX : DOT_PX) / 2 };
+  // A transform moves the label without changing its measured size.
+  const labelStyle = labelBox
+    ? {
+        transform: [
+          { translateX: labelBox.left - position.left },
+          { translateY: labelBox.top - position.top },
+        ],
+      }
+    : styles.hiddenTag;
   return (
     <View testID={`map-pin-${pin.kind}`} style={[styles.pin, position]}>
       {isMember ? (
@@ -26,7 +35,10 @@ export default function DrawnPin({ pin, onPress }) {
       ) : (
         <View style={styles.dot} />
       )}
-      <View style={[styles.tag, !isMember && styles.placeTag]}>
+      <View
+        style={[styles.tag, labelStyle]}
+        onLayout={({ nativeEvent }) => onLabelMeasured(nativeEvent.layout)}
+      >
         <Txt size={12} weight="700" color="heading" numberOfLines={1}>
           {pin.label}
         </Txt>
@@ -60,9 +72,12 @@ const useStyles = themed((colors) => ({
     borderColor: colors.onFill,
     backgroundColor: colors.fill,
   },
-  // Above the pin, so that a member at the place does not cover it.
-  placeTag: { position: 'absolute', bottom: (AVATAR_PX + DOT_PX) / 2 + 4 },
+  hiddenTag: { opacity: 0 },
   tag: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    pointerEvents: 'none',
     maxWidth: '100%',
     alignItems: 'center',
     paddingHorizontal: 8,
