@@ -1,62 +1,89 @@
-import { append, NONE, sortShort } from './lists.js';
+const CELL_SIZE = 512;
+const CELL_WIDTH_FACTOR = 8;
 
-const CELL = 512;
-const GROWTH = 8;
+// A cell is a flat array of `index, left, top, right, bottom` for each box. Scanning one object per box misses the
+// CPU cache in a large tree.
+const VALUES_PER_BOX = 5;
 
-const meets = (a, b) => a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
+/** Returns a spatial index of boxes within `bounds`, each of which belongs to the item at some index of `items`. */
+function createBoxIndex(items, bounds) {
+  const rowCount = Math.floor(bounds.bottom / CELL_SIZE) + 1;
+  // A wide box goes in a grid of wider cells, so that it never fills more than two in a row.
+  const gridByCellWidth = new Map();
+
+  function visitCells(box, cellWidth, visit) {
+    const right = Math.min(box.right, bounds.right);
+    const bottom = Math.min(box.bottom, bounds.bottom);
+    const firstColumn = Math.floor(Math.max(box.left, bounds.left) / cellWidth);
+    const firstRow = Math.floor(Math.max(box.top, bounds.top) / CELL_SIZE);
+    for (let column = firstColumn; column * cellWidth <= right; column++) {
+      for (let row = firstRow; row * CELL_SIZE <= bottom; row++) visit(column * rowCount + row);
+    }
+  }
+
+  return {
+    addBox(index, box) {
+      let cellWidth = CELL_SIZE;
+      while (cellWidth < box.right - box.left) cellWidth *= CELL_WIDTH_FACTOR;
+      if (!gridByCellWidth.has(cellWidth)) gridByCellWidth.set(cellWidth, new Map());
+      const grid = gridByCellWidth.get(cellWidth);
+      visitCells(box, cellWidth, (key) => {
+        if (!grid.has(key)) grid.set(key, []);
+        grid.get(key).push(index, box.left, box.top, box.right, box.bottom);
+      });
+    },
+
+    /** Returns the items that have a box touching `rectangle`, in the order of `items`. */
+    findItems(rectangle) {
+      const indexes = [];
+      gridByCellWidth.forEach((grid, cellWidth) =>
+        visitCells(rectangle, cellWidth, (key) => collectMatches(grid.get(key) ?? [], rectangle, indexes)),
+      );
+      const matches = [];
+      for (const index of new Uint32Array(indexes).sort()) {
+        if (items[index] !== matches.at(-1)) matches.push(items[index]);
+      }
+      return matches;
+    },
+  };
+}
+
+/** Appends to `indexes` the item index of each box in `cell` that touches the rectangle. */
+function collectMatches(cell, { left, top, right, bottom }, indexes) {
+  for (let offset = 0; offset < cell.length; offset += VALUES_PER_BOX) {
+    const overlapsHorizontally = cell[offset + 1] <= right && cell[offset + 3] >= left;
+    if (overlapsHorizontally && cell[offset + 2] <= bottom && cell[offset + 4] >= top)
+      indexes.push(cell[offset]);
+  }
+}
+
+const getCardBox = ({ x, y, width, height }) => ({
+  left: x - width / 2,
+  top: y - height / 2,
+  right: x + width / 2,
+  bottom: y + height / 2,
+});
+
+const getSegmentBox = (start, end) => ({
+  left: Math.min(start.x, end.x),
+  top: Math.min(start.y, end.y),
+  right: Math.max(start.x, end.x),
+  bottom: Math.max(start.y, end.y),
+});
 
 /**
- * Indexes a layout, and gives a query for the `{cards, lines}` that touch a rectangle
- * `{left, top, right, bottom}`, in the layout's order. Its cost follows the rectangle, not the tree.
+ * Indexes a layout, and returns a query for the `{cards, lines}` that touch a rectangle `{left, top, right, bottom}`,
+ * in the layout's order. The cost of a query depends on the rectangle, not on the size of the tree.
  */
 export function viewFinder({ cards, lines, bounds }) {
-  const rowCount = Math.floor(bounds.bottom / CELL) + 1;
-  // A long line goes in a grid of wider cells, so that it never fills more than two in a row.
-  const grids = new Map();
+  const cardIndex = createBoxIndex(cards, bounds);
+  cards.forEach((card, index) => cardIndex.addBox(index, getCardBox(card)));
 
-  function eachCell(box, cellWidth, visit) {
-    for (let column = Math.floor(box.left / cellWidth); column * cellWidth <= box.right; column++) {
-      for (let row = Math.floor(box.top / CELL); row * CELL <= box.bottom; row++) {
-        visit(column * rowCount + row);
-      }
-    }
-  }
-
-  function add(group, index, left, top, right, bottom) {
-    const entry = { group, index, left, top, right, bottom };
-    let cellWidth = CELL;
-    while (cellWidth < right - left) cellWidth *= GROWTH;
-    if (!grids.has(cellWidth)) grids.set(cellWidth, new Map());
-    const grid = grids.get(cellWidth);
-    eachCell(entry, cellWidth, (key) => grid.set(key, append(grid.get(key) ?? NONE, entry)));
-  }
-
-  cards.forEach(({ x, y, width, height }, index) =>
-    add('cards', index, x - width / 2, y - height / 2, x + width / 2, y + height / 2),
-  );
+  const lineIndex = createBoxIndex(lines, bounds);
   lines.forEach(({ points }, index) => {
-    for (let i = 1; i < points.length; i++) {
-      const a = points[i - 1];
-      const b = points[i];
-      add('lines', index, Math.min(a.x, b.x), Math.min(a.y, b.y), Math.max(a.x, b.x), Math.max(a.y, b.y));
-    }
+    for (let end = 1; end < points.length; end++)
+      lineIndex.addBox(index, getSegmentBox(points[end - 1], points[end]));
   });
 
-  return (rectangle) => {
-    const view = {
-      left: Math.max(rectangle.left, bounds.left),
-      top: Math.max(rectangle.top, bounds.top),
-      right: Math.min(rectangle.right, bounds.right),
-      bottom: Math.min(rectangle.bottom, bounds.bottom),
-    };
-    const found = { cards: new Set(), lines: new Set() };
-    grids.forEach((grid, cellWidth) =>
-      eachCell(view, cellWidth, (key) => {
-        for (const entry of grid.get(key) ?? NONE)
-          if (meets(entry, rectangle)) found[entry.group].add(entry.index);
-      }),
-    );
-    const pick = (items, indexes) => sortShort([...indexes], (a, b) => a - b).map((index) => items[index]);
-    return { cards: pick(cards, found.cards), lines: pick(lines, found.lines) };
-  };
+  return (rectangle) => ({ cards: cardIndex.findItems(rectangle), lines: lineIndex.findItems(rectangle) });
 }

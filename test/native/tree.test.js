@@ -61,6 +61,14 @@ describe('canvas', () => {
     expect(screen.queryByLabelText(/^Marco Alvarez/)).toBeNull();
   });
 
+  test('Find me moves the viewport to the member’s own card', async () => {
+    const { api } = await renderCanvas({
+      documents: { [VIEWPORT_PATH]: { anchorId: 'mei', x: 0, y: 0, zoom: 2, sideParentId: null } },
+    });
+    await pressControl('Find me');
+    await expectSavedViewport(api, { anchorId: 'elena' });
+  });
+
   test('a pan saves the viewport', async () => {
     const { api } = await renderCanvas();
     const events = [
