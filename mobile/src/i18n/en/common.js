@@ -137,6 +137,6 @@ export default {
   'refusal.withheld_chat': 'A family admin has turned off chat for you.',
   'refusal.withheld_call': 'A family admin has turned off calls for you.',
   'refusal.withheld_editTree': 'A family admin has turned off editing the tree for you.',
-  'refusal.withheld_createEvent': 'A family admin has turned off creating events for you.',
+  'refusal.withheld_createEvent': 'A family admin has turned off creating events and tasks for you.',
   'refusal.withheld_viewLocation': 'A family admin has turned off seeing locations for you.',
 };
