@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { accountsWithAddress } from '@porchlight/core/queries/family';
 
 // Anyone can register any email with Firebase directly. Such a record is moved aside, never taken over, so its
@@ -22,6 +23,7 @@ export async function accountFor({ auth, root, now }, address) {
     validSince: 0,
     familyId: null,
     familyIds: [],
+    locationStopToken: randomUUID(),
     createdAt: new Date(now),
   });
   return uid;

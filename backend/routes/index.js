@@ -15,6 +15,7 @@ import plan from './plan.js';
 import sessions from './sessions.js';
 import reports from './reports.js';
 import signIn from './signIn.js';
+import signedOutStops from './signedOutStops.js';
 import stories from './stories.js';
 import subscription from './subscription.js';
 import support from './support.js';
@@ -40,6 +41,7 @@ export default {
   ...sessions,
   ...reports,
   ...signIn,
+  ...signedOutStops,
   ...stories,
   ...subscription,
   ...support,

@@ -1,5 +1,6 @@
 import { deepEqual, equal, partialDeepStrictEqual } from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
+import { getSharePath } from '@porchlight/core/location';
 import { HOUR } from '@porchlight/core/time';
 import { listActiveChannels, listUnreadCounts } from '../../backend/models/unreadCounts.js';
 import triggers from '../../backend/triggers/chat.js';
@@ -149,4 +150,11 @@ describe('a member removed from a group', () => {
 
   test('loses its alerts', async () => equal(await findAlert(cat, message.channelId), undefined));
   test('gets no URL for its files', async () => equal(await getFileUrl(cat, message), null));
+});
+
+test('deleting a live-location message ends its share', async () => {
+  const channelId = await createGroupChat(ann, [ben]);
+  const share = await ann.act('location.startInChannel', { channelId, mode: 'h1' });
+  await deleteMessage(await sendMessageAs(ann, channelId, { locationShareId: share.id }));
+  await waitUntil(async () => equal((await family.get(getSharePath(share.id))).status, 'ended'));
 });

@@ -1,12 +1,20 @@
 import { deepEqual, equal, partialDeepStrictEqual } from 'node:assert/strict';
-import { describe, test } from 'node:test';
+import { before, describe, test } from 'node:test';
 import { ACTIVE_SHARES_MAX, getPositionPath, getSharePath } from '@porchlight/core/location';
 import { queryPlaceWatchers } from '@porchlight/core/queries/location';
 import { DAY, MINUTE } from '@porchlight/core/time';
 import { evaluateGeofences } from '../../backend/models/geofences.js';
 import { endShare, endShareIfExpired } from '../../backend/models/locationShares.js';
 import { SCHOOL, saveSchool, startShare, writePosition } from '../support/location.js';
-import { listAlerts, makeFamily, refused, serverContext, sweep, waitUntil } from '../support/world.js';
+import {
+  listAlerts,
+  makeFamily,
+  refused,
+  serverContext,
+  stranger,
+  sweep,
+  waitUntil,
+} from '../support/world.js';
 
 const waitForFields = (family, path, expected) =>
   waitUntil(async () => partialDeepStrictEqual(await family.get(path), expected));
@@ -200,5 +208,31 @@ describe('place alerts', { concurrency: true }, () => {
     await family.ref(`members/${ben.uid}`).update({ status: 'removed' });
     await waitUntil(async () => deepEqual(await family.list(queryPlaceWatchers(ben.uid)), []));
     equal(await family.get(placePath), null);
+  });
+});
+
+describe('a Stop from a signed-out device', () => {
+  let fixture;
+
+  const getStopToken = async ({ uid }) =>
+    (await serverContext().root.get(`accounts/${uid}`)).locationStopToken;
+  const sendStop = (sharer, token) =>
+    stranger().act('location.stopWithToken', { sharerId: sharer.uid, shareId: fixture.share.id, token });
+
+  before(async () => {
+    fixture = await createSharingFamily();
+  });
+
+  test('is refused with another account’s token', async () => {
+    await refused(sendStop(fixture.ben, await getStopToken(fixture.ann)), 'notAllowed');
+  });
+
+  test('is refused for another member’s share', async () => {
+    await refused(sendStop(fixture.ann, await getStopToken(fixture.ann)), 'notAllowed');
+  });
+
+  test('ends the share with the sharer’s token', async () => {
+    await sendStop(fixture.ben, await getStopToken(fixture.ben));
+    await waitForShareEnd(fixture);
   });
 });

@@ -168,6 +168,22 @@ test('signing out ends a share that was resumed after a reload @location', async
   expect(await family.count({ from: 'locationPositions' })).toBe(0);
 });
 
+test('an offline sign-out ends the share once the signed-out app is online @location', async ({ device }) => {
+  const { ann, ben, family } = await makeFamily({ Ann: null, Ben: null });
+  await startShare(ben, [ann], { mode: 'always' });
+  const page = await device(ben, { path: '/settings' });
+  await expect(getBannerStop(page)).toBeVisible();
+  await page.context().setOffline(true);
+  await getBannerStop(page).click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('can still see your last position');
+  await button(page.getByRole('dialog'), /sign out/i).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.context().setOffline(false);
+  await expect.poll(() => getOnlyShare(family, ben)).toMatchObject({ status: 'ended' });
+});
+
 test('the Share sheet says why it cannot start, and creates no share @location', async ({ device }) => {
   const { ben, family } = await makeFamily({ Ann: null, Ben: null });
   const page = await device(ben, { path: '/location', permissions: [] });

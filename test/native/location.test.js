@@ -29,6 +29,11 @@ const listSentLatitudes = (api) => api.write.mock.calls.flatMap(([[write]]) => w
 const listEndedPaths = (api) =>
   api.write.mock.calls.flatMap(([[write]]) => (write.update?.status === 'ended' ? write.path : []));
 
+const listTokenStops = (api) =>
+  api.act.mock.calls.flatMap(([name, input]) => (name === 'location.stopWithToken' ? input : []));
+
+const buildTokenStop = (shareId) => ({ shareId, sharerId: 'ann', token: 'stop-token' });
+
 /** Makes `api` answer the location actions, with a server clock that is `clockOffsetMs` ahead of the device. */
 function mockLocationActions(api, clockOffsetMs = 0) {
   let shareCount = 0;
@@ -107,6 +112,14 @@ describe('the tracker', () => {
     jest.clearAllTimers();
     nativeState.watchers.clear();
     appStateListeners.clear();
+  }
+
+  async function relaunchSignedOut() {
+    killProcess();
+    const runtime = makeRuntime({ uid: null });
+    runtime.session.start();
+    await flushPromises();
+    return runtime;
   }
 
   /** Starts a new process without mounting the UI, as the operating system does for the background task. */
@@ -305,17 +318,43 @@ describe('the tracker', () => {
   test('signing out ends the share', async () => {
     const { api, session } = await launchAndShare('always');
     await session.signOut();
-    expect(listEndedPaths(api)).toEqual(['locationShares/ann_1']);
+    expect(listTokenStops(api)).toEqual([buildTokenStop('ann_1')]);
     expect(nativeState.taskOptions).toBeNull();
   });
 
-  test('after an offline sign-out, the next sign-in ends the share', async () => {
+  test('after an offline sign-out, the next launch ends the share without a sign-in', async () => {
     const { session } = await launchAndShare('always');
     await setConnected(false);
     await session.signOut();
-    killProcess();
-    const { api } = await launchInForeground();
-    expect(listEndedPaths(api)).toEqual(['locationShares/ann_1']);
+    const { api } = await relaunchSignedOut();
+    expect(listTokenStops(api)).toEqual([buildTokenStop('ann_1')]);
+  });
+
+  test('an offline Stop of another device’s share survives an offline sign-out', async () => {
+    const { api, session, store } = await launchInForeground();
+    await setConnected(false);
+    await store.dispatch(stopShares(['ann_remote']));
+    await session.signOut();
+    await setConnected(true);
+    expect(listTokenStops(api)).toEqual([buildTokenStop('ann_remote')]);
+  });
+
+  test('a Stop that fails during sign-out is retried until it succeeds', async () => {
+    const { api, session } = await launchAndShare('always');
+    api.act.mockRejectedValueOnce(new Refusal('unreachable'));
+    await session.signOut();
+    await jest.advanceTimersByTimeAsync(5 * MINUTE);
+    expect(listTokenStops(api)).toHaveLength(2);
+  });
+
+  test('after a failed sign-out everywhere, a Stop on another device still turns the sensors off', async () => {
+    const { api, session, store } = await launchInForeground();
+    const revokeSessions = () => Promise.reject(new Refusal('unreachable'));
+    await expect(session.signOut({ revokeSessions })).rejects.toThrow('unreachable');
+    await store.dispatch(startShare({ mode: 'h1', viewerIds: ['ben'] }));
+    api.put({ 'locationShares/ann_1': { sharerId: 'ann', status: 'ended' } });
+    await flushPromises();
+    expect(nativeState).toEqual({ watchers: new Set(), taskOptions: null });
   });
 
   test('removal from the family turns the sensors off', async () => {

@@ -16,7 +16,12 @@ export const member = (displayName, fields) => ({
 });
 
 const FAMILY = {
-  'accounts/ann': { address: 'ann@example.com', status: 'active', familyId: 'f' },
+  'accounts/ann': {
+    address: 'ann@example.com',
+    status: 'active',
+    familyId: 'f',
+    locationStopToken: 'stop-token',
+  },
   '': { name: 'The Lamplighters', plans: [] },
   'members/ann': member('Ann', { role: 'admin' }),
   'members/ann/settings/timeZone': { timeZone: getCalendars()[0].timeZone },

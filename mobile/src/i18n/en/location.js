@@ -15,6 +15,8 @@ export default {
   'location.stopWith': 'Stop sharing with {{names}}',
   'location.stopDone': 'Your location is no longer shared',
   'location.stopDoneOffline': 'Nothing more is sent. Your last position is removed once you are online.',
+  'location.signOutOffline':
+    'Your relatives can still see your last position. Open Porchlight here once you are online and it is removed, even while signed out.',
   'location.stopped': 'Stopped sharing',
   'location.sharingWith': 'Sharing with {{names}}',
   'location.namesAndMore': '{{names}} and {{count}} more',

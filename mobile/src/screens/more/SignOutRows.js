@@ -9,6 +9,7 @@ import RowGroup from '../../components/RowGroup';
 import { useUnsent } from '../../hooks/useOutbox';
 import { t } from '../../i18n';
 import { signOutAllDevices, signOutDevice } from '../../store/signOut';
+import OfflineSignOutNotice from '../location/OfflineSignOutNotice';
 
 /** `scope` is 'device' or 'everywhere'. */
 function SignOutSheet({ scope, onClose }) {
@@ -34,6 +35,7 @@ function SignOutSheet({ scope, onClose }) {
           <Button small look="outline" title={t('unsent.review')} onPress={reviewUnsent} />
         </Notice>
       )}
+      <OfflineSignOutNotice />
     </ConfirmSheet>
   );
 }

@@ -2,12 +2,14 @@ import { AppState } from 'react-native';
 import { ENDED_SHARE_RETENTION_MS, getPositionPath, getSharePath } from '@porchlight/core/location';
 import { querySharesBySharer } from '@porchlight/core/queries/location';
 import { SECOND } from '@porchlight/core/time';
-import { isNetworkConnected, stopBackgroundUpdates } from '../../device/location';
+import { stopBackgroundUpdates } from '../../device/location';
+import { selectQueuedStopIds } from '../slices/location';
 import { selectMe } from '../slices/session';
 import { showError } from '../slices/toasts';
 import createPositionSender from './positionSender';
 import createSensors from './sensors';
 import createShareRegistry from './shareRegistry';
+import createSignedOutStops from './signedOutStops';
 
 // iOS gives a background task about 30 seconds, and a Firestore write has no timeout of its own.
 const BACKGROUND_TIMEOUT_MS = 20 * SECOND;
@@ -35,6 +37,7 @@ export default function createLocationTracker({ api, courier, session, store }) 
   const isForeground = () => attachedMember !== null && AppState.currentState !== 'background';
 
   const registry = createShareRegistry(store);
+  const signedOutStops = createSignedOutStops({ api, store });
   const sender = createPositionSender({
     api,
     registry,
@@ -89,12 +92,15 @@ export default function createLocationTracker({ api, courier, session, store }) 
     if (isForeground()) stopShares(member, getIds(registry.listRunning())).catch(reportError);
   }
 
-  // Sign-out clears the outbox, so these writes bypass it. Offline, the next sign-in resends them.
+  // Sign-out clears the outbox, which can also hold a Stop for a share that another device started.
   async function stopBeforeSignOut(member) {
-    const shares = registry.listAll().filter(({ familyId }) => familyId === member.familyId);
-    await stopOnDevice(member.id, getIds(shares));
-    if (!(await isNetworkConnected())) return;
-    await Promise.all(shares.map((share) => api.write(buildStopWrites(share.id), share.familyId)));
+    const state = store.getState();
+    const deviceShareIds = getIds(registry.listAll());
+    await Promise.all([
+      stopOnDevice(member.id, deviceShareIds),
+      signedOutStops.storeStops(state.session.account, [...deviceShareIds, ...selectQueuedStopIds(state)]),
+    ]);
+    await signedOutStops.sendStoredStops();
   }
 
   /** Removes the device shares that the server has ended, and resends any Stop that it has not received. */
@@ -152,11 +158,7 @@ export default function createLocationTracker({ api, courier, session, store }) 
         // The session reports a removal itself.
         onError: (error) => error.reason !== 'notAllowed' && reportError(error),
       });
-      const removeSignOutHook = session.beforeSignOut(() => {
-        // The listener would report the unconfirmed writes as if the server had ended the shares.
-        sharesListener.stop();
-        return stopBeforeSignOut(member);
-      });
+      const removeSignOutHook = session.beforeSignOut(() => stopBeforeSignOut(member));
       return () => {
         attachedMember = null;
         appStateSubscription.remove();

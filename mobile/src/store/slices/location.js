@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isTimedMode } from '@porchlight/core/location';
+import { idOf } from '@porchlight/core/ids';
+import { getSharePath, isTimedMode } from '@porchlight/core/location';
+import { selectParcels } from './outbox';
 
 const slice = createSlice({
   name: 'location',
@@ -37,6 +39,12 @@ export const getRunningShares = ({ deviceShares, stoppedIds }, deviceNow) =>
   deviceShares.filter(
     (share) => !share.isStopped && !stoppedIds.includes(share.id) && deviceNow < getDeviceDeadline(share),
   );
+
+/** Returns the ids of the shares whose Stop is in the outbox, where its lane is the share's path. */
+export const selectQueuedStopIds = (state) =>
+  selectParcels(state)
+    .filter(({ lane }) => lane === getSharePath(idOf(lane)))
+    .map(({ lane }) => idOf(lane));
 
 export const { deviceSharesLoaded, sharesStopped, clockOffsetMeasured } = slice.actions;
 export const { selectLocationState, selectClockOffsetMs } = slice.selectors;
