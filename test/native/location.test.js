@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
@@ -434,7 +435,9 @@ describe('the screens', () => {
     const onStarted = jest.fn();
     await render(
       <Provider store={store}>
-        <LiveLocationSheet channel={{ id: 'family' }} onStarted={onStarted} onClose={jest.fn()} />
+        <NavigationContainer>
+          <LiveLocationSheet channel={{ id: 'family' }} onStarted={onStarted} onClose={jest.fn()} />
+        </NavigationContainer>
       </Provider>,
     );
     await fireEvent.press(screen.getByLabelText('Start sharing'));
