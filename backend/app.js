@@ -42,7 +42,7 @@ export function createBackend(makeServices) {
   let services;
   const context = (familyId) => createContext((services ??= makeServices()), { familyId });
 
-  const act = onCall({ memory: '1GiB', timeoutSeconds: 540 }, async ({ data, auth, rawRequest }) => {
+  const act = onCall({ memory: '2GiB', timeoutSeconds: 540 }, async ({ data, auth, rawRequest }) => {
     try {
       return await route(actions, context(), { data, token: auth?.token, ip: callerAddress(rawRequest) });
     } catch (error) {
@@ -50,7 +50,7 @@ export function createBackend(makeServices) {
     }
   });
 
-  const sweep = onSchedule({ schedule: 'every 1 minutes', memory: '1GiB', timeoutSeconds: 540 }, () =>
+  const sweep = onSchedule({ schedule: 'every 1 minutes', memory: '2GiB', timeoutSeconds: 540 }, () =>
     runAll(Object.values(jobs), (job) => runJob(context(), job)),
   );
 
