@@ -1,4 +1,4 @@
 import { createBackend } from './app.js';
-import { createServices } from './services/index.js';
+import { createProductionServices } from './services/index.js';
 
-export const porchlight = createBackend(() => createServices(process.env));
+export const porchlight = createBackend(() => createProductionServices(process.env));

@@ -4,7 +4,7 @@ import { createObjects } from './objects.js';
 import { createPush } from './push.js';
 import { createReceipts } from './receipts.js';
 import { createRelay } from './relay.js';
-import { settingsFor } from './settings.js';
+import { logMissingSettings, settingsFor } from './settings.js';
 import { createSms } from './sms.js';
 
 /** The production adapters, set up from environment variables. Each file describes its interface. */
@@ -18,3 +18,9 @@ export const createServices = (env) => ({
   sms: createSms(env),
   webUrl: () => settingsFor('link', env, ['WEB_URL'])[0],
 });
+
+/** Logs the settings that `env` lacks, then returns the adapters. A missing setting disables only its feature. */
+export function createProductionServices(env) {
+  logMissingSettings(env);
+  return createServices(env);
+}
