@@ -10,7 +10,7 @@ import Txt from '../../components/Txt';
 import UpgradeNotice from '../../components/UpgradeNotice';
 import WritingBar from '../../components/WritingBar';
 import { t } from '../../i18n';
-import TypingDots from './TypingDots';
+import PendingIndicator from './PendingIndicator';
 
 function FailureNotice({ conversation, voice, onAsk }) {
   if (voice.failure) {
@@ -51,7 +51,7 @@ function QuestionInput({ conversation, voice, onAsk, onMicrophonePress }) {
   if (voice.isTranscribing) {
     return (
       <Across style={styles.transcribing}>
-        <TypingDots label={t('ask.transcribing')} />
+        <PendingIndicator label={t('ask.transcribing')} />
         <Txt color="supporting" aria-hidden>
           {t('ask.transcribing')}
         </Txt>

@@ -7,7 +7,7 @@ import Txt from '../../components/Txt';
 import useOpenLink from '../../hooks/useOpenLink';
 import { t } from '../../i18n';
 import { themed, tint } from '../../theme';
-import TypingDots from './TypingDots';
+import PendingIndicator from './PendingIndicator';
 
 const ENTRANCE_OFFSET = 12;
 const ENTRANCE_MS = 280;
@@ -60,7 +60,7 @@ function SpeechButton({ turn, speech }) {
 }
 
 function Answer({ turn, speech }) {
-  if (turn.isPending) return <TypingDots label={t('ask.thinking')} />;
+  if (turn.isPending) return <PendingIndicator label={t('ask.thinking')} />;
   if (turn.isRedacted) return <Txt color="supporting">{t('ask.redacted')}</Txt>;
   return (
     <>

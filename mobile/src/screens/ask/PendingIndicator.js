@@ -25,7 +25,7 @@ function Dot({ delayMs }) {
   return <Animated.View style={[styles.dot, animatedStyle]} />;
 }
 
-export default function TypingDots({ label }) {
+export default function PendingIndicator({ label }) {
   const styles = useStyles();
   return (
     <Across gap={5} accessible role="progressbar" aria-label={label} style={styles.dots}>
