@@ -40,7 +40,7 @@ export default {
     'You can still read what this device has already seen. New posts and messages show “Sending” and go out by themselves when you are back online. Calls and location need a connection.',
   'faq.location.question': 'Can anyone see where I am?',
   'faq.location.answer':
-    'Only if you turn sharing on, and only the people you pick. A strip at the top of every screen shows while you share, and Stop ends it at once.',
+    'Only if you turn sharing on, and only the people you pick. A strip at the top of every screen shows while you share, and Stop ends it at once. With no signal, your phone stops at once and your last position disappears when it reconnects.',
   'faq.alerts.question': 'I get too many alerts',
   'faq.alerts.answer':
     'Open More, then Settings, then Notifications. There you can move each kind of alert to your digest, turn it off, or set quiet hours. You can also mute a single chat.',
