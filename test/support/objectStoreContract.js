@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { test } from 'node:test';
 import { HOUR } from '@porchlight/core/time';
+import { readObject, writeObject } from '../../backend/lib/objects.js';
+import { writeObjectStream } from '../../backend/lib/objectStreams.js';
 
 const CONTENT = Buffer.from('0123456789');
 const UPLOAD_TERMS = { bytes: CONTENT.length, contentType: 'video/mp4', seconds: 60 };
@@ -44,6 +46,20 @@ export function testObjectStoreContract(store, webOrigin) {
   }
 
   const signRead = (key, options) => store.signRead(key, { seconds: 60, ...options });
+
+  const ctx = { services: { objects: store } };
+
+  test('the server reads back an object that it wrote', async () => {
+    const key = createKey();
+    await writeObject(ctx, key, CONTENT, 'application/octet-stream');
+    deepEqual(await readObject(ctx, key), CONTENT);
+  });
+
+  test('the server reads back an object that it streamed', async () => {
+    const key = createKey();
+    await writeObjectStream(ctx, key, new Blob([CONTENT]).stream(), UPLOAD_TERMS);
+    deepEqual(await readObject(ctx, key), CONTENT);
+  });
 
   test('a signed read returns the uploaded bytes', async () => {
     deepEqual(await readBody(await fetch(await signRead(await storeObject()))), CONTENT);
