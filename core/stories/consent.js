@@ -108,6 +108,8 @@ function isConsentApplicable(state, consent, person) {
 
 /** Returns 'pending', 'granted' or 'declined': the answer in `consent`, after other refusals and tree edits. */
 export function getEffectiveStatus(state, consent) {
+  // A former member cannot withdraw consent, so the end of their membership counts as a withdrawal.
+  if (consent.subjectMemberId && !isActive(findMember(state, consent.subjectMemberId))) return 'declined';
   const person = personOf(state.tree, consent.personId);
   if (consent.status === 'declined' || (person && hasRefusal(state, person))) return 'declined';
   return person && isConsentApplicable(state, consent, person) ? consent.status : 'pending';

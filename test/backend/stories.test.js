@@ -246,3 +246,10 @@ describe('deleting an account', () => {
   test('unpublishes stories about the member', () =>
     waitUntil(async () => equal((await getStory(subjectStoryId)).status, 'draft')));
 });
+
+test('removing a member unpublishes the story about them and keeps its text', async () => {
+  const storyId = await publishNewStory('rosa');
+  await family.ref(`members/${rosa.uid}`).update({ status: 'removed' });
+  const expected = { status: 'draft', consentStatus: 'declined', text: 'Once' };
+  await waitUntil(async () => partialDeepStrictEqual(await getStory(storyId), expected));
+});

@@ -148,6 +148,12 @@ test("one relative's grant does not override another's refusal", () => {
   equal(getEffectiveStatus(state, carmenConsent), 'declined');
 });
 
+for (const status of ['left', 'removed']) {
+  test(`a member's consent is withdrawn when their status becomes "${status}"`, () => {
+    equal(getEffectiveStatus(buildState({ statuses: { rosa: status } }), rosaConsent), 'declined');
+  });
+}
+
 const INVALIDATING_EDITS = {
   'linked to a member': { linkedMemberIds: ['tomas'] },
   'no longer dead': { deceased: false, deathDate: null },

@@ -62,8 +62,8 @@ export async function saveConsentState(ctx, tx, state) {
   return changedConsents;
 }
 
-/** Re-evaluates every consent against the current tree. Idempotent. */
-export async function syncConsentsWithTree(ctx) {
+/** Re-evaluates every consent against the current tree and members. Idempotent. */
+export async function syncConsents(ctx) {
   if ((await ctx.family.count(queryStoryConsents())) === 0) return;
   await ctx.db.runTransaction(async (tx) => saveConsentState(ctx, tx, await loadConsentState(ctx, tx)));
 }
