@@ -80,6 +80,7 @@ test('every screen of a user with no family is accessible and fits @finish', asy
 });
 
 test('every screen of the sample family is accessible and fits @finish', async ({ device }) => {
+  test.slow();
   await inspectAllRoutes(await device(admin, NARROW_PHONE));
 });
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import Button from '../../components/Button';
@@ -8,6 +8,7 @@ import ConfirmSheet from '../../components/ConfirmSheet';
 import FeedList from '../../components/FeedList';
 import IconButton from '../../components/IconButton';
 import { Across } from '../../components/Layout';
+import ScreenModal from '../../components/ScreenModal';
 import Tap from '../../components/Tap';
 import Txt from '../../components/Txt';
 import { useConversationHistory } from '../../hooks/useConversation';
@@ -77,13 +78,7 @@ export default function HistoryDrawer({ conversation, onClose }) {
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('ask.history')}
-      onRequestClose={onClose}
-    >
+    <ScreenModal transparent aria-label={t('ask.history')} onRequestClose={onClose}>
       <View style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.drawer, { paddingTop: top, paddingBottom: bottom, paddingRight: right }]}>
@@ -108,7 +103,7 @@ export default function HistoryDrawer({ conversation, onClose }) {
           onClose={() => setIdToDelete(null)}
         />
       )}
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { Across } from '../../components/Layout';
 import Notice from '../../components/Notice';
+import OpenSettingsButton from '../../components/OpenSettingsButton';
 import RecordingBar from '../../components/RecordingBar';
 import Sheet from '../../components/Sheet';
 import Txt from '../../components/Txt';
@@ -14,17 +15,9 @@ import PendingIndicator from './PendingIndicator';
 
 function FailureNotice({ conversation, voice, onAsk }) {
   if (voice.failure) {
-    const canOpenSettings = voice.failure.reason === 'recordingDenied' && Platform.OS !== 'web';
     return (
       <Notice text={voice.failure.text} style={styles.notice}>
-        {canOpenSettings && (
-          <Button
-            small
-            look="outline"
-            title={t('common.openSettings')}
-            onPress={() => Linking.openSettings()}
-          />
-        )}
+        {voice.failure.reason === 'recordingDenied' && <OpenSettingsButton small look="outline" />}
       </Notice>
     );
   }
