@@ -33,16 +33,16 @@ export default function Albums({ navigation }) {
     <Screen
       scroll={false}
       title={t('albums.title')}
-      actions={
-        <Button
-          small
-          look="outline"
-          title={t('albums.own')}
-          onPress={() => navigation.navigate('OwnAlbumItems')}
-        />
-      }
       floating={canCreate && <FloatingDisc label={t('albums.new')} onPress={openForm} />}
     >
+      <Button
+        small
+        look="outline"
+        icon="images"
+        title={t('albums.own')}
+        style={styles.ownItemsButton}
+        onPress={() => navigation.navigate('OwnAlbumItems')}
+      />
       <View style={styles.list}>
         <FeedList
           key={columnCount}
@@ -65,5 +65,6 @@ export default function Albums({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  ownItemsButton: { alignSelf: 'flex-start', marginHorizontal: 16, marginTop: 12 },
   list: { flex: 1, paddingHorizontal: 10 },
 });
