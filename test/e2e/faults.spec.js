@@ -69,7 +69,7 @@ test.afterAll(() => proxy.stop());
 test(`none of ${ITEM_COUNT} items is lost, doubled or reordered (seed ${SEED}) @faults`, async ({
   device,
 }) => {
-  test.setTimeout(4 * MINUTE + ITEM_COUNT * SECOND);
+  test.setTimeout(4 * MINUTE + ITEM_COUNT * 2 * SECOND);
   const rounds = await generateRounds();
   const senders = await createSenders(device, proxy);
 

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useOnline } from '../hooks/useSession';
 import FeedState from './FeedState';
+import ListCell from './ListCell';
 import { useBottomClearance } from './Screen';
 import Skeleton from './Skeleton';
 
@@ -12,6 +13,7 @@ export default function FeedList({ feed, empty, ...list }) {
   const online = useOnline();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={feed.docs}
       keyExtractor={idOf}
       onEndReached={feed.hasMore ? feed.loadMore : undefined}

@@ -27,8 +27,12 @@ export default async function deliver(parcel, { api, ...transfer }) {
   await uploadFiles(parcel, transfer);
   if (action) await api.act(action.name, action.input, { familyId });
   if (!writes) return;
+  const commitWrites = () => (slot ? api.write(writes, familyId) : api.commitOnce(parcel));
   try {
-    await (slot ? api.write(writes, familyId) : api.commitOnce(parcel));
+    // The rules also deny when one of their own document reads fails, so only a second denial is final.
+    await commitWrites().catch((error) =>
+      error.reason === 'notAllowed' ? commitWrites() : Promise.reject(error),
+    );
   } catch (error) {
     throw error.reason === 'notAllowed' ? await explainDenial(parcel, api) : error;
   }

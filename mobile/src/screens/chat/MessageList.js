@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from
 import { Platform, StyleSheet, View } from 'react-native';
 import { getMessageKind } from '@porchlight/core/chat';
 import EmptyState from '../../components/EmptyState';
+import ListCell from '../../components/ListCell';
 import FeedState from '../../components/FeedState';
 import IconButton from '../../components/IconButton';
 import useBlockedIds from '../../hooks/useBlockedIds';
@@ -108,6 +109,7 @@ export default function MessageList({ channel, ref }) {
   return (
     <View style={styles.container}>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         testID="message-list"
         data={rows}
