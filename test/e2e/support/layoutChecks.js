@@ -4,7 +4,9 @@ export const listOverflowingElements = (page) =>
     const TOLERANCE_PX = 1;
     const canPan = (element) => {
       const { overflowX, touchAction } = getComputedStyle(element);
-      return overflowX === 'auto' || touchAction === 'none';
+      // gesture-handler sets the canvas's `touch-action` only after its first render.
+      const isTreeCanvas = element.dataset.testid === 'tree-canvas';
+      return isTreeCanvas || overflowX === 'auto' || touchAction === 'none';
     };
     const hasPannableAncestor = ({ parentElement }) =>
       parentElement !== null && (canPan(parentElement) || hasPannableAncestor(parentElement));
