@@ -2,12 +2,9 @@
 export const listOverflowingElements = (page) =>
   page.evaluate(() => {
     const TOLERANCE_PX = 1;
-    const canPan = (element) => {
-      const { overflowX, touchAction } = getComputedStyle(element);
-      // gesture-handler sets the canvas's `touch-action` only after its first render.
-      const isTreeCanvas = element.dataset.testid === 'tree-canvas';
-      return isTreeCanvas || overflowX === 'auto' || touchAction === 'none';
-    };
+    const PANNABLE_TEST_IDS = ['tree-canvas', 'map-panel'];
+    const canPan = (element) =>
+      PANNABLE_TEST_IDS.includes(element.dataset.testid) || getComputedStyle(element).overflowX === 'auto';
     const hasPannableAncestor = ({ parentElement }) =>
       parentElement !== null && (canPan(parentElement) || hasPannableAncestor(parentElement));
     const isOutsideViewport = (element) => {

@@ -42,7 +42,7 @@ export default function MapPanel({ focusedCircles, style, noticeStyle, children,
   if (hasFailed) return renderFailure(() => setHasFailed(false));
   return (
     <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => renderFailure(resetErrorBoundary)}>
-      <View style={[styles.panel, style]} onLayout={handleLayout}>
+      <View testID="map-panel" style={[styles.panel, style]} onLayout={handleLayout}>
         <Suspense>
           <MapView camera={fitCamera(focusedCircles, fitSizePx)} onError={handleError} {...mapProps} />
         </Suspense>
