@@ -26,6 +26,16 @@ export async function main(work) {
   }
 }
 
+/** Kills every process left in the group, such as function workers that outlived the Firebase CLI. */
+function killProcessGroup(groupId) {
+  try {
+    process.kill(-groupId, 'SIGKILL');
+  } catch (error) {
+    // ESRCH means that the group is empty. macOS reports EPERM for a group that holds only zombies.
+    if (!['ESRCH', 'EPERM'].includes(error.code)) throw error;
+  }
+}
+
 /** Starts a program that runs until we exit. `ended` rejects if it stops sooner. */
 export function launch(title, command, args, { logFile, ...options }) {
   // In a group of its own, so that Ctrl-C reaches it once, from us. A second would cut its saving short.
@@ -43,7 +53,8 @@ export function launch(title, command, args, { logFile, ...options }) {
   onExit(async () => {
     if (detached) child.kill('SIGINT');
     await Promise.race([child, sleep(STOP_WITHIN)]);
-    child.kill('SIGKILL');
+    if (detached) killProcessGroup(child.pid);
+    else child.kill('SIGKILL');
   });
   const failure = () =>
     Promise.reject(new SetupProblem(`${title} stopped.${logFile ? ` See ${logFile}` : ''}`));
