@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { fold } from '@porchlight/core/text';
 import EmptyState from '../../components/EmptyState';
 import IconTile from '../../components/IconTile';
+import ListCell from '../../components/ListCell';
 import Row from '../../components/Row';
 import Screen, { useBottomClearance } from '../../components/Screen';
 import Withheld from '../../components/Withheld';
@@ -35,7 +36,7 @@ export default function NewChat({ navigation }) {
       ) : (
         <Withheld permission="chat" style={styles.notice}>
           <NameSearch value={searchText} onChange={setSearchText} />
-          <FlashList
+          <FlashList CellRendererComponent={ListCell}
             data={contacts.filter(({ displayName }) => fold(displayName).includes(fold(searchText)))}
             keyExtractor={({ id }) => id}
             renderItem={renderContact}

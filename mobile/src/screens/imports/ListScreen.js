@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { Down } from '../../components/Layout';
+import ListCell from '../../components/ListCell';
 import Screen from '../../components/Screen';
 import { themed } from '../../theme';
 
@@ -13,7 +14,7 @@ export default function ListScreen({ title, actions, intro, footer, children, ..
   );
   return (
     <Screen scroll={false} title={title} actions={actions} footer={pinnedFooter}>
-      <FlashList
+      <FlashList CellRendererComponent={ListCell}
         tabIndex={0}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}

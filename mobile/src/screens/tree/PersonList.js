@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { buildSearchIndex, searchPersons } from '@porchlight/core/tree/search';
 import EmptyState from '../../components/EmptyState';
 import Field from '../../components/Field';
+import ListCell from '../../components/ListCell';
 import Row from '../../components/Row';
 import { t } from '../../i18n';
 import { capitalizeText, formatLifespan, formatOwnKinship, formatPersonName } from '../../utils/persons';
@@ -43,7 +44,7 @@ export default function PersonList({ treeState, excludedIds = [], bottomInset = 
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
+      <FlashList CellRendererComponent={ListCell}
         data={matches.filter(({ id }) => !excludedIds.includes(id))}
         keyExtractor={getPersonId}
         renderItem={renderPerson}
