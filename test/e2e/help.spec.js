@@ -141,7 +141,7 @@ test('the terms open from the form that accepts them and show the operator’s c
   device,
 }) => {
   const page = await device(await createPerson('Dee'));
-  await button(page, /^Start/).click();
+  await button(page, 'Start a family').click();
   await button(page, 'Terms of use').click();
   await expect(shown(page, 'Questions about these terms go to help@porchlight.example')).toBeVisible();
   await inspect(page, 'terms');

@@ -36,7 +36,8 @@ export default function NewChat({ navigation }) {
       ) : (
         <Withheld permission="chat" style={styles.notice}>
           <NameSearch value={searchText} onChange={setSearchText} />
-          <FlashList CellRendererComponent={ListCell}
+          <FlashList
+            CellRendererComponent={ListCell}
             data={contacts.filter(({ displayName }) => fold(displayName).includes(fold(searchText)))}
             keyExtractor={({ id }) => id}
             renderItem={renderContact}

@@ -14,7 +14,8 @@ export default function ListScreen({ title, actions, intro, footer, children, ..
   );
   return (
     <Screen scroll={false} title={title} actions={actions} footer={pinnedFooter}>
-      <FlashList CellRendererComponent={ListCell}
+      <FlashList
+        CellRendererComponent={ListCell}
         tabIndex={0}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}

@@ -44,7 +44,8 @@ export default function PersonList({ treeState, excludedIds = [], bottomInset = 
           onChangeText={setQuery}
         />
       </View>
-      <FlashList CellRendererComponent={ListCell}
+      <FlashList
+        CellRendererComponent={ListCell}
         data={matches.filter(({ id }) => !excludedIds.includes(id))}
         keyExtractor={getPersonId}
         renderItem={renderPerson}
