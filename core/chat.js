@@ -33,7 +33,7 @@ export const getGroupOwnerId = (channel) => channel.memberIds[0];
 export const getOtherMemberId = (directChannel, memberId) =>
   directChannel.memberIds.find((id) => id !== memberId);
 
-/** Also compares `householdId`, because `memberIds` trails a household move until its trigger has run. */
+/** Also compares `householdId`, because the Member document is the authority on a member's household. */
 export const isChannelMember = (channel, member) =>
   Boolean(channel) &&
   isActive(member) &&

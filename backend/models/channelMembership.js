@@ -20,6 +20,17 @@ export function removeChannelMember({ family }, tx, channelId, memberId) {
   tx.delete(family.ref(getReadMarkPath(memberId, channelId)));
 }
 
+/**
+ * Reads the channel of `householdId`, which may be null, and returns a function that removes `memberIds` from it in
+ * `tx`. Waiting for the member trigger would leave the channel's last-message preview readable after a move.
+ */
+export async function prepareHouseholdChannelExit(ctx, tx, householdId, memberIds) {
+  const channel = householdId ? await ctx.family.get(`channels/${getHouseholdChannelId(householdId)}`, tx) : null;
+  return () => {
+    if (channel) memberIds.forEach((memberId) => removeChannelMember(ctx, tx, channel.id, memberId));
+  };
+}
+
 /** Removes a departed member's alerts and live locations in the channel, and deletes a custom group that is empty. */
 export async function cleanUpAfterDeparture(ctx, channelId, memberId) {
   const path = `channels/${channelId}`;

@@ -5,6 +5,7 @@ import {
   queryHouseholdRequests,
 } from '@porchlight/core/queries/admin';
 import { refuseUnless } from '@porchlight/core/refusal';
+import { prepareHouseholdChannelExit } from './channelMembership.js';
 import { hasHouseholdMessages } from './channels.js';
 import { writePlans } from './plans.js';
 
@@ -73,7 +74,9 @@ async function prepareHouseholdIdUpdate(ctx, tx, memberIds, householdId) {
 export async function moveMember(ctx, tx, member, household) {
   const exitHousehold = await prepareHouseholdExit(ctx, tx, member);
   const updateHouseholdId = await prepareHouseholdIdUpdate(ctx, tx, [member.id], household?.id ?? null);
+  const exitChannel = await prepareHouseholdChannelExit(ctx, tx, member.householdId, [member.id]);
   exitHousehold();
+  exitChannel();
   updateHouseholdId();
   if (household) {
     const memberIds = [...household.memberIds, member.id];
@@ -90,7 +93,9 @@ export async function deleteHousehold(ctx, tx, household) {
     (request) => request.householdId === household.id,
   );
   const updateHouseholdId = await prepareHouseholdIdUpdate(ctx, tx, household.memberIds, null);
+  const exitChannel = await prepareHouseholdChannelExit(ctx, tx, household.id, household.memberIds);
   deleteRequests();
+  exitChannel();
   updateHouseholdId();
   const householdRef = ctx.family.ref(`households/${household.id}`);
   if (hasContent) tx.update(householdRef, { memberIds: [], archived: true });

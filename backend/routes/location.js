@@ -62,7 +62,7 @@ export default {
     async run(ctx, { mode, channelId }) {
       const channel = await ctx.family.get(`channels/${channelId}`);
       refuseUnless(isChannelMember(channel, ctx.member), 'notFound');
-      // `channel.memberIds` is outdated between a household move and its trigger.
+      // Membership of a household channel also depends on each Member document.
       const members = await ctx.family.getAll(channel.memberIds.map((id) => `members/${id}`));
       const memberIds = members.filter((member) => isChannelMember(channel, member)).map(({ id }) => id);
       return createShare(ctx, { mode, memberIds, channelId });

@@ -2,7 +2,7 @@ import { deepEqual, equal } from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { getHouseholdChannelId } from '@porchlight/core/chat';
 import { collectRefusals, getMember } from '../support/admin.js';
-import { sendMessageAs } from '../support/chat.js';
+import { sendMessageAs, syncChannels } from '../support/chat.js';
 import { listAlerts, makeFamily, postAs, refused } from '../support/world.js';
 
 let ann, ben, cat, family;
@@ -157,4 +157,14 @@ test('removing the last member of a household with content archives it', async (
   const householdId = await createHouseholdWithPost(cat);
   await ann.act('member.remove', { memberId: cat.uid });
   equal((await getHousehold(householdId)).archived, true);
+});
+
+test('a move removes the member from the household channel in the same commit', async () => {
+  const householdId = await createHousehold(ben);
+  await syncChannels(ben);
+  await assignMember(ben, null);
+  const { updateTime } = await family.ref(`members/${ben.uid}`).get();
+  const readChannel = (tx) => family.get(`channels/${getHouseholdChannelId(householdId)}`, tx);
+  const channel = await family.ref().firestore.runTransaction(readChannel, { readOnly: true, readTime: updateTime });
+  deepEqual(channel.memberIds, []);
 });
