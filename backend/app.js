@@ -66,6 +66,8 @@ export function createBackend(makeServices) {
           after: plainDocument(data.after),
           params,
         };
+        // The emulator emits an event for deleting a missing document, so a cascading delete would trigger itself.
+        if (!change.before && !change.after) return null;
         return runAll(group, (trigger) => trigger.run(context(params.familyId), change));
       },
     ),
