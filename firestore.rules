@@ -224,7 +224,7 @@ service cloud.firestore {
         return get(here('channels/' + channelId)).data;
       }
 
-      // Also compares `householdId`, because `memberIds` trails a household move until its trigger has run.
+      // Also compares `householdId`, because the Member document is the authority on a member's household.
       function isChatMember(channelId) {
         let channel = getChatChannel(channelId);
         return isMember() && uid() in channel.memberIds

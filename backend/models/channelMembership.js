@@ -25,7 +25,9 @@ export function removeChannelMember({ family }, tx, channelId, memberId) {
  * `tx`. Waiting for the member trigger would leave the channel's last-message preview readable after a move.
  */
 export async function prepareHouseholdChannelExit(ctx, tx, householdId, memberIds) {
-  const channel = householdId ? await ctx.family.get(`channels/${getHouseholdChannelId(householdId)}`, tx) : null;
+  const channel = householdId
+    ? await ctx.family.get(`channels/${getHouseholdChannelId(householdId)}`, tx)
+    : null;
   return () => {
     if (channel) memberIds.forEach((memberId) => removeChannelMember(ctx, tx, channel.id, memberId));
   };

@@ -165,6 +165,8 @@ test('a move removes the member from the household channel in the same commit', 
   await assignMember(ben, null);
   const { updateTime } = await family.ref(`members/${ben.uid}`).get();
   const readChannel = (tx) => family.get(`channels/${getHouseholdChannelId(householdId)}`, tx);
-  const channel = await family.ref().firestore.runTransaction(readChannel, { readOnly: true, readTime: updateTime });
+  const channel = await family
+    .ref()
+    .firestore.runTransaction(readChannel, { readOnly: true, readTime: updateTime });
   deepEqual(channel.memberIds, []);
 });

@@ -19,6 +19,7 @@ import {
   installCallProbe,
   listCapturingKinds,
   openThread,
+  preferLowCpuAudioCodec,
 } from './support/calls.js';
 import { startTurnServer } from './support/turnServer.js';
 import { createGroupChat, openDirectChat } from '../support/chat.js';
@@ -59,6 +60,7 @@ test('a fifth member is refused on Free, and six can talk after an upgrade @chec
   const channelId = await createGroupChat(owner, others);
   const pages = [];
   for (const person of [owner, ...others]) pages.push(await openThread(device, person, channelId));
+  await Promise.all(pages.map(preferLowCpuAudioCodec));
   const [ann, ben, cat, dan, eve, fay] = pages;
 
   await button(ann, 'Video call').click();
@@ -68,6 +70,7 @@ test('a fifth member is refused on Free, and six can talk after an upgrade @chec
   await button(ann, 'Start video call').click();
   await Promise.all([ben, cat, dan].map((page) => button(page, 'Accept').click()));
   await expectMediaBetween([ann, ben, cat, dan]);
+  await inspect(ann, 'call-grid');
 
   await button(eve, 'Join call').click();
   await expect(shown(eve, 'This call is full')).toBeVisible();
@@ -79,7 +82,6 @@ test('a fifth member is refused on Free, and six can talk after an upgrade @chec
   await button(fay, 'Join call').click();
   await expectMediaBetween(pages);
   await expect.poll(() => listBitrates(ann)).toEqual(Array(5).fill(200_000));
-  await inspect(ann, 'call-grid');
 });
 
 test('a video call carries sound and picture, and leaving releases the devices @calls', async ({ pair }) => {

@@ -27,6 +27,32 @@ export const installCallProbe = (page) =>
     };
   });
 
+/** Makes the page's later offers prefer G.711 audio: 30 Opus encoders, as in a six-person call, saturate two cores. */
+export const preferLowCpuAudioCodec = (page) =>
+  page.evaluate(() => {
+    const codecs = RTCRtpReceiver.getCapabilities('audio').codecs.filter(
+      ({ mimeType }) => mimeType === 'audio/PCMU',
+    );
+    window.RTCPeerConnection = class extends window.RTCPeerConnection {
+      setLocalDescription(description) {
+        const audioTransceiver = this.getTransceivers().find(
+          ({ receiver }) => receiver.track.kind === 'audio',
+        );
+        audioTransceiver.setCodecPreferences(codecs);
+        return super.setLocalDescription(description);
+      }
+
+      setRemoteDescription({ type, sdp }) {
+        // Requests 60 ms audio packets, a third of the default packet rate.
+        const rtpMapLine = 'a=rtpmap:0 PCMU/8000\r\n';
+        return super.setRemoteDescription({
+          type,
+          sdp: sdp.replace(rtpMapLine, `${rtpMapLine}a=ptime:60\r\n`),
+        });
+      }
+    };
+  });
+
 /** Returns the statistics of each open peer connection on the page. */
 export const getConnectionStats = (page) =>
   page.evaluate(() => {
