@@ -41,9 +41,11 @@ await main(async () => {
     return new Promise(() => {});
   }
 
-  await provide(names.split(',').flatMap((name) => SUITES[name].needs));
+  // Servers start while earlier suites run. A start-up failure is thrown by the `provide` call in the loop.
+  Promise.allSettled(names.split(',').map((name) => provide(SUITES[name].needs)));
   const failed = [];
   for (const name of names.split(',')) {
+    await provide(SUITES[name].needs);
     const [command, ...rest] = SUITES[name].command(args);
     const result = await execa(command, rest, {
       cwd: inProject(),

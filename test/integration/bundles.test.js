@@ -1,5 +1,6 @@
 import { deepEqual, ok } from 'node:assert/strict';
 import { globSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { dirname, join, relative, resolve } from 'node:path';
 import { before, describe, test } from 'node:test';
 import { execa } from 'execa';
@@ -28,7 +29,9 @@ async function buildProductionBundles() {
   const runCommand = execa({ cwd: inProject(), env: BUILD_ENV, preferLocal: true });
   // The Hermes compiler has no Linux Arm build.
   const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  await runCommand({ cwd: inProject('mobile') })`expo export --platform all --source-maps ${bytecodeFlags}`;
+  await runCommand({
+    cwd: inProject('mobile'),
+  })`expo export --platform all --source-maps --max-workers ${availableParallelism()} ${bytecodeFlags}`;
   await runCommand`npm run build:backend`;
   await runCommand`npm run build:support`;
 }
