@@ -53,6 +53,16 @@ export const preferLowCpuAudioCodec = (page) =>
     };
   });
 
+/** Stops encoding on the page's current connections, which stay open. Later connections are not affected. */
+export const pauseCurrentSenders = (page) =>
+  page.evaluate(async () => {
+    for (const sender of window.callProbe.connections.flatMap((connection) => connection.getSenders())) {
+      const parameters = sender.getParameters();
+      for (const encoding of parameters.encodings) encoding.active = false;
+      await sender.setParameters(parameters);
+    }
+  });
+
 /** Returns the statistics of each open peer connection on the page. */
 export const getConnectionStats = (page) =>
   page.evaluate(() => {
