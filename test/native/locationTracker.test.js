@@ -1,29 +1,20 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { AppState, Linking, Platform } from 'react-native';
-import { Provider } from 'react-redux';
+import { AppState, Platform } from 'react-native';
 import { TIMED_MODES, getInitialEndsAt } from '@porchlight/core/location';
 import { Refusal } from '@porchlight/core/refusal';
 import { HOUR, MINUTE, SECOND } from '@porchlight/core/time';
-import LiveLocationSheet from '../../mobile/src/screens/location/LiveLocationSheet';
-import YandexMap from '../../mobile/src/services/map/YandexMap';
 import { startShare, stopShares } from '../../mobile/src/store/location/shares';
 import startApp from '../../mobile/startApp';
-import renderApp from './support/renderApp';
+import {
+  appStateListeners,
+  buildLocation,
+  mockLocationActions,
+  nativeState,
+  resetLocationMocks,
+} from './support/location';
 import { makeRuntime, member } from './support/runtime';
-
-const { mockState: nativeState } = jest.requireMock('expo-location');
-const { mockPostMessage } = jest.requireMock('react-native-webview');
-const appStateListeners = new Set();
-
-const buildLocation = (latitude, timestamp = Date.now()) => ({
-  coords: { latitude, longitude: 0, accuracy: 15 },
-  timestamp,
-});
 
 const listSentLatitudes = (api) => api.write.mock.calls.flatMap(([[write]]) => write.set?.lastLat ?? []);
 
@@ -35,37 +26,7 @@ const listTokenStops = (api) =>
 
 const buildTokenStop = (shareId) => ({ shareId, sharerId: 'ann', token: 'stop-token' });
 
-/** Makes `api` answer the location actions, with a server clock that is `clockOffsetMs` ahead of the device. */
-function mockLocationActions(api, clockOffsetMs = 0) {
-  let shareCount = 0;
-  api.act.mockImplementation(async (name, input) => {
-    const now = Date.now() + clockOffsetMs;
-    if (!name.startsWith('location.start')) return { now };
-    shareCount += 1;
-    return {
-      ...input,
-      id: `ann_${shareCount}`,
-      sharerId: 'ann',
-      status: 'active',
-      startedAt: now,
-      endsAt: getInitialEndsAt(input.mode, now),
-    };
-  });
-}
-
-beforeEach(async () => {
-  await AsyncStorage.clear();
-  jest.clearAllMocks();
-  nativeState.watchers.clear();
-  nativeState.taskOptions = null;
-  NetInfo.fetch.mockResolvedValue({ isConnected: true });
-  AppState.currentState = 'active';
-  appStateListeners.clear();
-  AppState.addEventListener.mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-});
+beforeEach(resetLocationMocks);
 
 describe('the tracker', () => {
   beforeEach(() => jest.useFakeTimers());
@@ -372,151 +333,5 @@ describe('the tracker', () => {
     detach();
     await flushPromises();
     expect(nativeState.taskOptions).not.toBeNull();
-  });
-});
-
-describe('the screens', () => {
-  async function submitShareSheet(modeLabel) {
-    const { api } = await renderApp({ path: 'location' });
-    mockLocationActions(api);
-    await fireEvent.press(await screen.findByRole('button', { name: 'Share my location' }));
-    await fireEvent.press(screen.getByLabelText(modeLabel));
-    await fireEvent.press(await screen.findByLabelText('Ben'));
-    await fireEvent.press(screen.getByLabelText('Start sharing'));
-  }
-
-  test('Always shows the disclosure before any permission prompt', async () => {
-    await submitShareSheet(/^Always/);
-    expect(screen.getByText(/even when the app is closed or not in use/)).toBeOnTheScreen();
-    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
-    await fireEvent.press(screen.getByLabelText('Agree and continue'));
-    expect(await screen.findByText('You are sharing your location')).toBeOnTheScreen();
-  });
-
-  test('a denied permission links to the system settings', async () => {
-    Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
-    await submitShareSheet('1 hour');
-    await fireEvent.press(await screen.findByLabelText('Open settings'));
-    expect(Linking.openSettings).toHaveBeenCalled();
-  });
-
-  test('without a map, the list shows each position’s age and accuracy', async () => {
-    const lastAt = Date.now() - 5.5 * MINUTE;
-    const { api } = await renderApp({ path: 'location' });
-    mockLocationActions(api);
-    expect(await screen.findByText(/The map is not set up/)).toBeOnTheScreen();
-    await act(async () =>
-      api.put({
-        'locationShares/ben_1': {
-          sharerId: 'ben',
-          viewerIds: ['ann'],
-          mode: 'always',
-          status: 'active',
-          startedAt: lastAt,
-          endsAt: lastAt + HOUR,
-        },
-        'locationPositions/ben_1': {
-          sharerId: 'ben',
-          lastLat: 1,
-          lastLng: 2,
-          accuracyM: 40,
-          lastAt,
-          receivedAt: lastAt,
-        },
-      }),
-    );
-    expect(await screen.findByText(/5 min ago · within 40 m/)).toBeOnTheScreen();
-  });
-
-  test('the chat sheet reports the id of the share that it starts', async () => {
-    const { api, store, locationTracker } = await renderApp({ path: 'places' });
-    mockLocationActions(api);
-    await screen.findByLabelText('Add a place');
-    const onStarted = jest.fn();
-    await render(
-      <Provider store={store}>
-        <NavigationContainer>
-          <LiveLocationSheet channel={{ id: 'family' }} onStarted={onStarted} onClose={jest.fn()} />
-        </NavigationContainer>
-      </Provider>,
-    );
-    await fireEvent.press(screen.getByLabelText('Start sharing'));
-    await waitFor(() => expect(onStarted).toHaveBeenCalledWith('ann_1'));
-    // Clears the share's 15-minute timer, which would keep the process alive.
-    await act(() => locationTracker.stopShares({ id: 'ann' }, ['ann_1']));
-  });
-
-  test('a chat bubble shows an expired share as stopped before any job has run', async () => {
-    const documents = {
-      'channels/family': { type: 'group', name: null, memberIds: ['ann', 'ben'] },
-      'channels/family/messages/ben_2': {
-        channelId: 'family',
-        senderId: 'ben',
-        text: '',
-        sentAt: 1000,
-        locationShareId: 'ben_1',
-      },
-    };
-    const { api } = await renderApp({ path: 'chat/family', documents });
-    mockLocationActions(api);
-    const expiredShare = { sharerId: 'ben', viewerIds: ['ann'], mode: 'm15', status: 'active', endsAt: 2000 };
-    await act(async () => api.put({ 'locationShares/ben_1': expiredShare }));
-    expect(await screen.findByText('Stopped sharing')).toBeOnTheScreen();
-  });
-
-  test('a place can be saved at the device’s position', async () => {
-    Location.getCurrentPositionAsync.mockResolvedValue(buildLocation(51.5));
-    const { api } = await renderApp({ path: 'places' });
-    await fireEvent.press(await screen.findByLabelText('Add a place'));
-    await fireEvent.changeText(await screen.findByLabelText('Name'), 'Home');
-    await fireEvent.press(screen.getByLabelText('Where I am now'));
-    await screen.findByDisplayValue('51.50000, 0.00000');
-    await fireEvent.press(screen.getByLabelText('Ben'));
-    await fireEvent.press(screen.getByLabelText('Save place'));
-    await waitFor(() => expect(api.commitOnce).toHaveBeenCalled());
-    expect(api.commitOnce.mock.lastCall[0].writes[0].set).toEqual({
-      ownerId: 'ann',
-      watchedMemberId: 'ben',
-      name: 'Home',
-      lat: 51.5,
-      lng: 0,
-      radiusM: 200,
-    });
-  });
-});
-
-describe('the map WebView', () => {
-  const pins = [{ id: 'ben', kind: 'member', lat: 1, lng: 2, radiusM: 15, label: 'Ben' }];
-
-  async function renderMap(props) {
-    await render(
-      <YandexMap
-        url="https://map.example/?apikey=key"
-        pins={pins}
-        camera={{ lat: 1, lng: 2, zoom: 15 }}
-        {...props}
-      />,
-    );
-    return screen.getByLabelText('Map');
-  }
-
-  test('receives the pins once the page is ready', async () => {
-    await fireEvent(await renderMap(), 'message', { nativeEvent: { data: '{"type":"ready"}' } });
-    expect(JSON.parse(mockPostMessage.mock.lastCall[0]).pins).toEqual(pins);
-  });
-
-  test('opens another origin in the browser instead', async () => {
-    jest.spyOn(Linking, 'openURL').mockResolvedValue();
-    const { props } = await renderMap();
-    expect(props.onShouldStartLoadWithRequest({ url: 'https://terms.example/', isTopFrame: true })).toBe(
-      false,
-    );
-    expect(Linking.openURL).toHaveBeenCalledWith('https://terms.example/');
-  });
-
-  test('reports a load failure', async () => {
-    const onError = jest.fn();
-    await fireEvent(await renderMap({ onError }), 'error', { nativeEvent: { description: 'offline' } });
-    expect(onError).toHaveBeenCalledWith(new Error('The map WebView failed: offline.'));
   });
 });
