@@ -1,7 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { ALL_PERMISSIONS, isActive, isAdmin } from '@porchlight/core/permissions';
-import { queryActiveAdmins } from '@porchlight/core/queries/admin';
-import { activeMembers } from '@porchlight/core/queries/family';
+import { activeMembers, queryActiveAdmins } from '@porchlight/core/queries/family';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { logAdminAction, runAdminTransaction } from './adminActions.js';
 import { prepareHouseholdExit, prepareRequestDeletion } from './households.js';

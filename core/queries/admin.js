@@ -1,13 +1,5 @@
 import { timeAt } from '../stored.js';
 
-export const queryActiveAdmins = () => ({
-  from: 'members',
-  where: [
-    ['status', '==', 'active'],
-    ['role', '==', 'admin'],
-  ],
-});
-
 export const queryInviteById = (inviteId) => ({ doc: `invites/${inviteId}` });
 
 export const queryOpenInvites = (now) => ({

@@ -3,7 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { before, describe, test } from 'node:test';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { ALL_PERMISSIONS } from '@porchlight/core/permissions';
-import { queryActiveAdmins } from '@porchlight/core/queries/admin';
+import { queryActiveAdmins } from '@porchlight/core/queries/family';
 import { collectRefusals, getMember, listLogEntries } from '../support/admin.js';
 import { bareClient } from '../support/client.js';
 import { joinFamily, lettersTo, makeFamily, refused, serverContext, stranger } from '../support/world.js';
