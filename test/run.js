@@ -30,6 +30,11 @@ const SUITES = {
   backend: { needs: ['backend'], command: nodeTests('backend') },
   checks: { needs: ['backend', 'web'], command: (args) => playwright(['--grep', '@check-', ...args]) },
   e2e: { needs: ['backend', 'web'], command: playwright },
+  faults: {
+    needs: ['backend', 'web'],
+    command: (args) => playwright(['--grep', '@faults', '--workers', '1', ...args]),
+    env: { FAULTS_COUNT: process.env.FAULTS_COUNT ?? '1000', FAULTS_RESTART: '1' },
+  },
 };
 
 await main(async () => {
@@ -49,7 +54,7 @@ await main(async () => {
     const [command, ...rest] = SUITES[name].command(args);
     const result = await execa(command, rest, {
       cwd: inProject(),
-      env: LOOPBACK_ONLY,
+      env: { ...LOOPBACK_ONLY, ...SUITES[name].env },
       preferLocal: true,
       stdio: 'inherit',
       reject: false,

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { context } from 'esbuild';
+import { execa } from 'execa';
 import { backendBundle } from '../../scripts/backendBundle.js';
 import { inProject } from '../../scripts/paths.js';
 import { LOOPBACK_ONLY, stack } from './current.js';
@@ -62,14 +63,14 @@ export async function startEmulators(dataFolder, { keepData }) {
   await Promise.all([requireFirebase(options), watchBackend(source)]);
 
   const saved = join(dataFolder, 'emulators');
-  const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', stack.projectId];
-  args.push('--config', await writeConfig(source));
+  const projectArgs = ['--project', stack.projectId, '--config', await writeConfig(source)];
+  const args = ['emulators:start', '--only', 'auth,firestore,functions', ...projectArgs];
   if (keepData) args.push('--export-on-exit', saved);
   if (existsSync(saved)) args.push('--import', saved);
 
   const logFile = join(dataFolder, 'emulators.log');
   await writeFile(logFile, '');
-  const { ended } = launch('The Firebase emulators', 'firebase', args, { ...options, logFile });
+  const { ended, stop } = launch('The Firebase emulators', 'firebase', args, { ...options, logFile });
 
   let log = '';
   while (!log.includes('All emulators ready')) {
@@ -81,5 +82,10 @@ export async function startEmulators(dataFolder, { keepData }) {
   }
   if (log.includes('Failed to load function'))
     throw new SetupProblem(`The backend did not load. See ${logFile}`);
-  return { ended, logFile };
+
+  async function saveAndStop() {
+    await execa('firebase', ['emulators:export', saved, '--force', ...projectArgs], options);
+    await stop();
+  }
+  return { ended, logFile, saveAndStop };
 }

@@ -11,5 +11,6 @@ export async function startBackend({ keepData = false } = {}) {
   if (!keepData) await rm(dataFolder, { recursive: true, force: true });
   await mkdir(dataFolder, { recursive: true });
   await startServer(dataFolder);
-  return startEmulators(dataFolder, { keepData });
+  const emulators = await startEmulators(dataFolder, { keepData });
+  return { ...emulators, startAgain: () => startEmulators(dataFolder, { keepData }) };
 }

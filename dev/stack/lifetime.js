@@ -36,7 +36,7 @@ function killProcessGroup(groupId) {
   }
 }
 
-/** Starts a program that runs until we exit. `ended` rejects if it stops sooner. */
+/** Starts a program that runs until `stop` is called or this process exits. `ended` rejects if it stops sooner. */
 export function launch(title, command, args, { logFile, ...options }) {
   // In a group of its own, so that Ctrl-C reaches it once, from us. A second would cut its saving short.
   const detached = process.platform !== 'win32';
@@ -50,13 +50,17 @@ export function launch(title, command, args, { logFile, ...options }) {
     detached,
     ...options,
   });
-  onExit(async () => {
+  let isStopped = false;
+  async function stop() {
+    if (isStopped) return;
+    isStopped = true;
     if (detached) child.kill('SIGINT');
     await Promise.race([child, sleep(STOP_WITHIN)]);
     if (detached) killProcessGroup(child.pid);
     else child.kill('SIGKILL');
-  });
+  }
+  onExit(stop);
   const failure = () =>
     Promise.reject(new SetupProblem(`${title} stopped.${logFile ? ` See ${logFile}` : ''}`));
-  return { ended: child.then(() => leaving ?? failure()) };
+  return { ended: child.then(() => leaving ?? (isStopped || failure())), stop };
 }

@@ -7,6 +7,7 @@ import { exportApp } from '../../dev/stack/expo.js';
 import { startBackend } from '../../dev/stack/index.js';
 import { findChromium, isFree, requireFreePorts } from '../../dev/stack/prerequisites.js';
 import { inProject } from '../../scripts/paths.js';
+import { createEmulatorRouter } from './emulatorControl.js';
 
 const WEB = inProject('dev/app/dist', stack.name);
 const APP_SOURCES = [
@@ -19,9 +20,10 @@ const APP_SOURCES = [
 /** Starts this stack's emulators, unless `npm run test:stack` already has. */
 async function backend() {
   const { web, ...ports } = stack.ports;
-  if (!(await isFree(stack.host, ports.hub)) && existsSync(inProject(`.firebase.${stack.name}.json`))) return;
+  if (!(await isFree(stack.host, ports.hub)) && existsSync(inProject(`.firebase.${stack.name}.json`)))
+    return null;
   await requireFreePorts({ ...stack, ports });
-  await startBackend();
+  return startBackend();
 }
 
 /** Builds the web app if its source has changed, and serves it. */
@@ -37,8 +39,10 @@ async function web() {
     await exportApp(WEB);
     utimesSync(page, began, began);
   }
-  const app = express().use(express.static(WEB), (_, response) =>
-    response.sendFile('index.html', { root: WEB }),
+  const app = express().use(
+    createEmulatorRouter(() => started.backend),
+    express.static(WEB),
+    (_, response) => response.sendFile('index.html', { root: WEB }),
   );
   await once(app.listen(stack.ports.web, stack.host), 'listening');
 }

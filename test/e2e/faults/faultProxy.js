@@ -20,30 +20,42 @@ function rejectSession(response) {
   else response.writeHead(400, CORS_HEADERS).end('Error: Unknown SID');
 }
 
+/** Without this request, the emulator keeps the session's listeners and runs their queries on every write. */
+async function terminateSession(sessionUrl) {
+  const url = new URL(sessionUrl);
+  url.searchParams.set('TYPE', 'terminate');
+  url.searchParams.set('RID', '1');
+  await (await fetch(url, { method: 'POST' })).arrayBuffer();
+}
+
 /** The network path from one device to the backend. */
 class Connection {
   /** One of 'up', 'dropped', 'unavailable' (HTTP 503), 'losingNextCommit' and 'losingResponses'. */
   state = 'up';
   #openResponses = new Set();
-  #sessionIds = new Set();
+  #sessionUrlsById = new Map();
   #expiredSessionIds = new Set();
 
-  drop() {
-    this.state = 'dropped';
+  /** Destroys every open response and enters `state`. */
+  closeSockets(state) {
+    this.state = state;
     this.#openResponses.forEach((response) => response.destroy());
   }
 
   /** Ends every Firestore session and enters `state`. The SDK then resends its unacknowledged commits. */
-  resetSessions(state) {
+  async resetSessions(state) {
+    const sessionUrls = [...this.#sessionUrlsById.values()];
+    for (const sessionId of this.#sessionUrlsById.keys()) this.#expiredSessionIds.add(sessionId);
+    this.#sessionUrlsById.clear();
     this.state = state;
-    this.#expiredSessionIds = new Set(this.#sessionIds);
     this.#openResponses.forEach(rejectSession);
+    await Promise.all(sessionUrls.map(terminateSession));
   }
 
   handleRequest(request, body, response) {
     const url = new URL(request.url);
     const sessionId = url.searchParams.get('SID');
-    if (sessionId) this.#sessionIds.add(sessionId);
+    if (sessionId && !this.#expiredSessionIds.has(sessionId)) this.#sessionUrlsById.set(sessionId, url);
     if (this.state === 'dropped') return response.destroy();
     if (this.#expiredSessionIds.has(sessionId)) return rejectSession(response);
     if (this.state === 'unavailable') return response.writeHead(503, CORS_HEADERS).end();
