@@ -5,7 +5,7 @@ import { PARENT_KINDS, SPOUSE_KINDS } from '@porchlight/core/tree';
 import { getProfile, mergeProfiles, profileSchema } from '@porchlight/core/tree/person';
 import { answerClaim, claimPerson, syncMemberPerson, unlinkMember } from '../models/tree/memberLinks.js';
 import { createProfile, deleteProfile, updateProfile } from '../models/tree/profiles.js';
-import { addChild, addParents, addPartner, addSibling, saveRelation } from '../models/tree/relatives.js';
+import { addChild, addParents, addPartner, addSibling } from '../models/tree/relatives.js';
 import { runUndoableEdit, undoEdit } from '../models/tree/undo.js';
 
 const relativeField = z
@@ -32,11 +32,11 @@ async function updatePerson(ctx, draft, { personId, base, edited }) {
   await updateProfile(ctx, draft, personId, profile);
 }
 
-async function setRelationKind(_ctx, draft, { relationId, kind }) {
+function setRelationKind(_ctx, draft, { relationId, kind }) {
   const relation = draft.findRelation(relationId);
   refuseUnless(relation, 'relationGone');
   refuseUnless((relation.type === 'parent' ? PARENT_KINDS : SPOUSE_KINDS).includes(kind), 'badInput');
-  await saveRelation(draft, { ...relation, kind });
+  draft.setRelation({ ...relation, kind });
 }
 
 function deleteRelation(_ctx, draft, { relationId }) {

@@ -68,7 +68,7 @@ describe('adding relatives', () => {
     deepEqual(await describeRelatives(parentsOf, sibling.personId), ['Dad birth', 'Mum birth']);
   });
 
-  test('a sibling gets only the chosen parents', async () => {
+  test('a sibling who shares one of two birth parents is a half-sibling', async () => {
     const personId = await addPerson();
     const { personId: fatherId } = await addParents(personId, ['Mum', 'Dad']);
     const sibling = await runTreeEdit(ben, 'addSibling', {
@@ -76,7 +76,17 @@ describe('adding relatives', () => {
       relative: buildRelative('Half'),
       parentIds: [fatherId],
     });
-    deepEqual(await describeRelatives(parentsOf, sibling.personId), ['Dad birth']);
+    deepEqual(await describeRelatives(siblingsOf, sibling.personId), ['Person half']);
+  });
+
+  test('adding an existing person as a child replaces their placeholder parent', async () => {
+    const childId = await addPerson();
+    const sibling = await runTreeEdit(ben, 'addSibling', {
+      personId: childId,
+      relative: buildRelative('Sister'),
+    });
+    await addChild(await addPerson('Mum'), { personId: childId }, { otherParentId: await addPerson('Dad') });
+    deepEqual(await describeRelatives(parentsOf, sibling.personId), ['Dad birth', 'Mum birth']);
   });
 
   test('a duplicate partnership is refused in either direction', async () => {
@@ -216,6 +226,14 @@ describe('undo', () => {
     await runTreeEdit(ben, 'addSibling', { personId, relative: buildRelative('Sister') });
     await undoEdit(await addParents(personId, ['Mum', 'Dad'], { unionKind: 'married' }));
     deepEqual(await describeRelatives(siblingsOf, personId), ['Sister full']);
+  });
+
+  test('an undo cannot restore a third birth parent', async () => {
+    const childId = await addPerson();
+    const { personId } = await addParents(childId, ['Mum', 'Dad']);
+    const deletion = await runTreeEdit(ben, 'deletePerson', { personId });
+    await addParents(childId, ['Other']);
+    await refused(undoEdit(deletion), 'tooManyBirthParents');
   });
 
   test('undoing a profile edit keeps a later edit of another field', async () => {

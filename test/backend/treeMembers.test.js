@@ -76,6 +76,17 @@ describe('a pending claim', () => {
   });
 });
 
+test('a claim that would give a person four birth parents is refused', async () => {
+  const member = await addMember('Kim');
+  const personId = await addPerson({ givenName: 'Kimberly' });
+  const relatives = ['Mum', 'Dad'].map((givenName) => ({ profile: { givenName } }));
+  await runTreeEdit(ann, 'addParents', { personId, relatives });
+  await runTreeEdit(member, 'addParents', { personId: member.personId, relatives });
+  await member.act('tree.claim', { personId });
+  const approval = ann.act('tree.answerClaim', { memberId: member.uid, personId, isApproved: true });
+  await refused(approval, 'tooManyBirthParents');
+});
+
 describe('an approved claim', () => {
   let cat;
   let personId;

@@ -39,6 +39,11 @@ export default class TreeDraft {
     return this.listRelations(({ type, toPersonId }) => type === 'parent' && toPersonId === childId);
   }
 
+  listBirthParentIds(childId) {
+    const birthRelations = this.listParentRelations(childId).filter(({ kind }) => kind === 'birth');
+    return birthRelations.map(({ fromPersonId }) => fromPersonId);
+  }
+
   findPersonIdByMember(memberId) {
     return this.listPersons((person) => person.memberId === memberId)[0]?.id ?? null;
   }

@@ -1,5 +1,6 @@
 import { refuseUnless } from '@porchlight/core/refusal';
-import { buildTree, personOf, wouldBeOwnAncestor } from '@porchlight/core/tree';
+import { buildTree, parentsOf, personOf, wouldBeOwnAncestor } from '@porchlight/core/tree';
+import { BIRTH_PARENTS_MAX } from '@porchlight/core/tree/limits';
 import { getFullName } from '@porchlight/core/tree/person';
 import { addDocumentWrites, listDocumentWrites } from './documents.js';
 import { publishTreeChanges } from './storage.js';
@@ -25,11 +26,16 @@ function validateRelations(draft) {
   if (changedRelations.length === 0) return;
   const targetIds = changedRelations.map(({ toPersonId }) => toPersonId);
   const tree = buildAncestorTree(draft, targetIds);
-  for (const { type, fromPersonId, toPersonId } of changedRelations) {
+  for (const { type, kind, fromPersonId, toPersonId } of changedRelations) {
     refuseUnless(draft.hasPerson(fromPersonId) && draft.hasPerson(toPersonId), 'personGone');
     const hasCycle = type === 'parent' && wouldBeOwnAncestor(tree, fromPersonId, toPersonId);
-    refuseUnless(!hasCycle, 'ownAncestor', { name: getFullName(personOf(tree, toPersonId)) });
+    const name = getFullName(personOf(tree, toPersonId));
+    refuseUnless(!hasCycle, 'ownAncestor', { name });
     refuseUnless(fromPersonId !== toPersonId, 'samePerson');
+    const birthParents = parentsOf(tree, toPersonId).filter((parent) => parent.kind === 'birth');
+    refuseUnless(kind !== 'birth' || birthParents.length <= BIRTH_PARENTS_MAX, 'tooManyBirthParents', {
+      name,
+    });
   }
 }
 

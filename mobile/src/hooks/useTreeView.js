@@ -1,7 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { queryMemberSettings } from '@porchlight/core/queries/settings';
-import { layOutTree, sidesOf, sideTree } from '@porchlight/core/tree';
+import { layOutTree, personOf, sidesOf, sideTree } from '@porchlight/core/tree';
 import {
   clampCamera,
   findCard,
@@ -64,9 +64,22 @@ export default function useTreeView({ tree, ownPersonId, savedViewport, size }) 
     return clampCamera(resolved, layout.bounds, size);
   }, [activeViewport, anchorLayout, layout, ownPersonId, size, textScale]);
 
+  function saveViewport(nextViewport) {
+    dispatch(saveTreeViewport(nextViewport)).catch((error) => dispatch(showError(error)));
+  }
+
+  // After a restart there is no `anchorLayout`, so the saved viewport needs an anchor that still exists.
+  const isAnchorDeleted = Boolean(viewport) && layout !== anchorLayout && !personOf(tree, viewport.anchorId);
+  const saveNewAnchor = useEffectEvent(() =>
+    saveViewport({ ...toViewport(layout.cards, camera), sideParentId }),
+  );
+  useEffect(() => {
+    if (isAnchorDeleted) saveNewAnchor();
+  }, [isAnchorDeleted, layout]);
+
   function changeViewport(nextViewport) {
     setLocalViewport(nextViewport);
-    dispatch(saveTreeViewport(nextViewport)).catch((error) => dispatch(showError(error)));
+    saveViewport(nextViewport);
   }
 
   function moveCamera(nextCamera) {
