@@ -12,8 +12,13 @@ export const SHARE_MODES = [...TIMED_MODES, ...Object.keys(LEASE_MS_BY_MODE)];
 export const ACTIVE_SHARES_MAX = 10;
 export const ENDED_SHARE_RETENTION_MS = DAY;
 export const FOREGROUND_INTERVAL_MS = 30 * SECOND;
-export const SIGNIFICANT_CHANGE_M = 100;
+// Half the smallest place radius, so that a sharer who stops inside a place sends a fix from inside it.
+export const SIGNIFICANT_CHANGE_M = 25;
 export const POSITION_ACCURACY_MAX_M = 1_000_000;
+
+// A fast-moving sharer sends at most once per gap or per distance, whichever comes first.
+const MOVEMENT_MIN_GAP_MS = 10 * SECOND;
+const FAST_MOVEMENT_M = 100;
 
 // Under an hour, because the operating system can deliver an hourly fix early.
 const HOURLY_UPDATE_MIN_GAP_MS = 50 * MINUTE;
@@ -53,7 +58,8 @@ export function isUpdateDue({ mode, fix, lastUpdate, isForeground, now }) {
   if (mode === 'whileOpen' && !isForeground) return false;
   if (!lastUpdate || now - lastUpdate.sentAt >= HOURLY_UPDATE_MIN_GAP_MS) return true;
   if (mode === 'always' && !isForeground) return false;
-  return getDistanceM(lastUpdate.fix, fix) >= SIGNIFICANT_CHANGE_M;
+  const thresholdM = now - lastUpdate.sentAt >= MOVEMENT_MIN_GAP_MS ? SIGNIFICANT_CHANGE_M : FAST_MOVEMENT_M;
+  return getDistanceM(lastUpdate.fix, fix) >= thresholdM;
 }
 
 /** Returns one share per sharer, preferring a live one, then one that updates often, then the newest. */

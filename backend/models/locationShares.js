@@ -66,12 +66,11 @@ export async function listLiveShares({ family, now }, sharerId, tx) {
   return shares.filter((share) => isShareLive(share, now));
 }
 
-/** Returns the distinct `memberIds` that are active, are not the caller, and have no block with the caller. */
-export async function filterEligibleViewers(ctx, memberIds) {
-  const otherIds = [...new Set(memberIds)].filter((id) => id !== ctx.uid);
-  const members = (await ctx.family.getAll(otherIds.map((id) => `members/${id}`))).filter(isActive);
+/** Returns the ids of the `members` that are active, are not the caller, and have no block with the caller. */
+export async function listEligibleViewerIds(ctx, members) {
   const blockedIds = await listBlockedMemberIds(ctx, ctx.uid);
-  return members.map((member) => member.id).filter((memberId) => !blockedIds.has(memberId));
+  const activeIds = members.filter(isActive).map(({ id }) => id);
+  return activeIds.filter((id) => id !== ctx.uid && !blockedIds.has(id));
 }
 
 /** Returns true if `viewerId` may see the position of `sharerId` now. Mirrors the security rules. */

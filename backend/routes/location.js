@@ -14,20 +14,23 @@ import {
 import { queryPlacesByWatchedMember } from '@porchlight/core/queries/location';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { resetUnauthorizedGeofences } from '../models/geofences.js';
-import { filterEligibleViewers, listLiveShares } from '../models/locationShares.js';
+import { listEligibleViewerIds, listLiveShares } from '../models/locationShares.js';
 
 const START_RATE = { name: 'location.start', limit: 60, minutes: 60 };
 const viewerIdsField = z.array(idField).max(MEMBERS_MAX);
 
-async function requireViewers(ctx, memberIds) {
-  const viewerIds = await filterEligibleViewers(ctx, memberIds);
+const loadMembers = ({ family }, memberIds) =>
+  family.getAll([...new Set(memberIds)].map((id) => `members/${id}`));
+
+async function requireViewers(ctx, members) {
+  const viewerIds = await listEligibleViewerIds(ctx, members);
   refuseUnless(viewerIds.length > 0, 'noViewers');
   return viewerIds;
 }
 
-async function createShare(ctx, { mode, memberIds, channelId }) {
+async function createShare(ctx, { mode, members, channelId }) {
   const { db, family, uid, now } = ctx;
-  const viewerIds = await requireViewers(ctx, memberIds);
+  const viewerIds = await requireViewers(ctx, members);
   // The trigger for the previous share may not have run yet, and movement between shares must not alert.
   await resetUnauthorizedGeofences(ctx, queryPlacesByWatchedMember(uid));
 
@@ -51,7 +54,8 @@ export default {
     access: 'member',
     input: z.object({ mode: z.enum(SHARE_MODES), viewerIds: viewerIdsField }),
     rate: START_RATE,
-    run: (ctx, { mode, viewerIds }) => createShare(ctx, { mode, memberIds: viewerIds, channelId: null }),
+    run: async (ctx, { mode, viewerIds }) =>
+      createShare(ctx, { mode, members: await loadMembers(ctx, viewerIds), channelId: null }),
   },
 
   'location.startInChannel': {
@@ -63,9 +67,9 @@ export default {
       const channel = await ctx.family.get(`channels/${channelId}`);
       refuseUnless(isChannelMember(channel, ctx.member), 'notFound');
       // Membership of a household channel also depends on each Member document.
-      const members = await ctx.family.getAll(channel.memberIds.map((id) => `members/${id}`));
-      const memberIds = members.filter((member) => isChannelMember(channel, member)).map(({ id }) => id);
-      return createShare(ctx, { mode, memberIds, channelId });
+      const listedMembers = await loadMembers(ctx, channel.memberIds);
+      const members = listedMembers.filter((member) => isChannelMember(channel, member));
+      return createShare(ctx, { mode, members, channelId });
     },
   },
 
@@ -73,7 +77,7 @@ export default {
     access: 'member',
     input: z.object({ shareId: idField, viewerIds: viewerIdsField }),
     async run(ctx, { shareId, viewerIds: memberIds }) {
-      const viewerIds = await requireViewers(ctx, memberIds);
+      const viewerIds = await requireViewers(ctx, await loadMembers(ctx, memberIds));
       await ctx.db.runTransaction(async (tx) => {
         const share = await ctx.family.get(getSharePath(shareId), tx);
         refuseUnless(share?.sharerId === ctx.uid, 'notFound');

@@ -78,8 +78,10 @@ test('a fix is never dated after the server received it', () => {
 });
 
 for (const { mode, movedM, elapsedMs, expected } of [
-  { mode: 'h1', movedM: 150, elapsedMs: MINUTE, expected: true },
-  { mode: 'h1', movedM: 50, elapsedMs: MINUTE, expected: false },
+  { mode: 'h1', movedM: 150, elapsedMs: SECOND, expected: true },
+  { mode: 'h1', movedM: 30, elapsedMs: SECOND, expected: false },
+  { mode: 'h1', movedM: 30, elapsedMs: MINUTE, expected: true },
+  { mode: 'h1', movedM: 20, elapsedMs: MINUTE, expected: false },
   { mode: 'always', movedM: 5000, elapsedMs: 30 * MINUTE, expected: false },
   { mode: 'always', movedM: 0, elapsedMs: 58 * MINUTE, expected: true },
   { mode: 'whileOpen', movedM: 5000, elapsedMs: HOUR, expected: false },

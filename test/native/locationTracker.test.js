@@ -97,6 +97,22 @@ describe('the tracker', () => {
     };
   }
 
+  test('does not request a permission that is already granted', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+    await launchAndShare('h1');
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('restarts a watcher that reports an error', async () => {
+    const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await launchAndShare('h1');
+    const [, , handleError] = Location.watchPositionAsync.mock.lastCall;
+    handleError('kCLErrorNetwork');
+    warnSpy.mockRestore();
+    await jest.advanceTimersByTimeAsync(5 * SECOND);
+    expect([Location.watchPositionAsync.mock.calls.length, nativeState.watchers.size]).toEqual([2, 1]);
+  });
+
   test('no location API is used before a share starts', async () => {
     await launchInForeground();
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();

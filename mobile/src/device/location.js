@@ -8,11 +8,20 @@ import {
   SIGNIFICANT_CHANGE_M,
 } from '@porchlight/core/location';
 import { Refusal, refuseUnless } from '@porchlight/core/refusal';
-import { HOUR, MINUTE } from '@porchlight/core/time';
+import { HOUR, MINUTE, SECOND } from '@porchlight/core/time';
 import { t } from '../i18n';
 import { logFailure } from '../utils/log';
 
 const TASK_NAME = 'porchlight-location';
+const WATCHER_RESTART_DELAY_MS = 5 * SECOND;
+
+const WATCH_OPTIONS = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: FOREGROUND_INTERVAL_MS,
+  distanceInterval: 0,
+  // On Android this dialog pauses the activity, which would end a whileOpen share.
+  mayShowUserSettingsDialog: false,
+};
 
 const TASK_OPTIONS_BY_PROFILE = {
   timed: Platform.select({
@@ -44,32 +53,62 @@ function throwUnavailable(error) {
 /** Works in a headless launch, where the session does not track connectivity. */
 export const isNetworkConnected = async () => (await NetInfo.fetch()).isConnected !== false;
 
+// On Android, even a request for a granted permission pauses the activity, which would end a whileOpen share.
+async function ensurePermission(getPermission, requestPermission) {
+  return (await getPermission()).granted || (await requestPermission()).granted;
+}
+
 /** Prompts for the permissions if necessary. Throws a Refusal if one is denied or location services are off. */
 export async function requestLocationPermission({ includeBackground = false } = {}) {
   refuseUnless(await Location.hasServicesEnabledAsync(), 'locationServicesOff');
-  const foreground = await Location.requestForegroundPermissionsAsync();
-  refuseUnless(foreground.granted, 'locationDenied');
+  const hasForeground = await ensurePermission(
+    Location.getForegroundPermissionsAsync,
+    Location.requestForegroundPermissionsAsync,
+  );
+  refuseUnless(hasForeground, 'locationDenied');
   if (!includeBackground) return;
-  const background = await Location.requestBackgroundPermissionsAsync();
-  refuseUnless(background.granted, 'backgroundLocationDenied');
+  const hasBackground = await ensurePermission(
+    Location.getBackgroundPermissionsAsync,
+    Location.requestBackgroundPermissionsAsync,
+  );
+  refuseUnless(hasBackground, 'backgroundLocationDenied');
 }
 
 export const getCurrentFix = () =>
   Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(convertToFix, throwUnavailable);
 
-/** Starts the foreground watcher and resolves to its subscription. Rejects if the permission was revoked. */
-export function watchFixes({ onFix }) {
-  return Location.watchPositionAsync(
-    {
-      accuracy: Location.Accuracy.High,
-      timeInterval: FOREGROUND_INTERVAL_MS,
-      distanceInterval: 0,
-      // On Android this dialog pauses the activity, which would end a whileOpen share.
-      mayShowUserSettingsDialog: false,
+/**
+ * Starts the foreground watcher and resolves to its subscription. Rejects if the permission was revoked. On iOS an
+ * error ends the stream, so the watcher is restarted; `onDenied` is called if that fails.
+ */
+export async function watchFixes({ onFix, onDenied }) {
+  let subscription = null;
+  let restartTimer = null;
+  let isRemoved = false;
+
+  async function startWatcher() {
+    subscription?.remove();
+    const handleLocation = (location) => onFix(convertToFix(location));
+    subscription = await Location.watchPositionAsync(WATCH_OPTIONS, handleLocation, scheduleRestart).catch(
+      throwUnavailable,
+    );
+    if (isRemoved) subscription.remove();
+  }
+
+  function scheduleRestart(reason) {
+    logFailure('Reading a location fix')(reason);
+    clearTimeout(restartTimer);
+    restartTimer = setTimeout(() => startWatcher().catch(onDenied), WATCHER_RESTART_DELAY_MS);
+  }
+
+  await startWatcher();
+  return {
+    remove() {
+      isRemoved = true;
+      clearTimeout(restartTimer);
+      subscription.remove();
     },
-    (location) => onFix(convertToFix(location)),
-    logFailure('Reading a location fix'),
-  ).catch(throwUnavailable);
+  };
 }
 
 /** Registers the background task, or updates its options. `profile` is 'timed' or 'hourly'. */

@@ -6,6 +6,8 @@ jest.mock('expo-location', () => {
     mockState,
     Accuracy: { Low: 2, Balanced: 3, High: 4 },
     hasServicesEnabledAsync: jest.fn(async () => true),
+    getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+    getBackgroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
     requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
     requestBackgroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
     getCurrentPositionAsync: jest.fn(),
