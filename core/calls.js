@@ -33,6 +33,7 @@ export const createCall = ({ id, channel, channelName, kind, startedBy, now }) =
   lastSeatNumber: 0,
   invitations: {},
   invitedIds: [],
+  callerIdsByInvitee: {},
   joinedIds: [],
   declinedIds: [],
 });
@@ -74,6 +75,10 @@ export function addInvitations(call, memberIds, { callerId, callSize, now }) {
     ...call,
     invitations: { ...call.invitations, ...Object.fromEntries(added) },
     invitedIds: mergeIds(call.invitedIds, addedIds),
+    callerIdsByInvitee: {
+      ...call.callerIdsByInvitee,
+      ...Object.fromEntries(addedIds.map((id) => [id, callerId])),
+    },
   };
 }
 

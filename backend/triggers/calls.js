@@ -41,29 +41,25 @@ async function notifyOfMissedCall(ctx, call) {
   const missedIds = getMissedMemberIds(call);
   if (missedIds.length === 0) return;
   const channelPath = `channels/${call.channelId}`;
-  const [channel, callerName] = await Promise.all([
-    ctx.family.get(channelPath),
-    getDisplayName(ctx, call.startedBy),
-  ]);
-  const isInChannel = (memberId) => channel?.memberIds.includes(memberId);
-  const alert = {
-    id: `call-missed-${call.id}`,
-    kind: 'call',
-    actorId: call.startedBy,
-    title: `Missed ${call.kind} call`,
-    body: `From ${callerName}`,
-  };
-  const link = getChannelLink(call.channelId);
-  await notifyMembers(ctx, {
-    ...alert,
-    recipientIds: missedIds.filter(isInChannel),
-    link,
-    sourcePath: channelPath,
+  const channel = await ctx.family.get(channelPath);
+  await runAll(missedIds, async (memberId) => {
+    const isInChannel = channel?.memberIds.includes(memberId);
+    if (!isInChannel && !call.isDirect) return;
+    // A third member who was invited into a one-to-one call cannot open its thread.
+    const target = isInChannel
+      ? { link: getChannelLink(call.channelId), sourcePath: channelPath }
+      : { link: '/chat' };
+    const callerId = call.callerIdsByInvitee[memberId];
+    await notifyMembers(ctx, {
+      ...target,
+      id: `call-missed-${call.id}-${memberId}`,
+      kind: 'call',
+      recipientIds: [memberId],
+      actorId: callerId,
+      title: `Missed ${call.kind} call`,
+      body: `From ${await getDisplayName(ctx, callerId)}`,
+    });
   });
-  if (!call.isDirect) return;
-  // A third member who was invited into a one-to-one call cannot open its thread.
-  const guestIds = missedIds.filter((memberId) => !isInChannel(memberId));
-  await notifyMembers(ctx, { ...alert, recipientIds: guestIds, link: '/chat' });
 }
 
 async function recordEndedCall(ctx, call) {

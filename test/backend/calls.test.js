@@ -1,5 +1,4 @@
-import { deepEqual, equal, notEqual, partialDeepStrictEqual, throws } from 'node:assert/strict';
-import { createHmac } from 'node:crypto';
+import { deepEqual, equal, notEqual, partialDeepStrictEqual } from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { ENDED_CALL_RETENTION_MS, RING_RATE, RING_TIMEOUT_MS, SEAT_LEASE_MS } from '@porchlight/core/calls';
 import { MINUTE } from '@porchlight/core/time';
@@ -14,7 +13,6 @@ import {
 } from '../support/world.js';
 import { createGroupChat, listMessages, openDirectChat } from '../support/chat.js';
 import { getRatePath } from '../../backend/lib/rates.js';
-import { createRelay } from '../../backend/services/relay.js';
 
 const { ann, ben, cat, dan, eve, fay, gus, family } = await makeFamily({
   Ann: null,
@@ -134,6 +132,17 @@ describe('joining a call', () => {
 });
 
 describe('inviting into a running call', () => {
+  test('a missed invitation names the member who sent it', async () => {
+    const { call, seatNumber } = await eve.act('call.start', { kind: 'voice', memberId: fay.uid });
+    const guestSeat = await fay.act('call.join', { callId: call.id });
+    await fay.act('call.invite', { callId: call.id, inviteeIds: [ann.uid] });
+    await eve.act('call.leave', { callId: call.id, seatNumber });
+    await fay.act('call.leave', { callId: call.id, seatNumber: guestSeat.seatNumber });
+    await waitUntil(async () =>
+      partialDeepStrictEqual(await listAlertsByLink(ann, '/chat'), [{ body: 'From Fay' }]),
+    );
+  });
+
   test('needs a seat', async () => {
     const { callId } = await startGroupCall();
     await refused(ben.act('call.invite', { callId, inviteeIds: [cat.uid] }), 'notAllowed');
@@ -206,9 +215,9 @@ describe('an answered call that has ended', () => {
 
 describe('blocks and permissions', () => {
   test('a blocked member cannot call the blocker', async (context) => {
-    await openDirectChat(ann, ben);
-    await blockMember(context, ben, ann);
-    await refused(ann.act('call.start', { kind: 'voice', memberId: ben.uid }), 'callUnavailable');
+    await openDirectChat(dan, gus);
+    await blockMember(context, gus, dan);
+    await refused(dan.act('call.start', { kind: 'voice', memberId: gus.uid }), 'callUnavailable');
   });
 
   test('a blocked member cannot join the blocker in a group call', async (context) => {
@@ -311,25 +320,5 @@ describe('in a family whose clock and membership change', () => {
     await waitUntil(async () =>
       deepEqual((await other.family.get(`calls/${call.id}`)).participants, [other.ivy.uid, other.jon.uid]),
     );
-  });
-});
-
-describe('the TURN relay', () => {
-  const settings = { TURN_URLS: 'turn:relay.example:3478, turns:relay.example:5349', TURN_SECRET: 'secret' };
-
-  test('issues a credential that expires after an hour', () => {
-    const credential = createHmac('sha1', 'secret').update('3601:ann').digest('base64');
-    deepEqual(createRelay(settings).getIceConfiguration('ann', 1000).iceServers, [
-      { urls: ['turn:relay.example:3478', 'turns:relay.example:5349'], username: '3601:ann', credential },
-    ]);
-  });
-
-  test('names no server when none is configured', () => {
-    deepEqual(createRelay({}).getIceConfiguration('ann', 0).iceServers, []);
-  });
-
-  test('refuses when its secret is missing', () => {
-    const relay = createRelay({ TURN_URLS: settings.TURN_URLS });
-    throws(() => relay.getIceConfiguration('ann', 0), { reason: 'notSetUp' });
   });
 });

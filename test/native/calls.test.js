@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import InCallManager from 'react-native-incall-manager';
+import { HEARTBEAT_INTERVAL_MS } from '@porchlight/core/calls';
 import { ALL_PERMISSIONS } from '@porchlight/core/permissions';
 import renderApp from './support/renderApp';
 import { member } from './support/runtime';
@@ -174,4 +175,25 @@ test('a member whose call permission is withheld is told so when joining from an
   await renderApp({ path: 'call/call1', documents });
   await pressButton('Join call');
   expect(await screen.findByText('A family admin has turned off calls for you.')).toBeOnTheScreen();
+});
+
+describe('on fake timers', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+  test('a lost connection restarts ICE after two seconds', async () => {
+    const { api, connection } = await renderJoinedCall();
+    await deliverAnswer(api);
+    await act(async () => ['connected', 'disconnected'].forEach((state) => connection.simulateState(state)));
+    await advanceTime(2000);
+    expect(connection.restartIce).toHaveBeenCalledTimes(1);
+  });
+
+  test('a heartbeat renews the seat', async () => {
+    const { api } = await renderJoinedCall();
+    await advanceTime(HEARTBEAT_INTERVAL_MS);
+    const expectedInput = { callId: 'call1', seatNumber: 2, connectedIds: [] };
+    expect(api.act).toHaveBeenCalledWith('call.heartbeat', expectedInput, expect.anything());
+  });
 });
