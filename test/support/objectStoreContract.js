@@ -3,8 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { test } from 'node:test';
 import { HOUR } from '@porchlight/core/time';
-import { readObject, writeObject } from '../../backend/lib/objects.js';
-import { writeObjectStream } from '../../backend/lib/objectStreams.js';
+import { readObject, writeObject, writeObjectStream } from '../../backend/lib/objects.js';
 
 const CONTENT = Buffer.from('0123456789');
 const UPLOAD_TERMS = { bytes: CONTENT.length, contentType: 'video/mp4', seconds: 60 };

@@ -1,7 +1,7 @@
 import { makeZip, predictLength } from 'client-zip';
 import { getMediaEntryName, selectArchiveMedia } from '@porchlight/core/account';
 import { queryMediaByOwner } from '@porchlight/core/queries/account';
-import { openObjectStream, writeObjectStream } from '../../lib/objectStreams.js';
+import { openObjectStream, writeObjectStream } from '../../lib/objects.js';
 import { runAll } from '../../lib/runAll.js';
 import { objectKey } from '../media.js';
 import { listMatches } from './documents.js';
