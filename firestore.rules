@@ -301,7 +301,7 @@ service cloud.firestore {
         allow read: if isChatMember(resource.data.channelId);
         allow create, update: if isChatMember(incoming().channelId) && readMarkId == uid() + '_' + incoming().channelId
           && hasExactly(['channelId', 'memberId', 'readAt']) && incoming().memberId == uid()
-          && incoming().readAt is timestamp;
+          && incoming().readAt is timestamp && (resource == null || incoming().readAt >= resource.data.readAt);
       }
 
       match /members/{memberId}/settings/chat {
@@ -613,6 +613,11 @@ service cloud.firestore {
         return isMember() && canSee(get(here('posts/' + postId)).data);
       }
 
+      // A comment that was queued for a household must not arrive after the post has been widened.
+      function hasRequiredAudience(post) {
+        return incoming().get('requiredAudienceKey', post.audienceKey) == post.audienceKey;
+      }
+
       // A post's receipt outlives it, so its id cannot return with a wider audience over the old comments.
       function isSpent(postId) {
         return exists(here('members/' + uid() + '/receipts/' + postId));
@@ -632,7 +637,8 @@ service cloud.firestore {
       match /posts/{postId}/comments/{commentId} {
         allow read: if seesPost(postId);
         allow create: if may('comment') && seesPost(postId) && isOwnId(commentId)
-          && hasExactly(['postId', 'authorId', 'text', 'createdAt'])
+          && incoming().keys().hasOnly(['postId', 'authorId', 'text', 'createdAt', 'requiredAudienceKey'])
+          && hasRequiredAudience(get(here('posts/' + postId)).data)
           && incoming().postId == postId && incoming().authorId == uid() && incoming().createdAt == request.time
           && isText(incoming().text, 1, 2000);
         allow update: if may('comment') && seesPost(postId) && resource.data.authorId == uid()

@@ -11,8 +11,11 @@ export const albumSchema = z.object({ title: lineField(ALBUM_TITLE_MAX), audienc
 
 const EARLIEST_TAKEN_AT = Date.UTC(1826, 0, 1);
 
-// An unset camera clock or a zeroed timestamp field reads as 1 January of one of these years.
-const CLOCK_EPOCHS = [1900, 1904, 1970, 1980, 2000, 2001].map((year) => Date.UTC(year, 0, 1));
+// An unset camera clock or a zeroed timestamp field reads as one of these. exifr reads "0000:00:00" as the first.
+const CLOCK_EPOCHS = [
+  Date.UTC(1899, 10, 30),
+  ...[1900, 1901, 1904, 1970, 1980, 2000, 2001].map((year) => Date.UTC(year, 0, 1)),
+];
 
 // A day of tolerance covers any time zone, since camera dates have none.
 const isInTakenRange = (time, now) => time >= EARLIEST_TAKEN_AT && time <= now + DAY;

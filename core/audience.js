@@ -23,3 +23,10 @@ export const readersOf = (item, members) => members.filter((member) => canSee(it
 /** Whether a change of audience could bring in a new reader. */
 export const widens = (fromKey, toKey) =>
   fromKey !== toKey && fromKey !== 'family' && !toKey.startsWith('member:');
+
+/**
+ * Returns the `audienceKey` that `item` must still have when a queued contribution by `member` arrives, or null if
+ * nobody else can widen it meanwhile.
+ */
+export const getRequiredAudienceKey = (item, member) =>
+  item.audienceKey === 'family' || item.authorId === member.id ? null : item.audienceKey;

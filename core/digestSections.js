@@ -14,13 +14,34 @@ const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`
 const formatDate = (dateKey) => format(new TZDate(getUtcMidnight(dateKey), 'UTC'), 'EEE, MMM d');
 const getName = ({ membersById }, memberId) => membersById.get(memberId)?.displayName || 'Former member';
 
+// A post that was widened is new to its added readers at that time.
+const getSharedAt = (post) => post.widenedAt ?? post.createdAt;
+const describeResponses = (post, count, type) =>
+  `${formatCount(count, type)} on “${summarizePost(post, 60)}”`;
+
+const POST_DETAIL_BUILDERS = {
+  posts: (post) => summarizePost(post),
+  comments: (post, count) => describeResponses(post, count, 'comment'),
+  reactions: (post, count) => describeResponses(post, count, 'reaction'),
+};
+
+/** Returns `sections` with every quotation of `post` replaced by its current text. */
+export function refreshPostQuotes(sections, post) {
+  return sections.map((section) => {
+    const buildDetail = POST_DETAIL_BUILDERS[section.kind];
+    const refreshItem = (item) =>
+      item.sourcePath === `posts/${post.id}` ? { ...item, detail: buildDetail(post, item.count) } : item;
+    return buildDetail ? { ...section, items: section.items.map(refreshItem) } : section;
+  });
+}
+
 function buildPostReference(post) {
   return { sourcePath: `posts/${post.id}`, link: `/post/${post.id}`, mediaId: post.mediaIds[0] ?? null };
 }
 
 function listPostItems(activity, { member }, isInPeriod) {
   return [...activity.postsById.values()]
-    .filter((post) => isInPeriod(post.createdAt) && canSee(post, member))
+    .filter((post) => isInPeriod(getSharedAt(post)) && canSee(post, member))
     .sort((a, b) => b.createdAt - a.createdAt)
     .map((post) => ({
       ...buildPostReference(post),
@@ -49,7 +70,7 @@ function listResponseItems(activity, { member, blockedIds }, isInPeriod, type, i
         actorId,
         count: responses.length,
         title: getName(activity, actorId) + others,
-        detail: `${formatCount(responses.length, type)} on “${summarizePost(post, 60)}”`,
+        detail: describeResponses(post, responses.length, type),
       };
     });
 }
@@ -99,7 +120,7 @@ function listTaskItems({ tasks }, { member }, isInPeriod) {
     .map((task) => ({
       sourcePath: `tasks/${task.id}`,
       link: `/task/${task.id}`,
-      actorId: isTaskDone(task) ? task.assigneeId : task.creatorId,
+      actorId: task.statusChangedAt === task.updatedAt ? task.statusChangedBy : task.creatorId,
       title: task.title,
       detail: describeTask(task),
     }));
@@ -118,9 +139,17 @@ function listMemberItems({ membersById }, _, isInPeriod) {
 }
 
 // A held alert can describe a location, so its body is never copied into a digest.
-function listAlertItems({ heldAlerts }, { member }, isInPeriod) {
-  return heldAlerts
-    .filter((alert) => alert.memberId === member.id && isInPeriod(alert.createdAt))
+function listAlertItems(activity, reader, isInPeriod) {
+  const planItems = [
+    ...listEventItems(activity, reader, isInPeriod),
+    ...listTaskItems(activity, reader, isInPeriod),
+  ];
+  const isListed = (alert) =>
+    planItems.some(
+      ({ sourcePath, actorId }) => sourcePath === alert.sourcePaths[0] && actorId === alert.actorId,
+    );
+  return activity.heldAlerts
+    .filter((alert) => alert.memberId === reader.member.id && isInPeriod(alert.createdAt) && !isListed(alert))
     .map(({ sourcePaths, link, actorId, title }) => ({
       sourcePath: sourcePaths[0] ?? null,
       link,

@@ -12,5 +12,9 @@ export function summarizePost({ kind, text, mediaIds }, maxLength = 100) {
 }
 
 /** Returns true if the change of a post from `before` to `after` (null when deleted) can remove a reader. */
-export const isAudienceReduced = (before, after) =>
+const isAudienceReduced = (before, after) =>
   before.audienceKey !== after?.audienceKey && after?.audienceKey !== 'family';
+
+/** Returns true if the alerts and digests that quote a post must be revised after its change. */
+export const areQuotesOutdated = (before, after) =>
+  isAudienceReduced(before, after) || before.text !== after.text;

@@ -68,6 +68,12 @@ function buildRecipientFields({ member, delivery, quietUntil }) {
   };
 }
 
+/** Returns the `recipients` whose inbox row `alertId` does not show an event later than `occurredAt`. */
+async function omitSupersededRecipients({ family }, alertId, occurredAt, recipients) {
+  const rows = await family.getAll(recipients.map(({ member }) => getAlertPath(member.id, alertId)));
+  return recipients.filter((_, index) => (rows[index]?.occurredAt ?? 0) <= occurredAt);
+}
+
 /**
  * Writes `alert` for the recipients who have not had its event yet, and returns them. The transaction reads only
  * the event's record, so concurrent events that share an inbox row do not conflict.
@@ -95,10 +101,11 @@ function storeAlert({ db, family }, alertId, alert, recipients) {
  * settings and quiet hours are applied here.
  *
  * `link` is the app path that the alert opens, and `sourcePath` is the document that it describes. Events with
- * the same `groupKey` share one inbox row; chat events are grouped by `link` by default.
+ * the same `groupKey` share one inbox row; chat events are grouped by `link` by default. If
+ * `hasLaterEvent`, a row that already shows an event after `occurredAt` is left unchanged.
  */
 export async function notifyMembers(ctx, event) {
-  const { id, kind, recipientIds, link, actorId = null, sourcePath = null } = event;
+  const { id, kind, recipientIds, link, actorId = null, sourcePath = null, occurredAt = ctx.now } = event;
   if (!ALERT_KINDS.includes(kind)) throw new Error(`Unknown alert kind "${kind}".`);
   const recipients = await selectRecipients(ctx, { recipientIds, actorId, kind });
   if (recipients.length === 0) return [];
@@ -117,10 +124,14 @@ export async function notifyMembers(ctx, event) {
     actorId,
     sourcePath,
     sourcePaths: sourcePath ? listPathPrefixes(sourcePath) : [],
+    occurredAt: new Date(occurredAt),
     createdAt: new Date(ctx.now),
     expiresAt: new Date(ctx.now + ALERT_RETENTION_MS),
   };
-  const newRecipients = await storeAlert(ctx, alertId, alert, recipients);
+  const currentRecipients = event.hasLaterEvent
+    ? await omitSupersededRecipients(ctx, alertId, occurredAt, recipients)
+    : recipients;
+  const newRecipients = await storeAlert(ctx, alertId, alert, currentRecipients);
   const membersToPush = newRecipients
     .filter(({ delivery, quietUntil }) => delivery === 'instant' && !quietUntil)
     .map(({ member }) => member);

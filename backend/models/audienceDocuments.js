@@ -21,11 +21,13 @@ export const changeAudience = (ctx, path, audience, queryContribution) =>
     refuseUnless(document.authorId === ctx.uid, 'notAllowed');
     const audienceKey = audienceKeyFor(audience, ctx.member);
     refuseUnless(audienceKey, 'noHousehold');
+    const fields = { audience, audienceKey };
     if (widens(document.audienceKey, audienceKey)) {
       refuseUnless(can(ctx.member, 'post'), 'withheld', { permission: 'post' });
       refuseUnless((await ctx.family.list(queryContribution(document), tx)).length === 0, 'cannotWiden');
+      fields.widenedAt = new Date(ctx.now);
     }
-    tx.update(ctx.family.ref(path), { audience, audienceKey });
+    tx.update(ctx.family.ref(path), fields);
   });
 
 /** Deletes the visible document at `path`. The receipt prevents reusing its id before its children are cleaned up. */

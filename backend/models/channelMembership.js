@@ -58,8 +58,8 @@ function shouldLeaveChannel(channel, member) {
 }
 
 /** Updates the family, household and group channels to match the current member document. Idempotent. */
-export async function syncMemberChannels(ctx, memberId) {
-  const leftChannels = await ctx.db.runTransaction(async (tx) => {
+export async function syncMemberChannels(ctx, memberId, previousHouseholdId) {
+  const leftChannelIds = await ctx.db.runTransaction(async (tx) => {
     const member = await ctx.family.get(`members/${memberId}`, tx);
     if (!member) return [];
     const channels = await ctx.family.list(queryChannelsByMember(memberId));
@@ -69,7 +69,11 @@ export async function syncMemberChannels(ctx, memberId) {
       joinManagedChannel(ctx, tx, memberId, null);
       if (member.householdId) joinManagedChannel(ctx, tx, memberId, member.householdId);
     }
-    return channelsToLeave;
+    const channelIds = new Set(channelsToLeave.map(({ id }) => id));
+    // A move's own transaction has already removed the member from the previous household's channel.
+    const hasMoved = previousHouseholdId && previousHouseholdId !== member.householdId;
+    if (hasMoved) channelIds.add(getHouseholdChannelId(previousHouseholdId));
+    return [...channelIds];
   });
-  await runAll(leftChannels, (channel) => cleanUpAfterDeparture(ctx, channel.id, memberId));
+  await runAll(leftChannelIds, (channelId) => cleanUpAfterDeparture(ctx, channelId, memberId));
 }

@@ -5,6 +5,7 @@ import {
   queryHouseholdRequests,
 } from '@porchlight/core/queries/admin';
 import { refuseUnless } from '@porchlight/core/refusal';
+import { getAlertPath, listAlertsBySource } from './alerts.js';
 import { prepareHouseholdChannelExit } from './channelMembership.js';
 import { hasHouseholdMessages } from './channels.js';
 import { writePlans } from './plans.js';
@@ -33,10 +34,14 @@ export async function hasHouseholdContent(ctx, tx, householdId) {
   return posts.length > 0 || albums.length > 0 || hasMessages;
 }
 
-/** Prepares to delete the pending household requests that match `predicate`. */
-export async function prepareRequestDeletion({ family }, tx, predicate) {
+/** Prepares to delete the pending household requests that match `predicate`, and their alerts. */
+export async function prepareRequestDeletion(ctx, tx, predicate) {
+  const { family } = ctx;
   const requests = (await family.list(queryHouseholdRequests(), tx)).filter(predicate);
-  return () => requests.forEach((request) => tx.delete(family.ref(getRequestPath(request.id))));
+  const requestPaths = requests.map((request) => getRequestPath(request.id));
+  const alerts = (await Promise.all(requestPaths.map((path) => listAlertsBySource(ctx, path)))).flat();
+  const alertPaths = alerts.map(({ memberId, id }) => getAlertPath(memberId, id));
+  return () => [...requestPaths, ...alertPaths].forEach((path) => tx.delete(family.ref(path)));
 }
 
 /**

@@ -6,6 +6,7 @@ import {
   isChannelMember,
   isChannelMuted,
 } from '@porchlight/core/chat';
+import { queryReadMarksFrom } from '@porchlight/core/queries/chat';
 import { queryMemberSettings } from '@porchlight/core/queries/settings';
 import { runAll } from '../lib/runAll.js';
 import { getAlertPath, listAlertsBySource, notifyMembers } from './alerts.js';
@@ -36,31 +37,44 @@ async function loadAlertContent(ctx, { channelId, id, senderId }) {
     : { message, channel, title: sender.displayName, body: summary };
 }
 
-/** Returns the ids of the members who may read `message` and have not muted `channel`. */
+/** Returns the ids of the members who may read `message`, have not read it yet, and have not muted `channel`. */
 async function listRecipientIds({ family, now }, channel, message) {
-  const [members, settings] = await Promise.all([
+  const [members, settings, readMarks] = await Promise.all([
     family.getAll(channel.memberIds.map((memberId) => `members/${memberId}`)),
     family.getAll(channel.memberIds.map((memberId) => queryMemberSettings(memberId, 'chat').doc)),
+    family.list(queryReadMarksFrom(channel.id, message.sentAt)),
   ]);
   return channel.memberIds.filter(
     (memberId, index) =>
       isChannelMember(channel, members[index]) &&
       message.sentAt >= getHistoryStart(channel, memberId) &&
+      !readMarks.some((readMark) => readMark.memberId === memberId) &&
       !isChannelMuted(settings[index], channel.id, now),
   );
 }
 
-/** Rewrites the alerts that quote `message` with its current text, or deletes them if it has been deleted. */
+function buildUnquotedFields({ sourcePaths: [channelPath], unreadCount }) {
+  return {
+    body: 'New messages',
+    sourcePath: channelPath,
+    sourcePaths: [channelPath],
+    unreadCount: unreadCount - 1,
+  };
+}
+
+/** Rewrites the alerts that quote `message`. After its deletion, only rows with other unread messages remain. */
 export async function refreshMessageAlerts(ctx, message) {
   const { db, family } = ctx;
   const sourcePath = getMessagePath(message);
   await runAll(await listAlertsBySource(ctx, sourcePath), ({ memberId, id }) =>
     db.runTransaction(async (tx) => {
       const alertPath = getAlertPath(memberId, id);
+      const alert = await family.get(alertPath, tx);
       // A chat has one inbox row, which a newer message may have taken over.
-      if ((await family.get(alertPath, tx))?.sourcePath !== sourcePath) return;
+      if (alert?.sourcePath !== sourcePath) return;
       const content = await loadAlertContent(ctx, message);
       if (content) tx.update(family.ref(alertPath), { body: content.body });
+      else if (alert.unreadCount > 1) tx.update(family.ref(alertPath), buildUnquotedFields(alert));
       else tx.delete(family.ref(alertPath));
     }),
   );
@@ -80,6 +94,8 @@ export async function notifyOfMessage(ctx, message) {
     body: content.body,
     link: getChannelLink(message.channelId),
     sourcePath,
+    occurredAt: message.sentAt,
+    hasLaterEvent: content.channel.lastMessage?.sentAt > message.sentAt,
   });
 
   // The trigger of a concurrent edit or deletion may have run before these alerts were stored.

@@ -23,11 +23,12 @@ const mediaIdField = idField.refine((id) => Object.hasOwn(CONTENT_TYPES, mediaTy
 const measure = z.number().nonnegative().nullable().default(null);
 
 /** Returns the guard document of `holder`. Throws unless the caller may add the file `id` to it. */
-async function requireMayAdd({ family, member }, { id, holder }, tx) {
+async function requireMayAdd({ family, member }, { id, holder, requiredAudienceKey }, tx) {
   const { guardPath, permission, canAdd } = describeHolder(holder);
   refuseUnless(!permission || can(member, permission), 'withheld', { permission });
   const guard = await family.get(guardPath, tx);
   refuseUnless(isOwnedBy(id, member.id) && canAdd(guard, member, holder), 'notAllowed');
+  refuseUnless(!requiredAudienceKey || requiredAudienceKey === guard?.audienceKey, 'albumAudienceChanged');
   return guard;
 }
 
@@ -69,7 +70,9 @@ export default {
       width: measure,
       height: measure,
       durationMs: measure,
-      takenAt: z.number().min(-6e12).max(6e12).nullable().default(null),
+      // A nonsense camera date must not prevent the upload.
+      takenAt: z.number().min(-6e12).max(6e12).nullable().default(null).catch(null),
+      requiredAudienceKey: z.string().max(200).nullable().default(null),
     }),
     async run(ctx, { takenAt, ...file }) {
       refuseUnless(file.bytes <= MEDIA_BYTES_MAX, 'fileTooLarge', { limit: MEDIA_MEGABYTES_MAX });
@@ -104,7 +107,11 @@ export default {
         // Read in `tx`, so a file cannot be added to an album that is being deleted.
         const guard = await requireMayAdd(ctx, media, tx);
         if (media.status === 'stored') return media;
-        tx.update(family.ref(`media/${id}`), { status: 'stored', uploadedAt: new Date(now) });
+        tx.update(family.ref(`media/${id}`), {
+          status: 'stored',
+          requiredAudienceKey: null,
+          uploadedAt: new Date(now),
+        });
         describeHolder(media.holder).onStored?.(ctx, media, guard, tx);
         return media;
       });

@@ -28,6 +28,8 @@ export default {
         tx.update(family.ref(`tasks/${taskId}`), {
           status,
           statusChangedBy: member.id,
+          statusChangedAt: new Date(now),
+          updatedAt: new Date(now),
           completedAt: status === 'done' ? new Date(now) : FieldValue.delete(),
           archived: false,
         });

@@ -1,15 +1,11 @@
-import { getHouseholdChannelId, getMessagePath } from '@porchlight/core/chat';
-import { cleanUpAfterDeparture, syncMemberChannels } from '../models/channelMembership.js';
+import { getMessagePath } from '@porchlight/core/chat';
+import { syncMemberChannels } from '../models/channelMembership.js';
 import { notifyOfMessage, refreshMessageAlerts } from '../models/messageAlerts.js';
 import { copyReactionToMessage, deleteMessageDependents, updateChannelSummary } from '../models/messages.js';
 
 async function handleMemberWrite(ctx, { before, after, params }) {
   if (before?.status === after?.status && before?.householdId === after?.householdId) return;
-  await syncMemberChannels(ctx, params.memberId);
-  // The move's own transaction has already removed the member from the previous household's channel.
-  if (after && before?.householdId && before.householdId !== after.householdId) {
-    await cleanUpAfterDeparture(ctx, getHouseholdChannelId(before.householdId), params.memberId);
-  }
+  await syncMemberChannels(ctx, params.memberId, before?.householdId);
 }
 
 // A reply stores only `replyToId`, so the preview and the alerts are the only copies of a message's text.

@@ -1,5 +1,5 @@
 import { isActive } from '@porchlight/core/permissions';
-import { isAudienceReduced } from '@porchlight/core/postActivity';
+import { areQuotesOutdated } from '@porchlight/core/postActivity';
 import { queryDigestsByActor, queryDigestsByMember } from '@porchlight/core/queries/digests';
 import { deleteDocuments } from '../lib/batches.js';
 import { runAll } from '../lib/runAll.js';
@@ -16,7 +16,7 @@ const handleReactionChange = (ctx, { params: { postId, memberId } }) =>
   syncPostResponse(ctx, { type: 'reaction', postId, sourcePath: `posts/${postId}/reactions/${memberId}` });
 
 async function handlePostChange(ctx, { before, after, params: { postId } }) {
-  if (before && isAudienceReduced(before, after)) await revokeSource(ctx, `posts/${postId}`);
+  if (before && areQuotesOutdated(before, after)) await revokeSource(ctx, `posts/${postId}`);
 }
 
 async function handleEventChange(ctx, { before, after, params: { eventId } }) {

@@ -1,6 +1,6 @@
 import { ALERT_BODY_MAX, ALERT_TITLE_MAX } from '@porchlight/core/alerts';
-import { canSee, readersOf } from '@porchlight/core/audience';
-import { isAudienceReduced, summarizePost } from '@porchlight/core/postActivity';
+import { canSee, readersOf, widens } from '@porchlight/core/audience';
+import { areQuotesOutdated, summarizePost } from '@porchlight/core/postActivity';
 import { queryAlertsByKind } from '@porchlight/core/queries/alerts';
 import { activeMembers } from '@porchlight/core/queries/family';
 import { commentsOn } from '@porchlight/core/queries/wall';
@@ -55,9 +55,6 @@ async function refreshAlertsBySource(ctx, sourcePath) {
   await runAll(await listAlertsBySource(ctx, sourcePath), (alert) => refreshAlert(ctx, alert));
 }
 
-const isAlertOutdatedByPostChange = (before, after) =>
-  isAudienceReduced(before, after) || before.text !== after.text;
-
 /** Alerts those of `candidates` who can see `post` to `source`, the document at `event.sourcePath`. */
 async function notifyReaders(ctx, candidates, { post, source, ...event }) {
   const { actorId, sourcePath } = event;
@@ -76,20 +73,19 @@ async function notifyReaders(ctx, candidates, { post, source, ...event }) {
   // The trigger of a concurrent edit, narrowing or deletion may have run before these alerts were stored.
   const [currentPost, currentSource] = await ctx.family.getAll([`posts/${post.id}`, sourcePath]);
   const hasSourceChanged = !currentSource || currentSource.text !== source.text;
-  if (hasSourceChanged || isAlertOutdatedByPostChange(post, currentPost))
-    await refreshAlertsBySource(ctx, sourcePath);
+  if (hasSourceChanged || areQuotesOutdated(post, currentPost)) await refreshAlertsBySource(ctx, sourcePath);
 }
 
 async function handlePostChange(ctx, { before, after, params: { postId } }) {
   const sourcePath = `posts/${postId}`;
-  if (before) {
-    if (isAlertOutdatedByPostChange(before, after)) await refreshAlertsBySource(ctx, sourcePath);
-    return;
-  }
+  if (before && areQuotesOutdated(before, after)) await refreshAlertsBySource(ctx, sourcePath);
+  const hasNewReaders = after && (!before || widens(before.audienceKey, after.audienceKey));
+  if (!hasNewReaders) return;
   const post = await ctx.family.get(sourcePath);
   if (!post) return;
   const members = await ctx.family.list(activeMembers());
-  await notifyReaders(ctx, members, { post, source: post, sourcePath, actorId: post.authorId });
+  const candidates = members.filter((member) => !canSee(before, member));
+  await notifyReaders(ctx, candidates, { post, source: post, sourcePath, actorId: post.authorId });
 }
 
 async function handleCommentChange(ctx, { before, params: { postId, commentId } }) {
@@ -106,6 +102,8 @@ async function handleCommentChange(ctx, { before, params: { postId, commentId } 
     sourcePath,
     groupKey: `posts/${postId}/comments`,
     actorId: comment.authorId,
+    occurredAt: comment.createdAt,
+    hasLaterEvent: earlierComments.length < recentComments.length,
   });
 }
 

@@ -35,3 +35,11 @@ export const queryReadMarksByChannel = (channelId) => ({
   from: 'readMarks',
   where: [['channelId', '==', channelId]],
 });
+
+export const queryReadMarksFrom = (channelId, readAtMs) => ({
+  from: 'readMarks',
+  where: [
+    ['channelId', '==', channelId],
+    ['readAt', '>=', timeAt(readAtMs)],
+  ],
+});

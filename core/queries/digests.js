@@ -25,6 +25,7 @@ const queryChangesSince = (collection, field, sinceMs) => ({
 });
 
 export const queryPostsSince = (sinceMs) => queryChangesSince('posts', 'createdAt', sinceMs);
+export const queryPostsWidenedSince = (sinceMs) => queryChangesSince('posts', 'widenedAt', sinceMs);
 export const queryPostResponsesSince = (sinceMs) => queryChangesSince('postResponses', 'recordedAt', sinceMs);
 export const queryEventsSince = (sinceMs) => queryChangesSince('events', 'updatedAt', sinceMs);
 export const queryTasksSince = (sinceMs) => queryChangesSince('tasks', 'updatedAt', sinceMs);

@@ -79,7 +79,7 @@ match /readMarks/{readMarkId} {
   allow read: if isChatMember(resource.data.channelId);
   allow create, update: if isChatMember(incoming().channelId) && readMarkId == uid() + '_' + incoming().channelId
     && hasExactly(['channelId', 'memberId', 'readAt']) && incoming().memberId == uid()
-    && incoming().readAt is timestamp;
+    && incoming().readAt is timestamp && (resource == null || incoming().readAt >= resource.data.readAt);
 }
 
 match /members/{memberId}/settings/chat {

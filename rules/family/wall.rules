@@ -12,6 +12,11 @@ function seesPost(postId) {
   return isMember() && canSee(get(here('posts/' + postId)).data);
 }
 
+// A comment that was queued for a household must not arrive after the post has been widened.
+function hasRequiredAudience(post) {
+  return incoming().get('requiredAudienceKey', post.audienceKey) == post.audienceKey;
+}
+
 // A post's receipt outlives it, so its id cannot return with a wider audience over the old comments.
 function isSpent(postId) {
   return exists(here('members/' + uid() + '/receipts/' + postId));
@@ -31,7 +36,8 @@ match /posts/{postId} {
 match /posts/{postId}/comments/{commentId} {
   allow read: if seesPost(postId);
   allow create: if may('comment') && seesPost(postId) && isOwnId(commentId)
-    && hasExactly(['postId', 'authorId', 'text', 'createdAt'])
+    && incoming().keys().hasOnly(['postId', 'authorId', 'text', 'createdAt', 'requiredAudienceKey'])
+    && hasRequiredAudience(get(here('posts/' + postId)).data)
     && incoming().postId == postId && incoming().authorId == uid() && incoming().createdAt == request.time
     && isText(incoming().text, 1, {{wall.COMMENT_TEXT_MAX}});
   allow update: if may('comment') && seesPost(postId) && resource.data.authorId == uid()

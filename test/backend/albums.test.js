@@ -19,6 +19,24 @@ const listItemIds = async (album) =>
 const listReturnedAlbums = (album) =>
   family.list({ from: 'albums', where: [['sourceAlbumId', '==', album.id]] });
 
+describe('a photo that was queued for a household album', () => {
+  let album, details;
+  before(async () => {
+    album = await createAlbumAs(ben, { audience: 'household' });
+    details = { requiredAudienceKey: (await family.get(album.path)).audienceKey };
+  });
+
+  test('is refused once the album is widened', async () => {
+    await ben.act('album.setAudience', { albumId: album.id, audience: 'everyone' });
+    await refused(addPhoto(cat, album, details), 'albumAudienceChanged');
+  });
+
+  test('is added while the album has that audience', async () => {
+    await ben.act('album.setAudience', { albumId: album.id, audience: 'household' });
+    deepEqual([await addPhoto(cat, album, details)], await listItemIds(album));
+  });
+});
+
 describe('a household album with two contributors', () => {
   let album, benItemId, catItemId;
 
@@ -190,4 +208,9 @@ describe('a household album whose contributor has moved out', () => {
   test('hides its other items from the contributor', async () => {
     equal(await getUrl(cat, album.path, benItemId), null);
   });
+});
+
+test('a photo whose camera date is in the year 4501 is stored without it', async () => {
+  const mediaId = await addPhoto(ann, await createAlbumAs(ann), { takenAt: Date.UTC(4501, 0) });
+  equal((await getMedia(mediaId)).takenAt, null);
 });

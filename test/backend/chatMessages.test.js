@@ -127,6 +127,30 @@ describe('a deleted message', () => {
   });
 });
 
+test('deleting the newest of two unread messages keeps an alert for the other', async () => {
+  const { channelId } = await sendToCat({ text: 'First' });
+  const newest = await sendToCat({ text: 'Second' }, channelId);
+  await waitUntil(async () => equal((await findAlert(cat, channelId))?.unreadCount, 2));
+  await deleteMessage(newest);
+  await waitForAlertBody(newest, 'New messages');
+});
+
+test('a late trigger does not replace the alert of a newer message', async () => {
+  const newer = await sendToCat({ text: 'Sorry, seven' });
+  await waitForAlertBody(newer, 'Ben: Sorry, seven');
+  const fields = { text: 'Dinner at six', sentAt: newer.snapshot.sentAt - 1000 };
+  await runCreationTrigger(await sendToCat(fields, newer.channelId));
+  equal((await findAlert(cat, newer.channelId)).body, 'Ben: Sorry, seven');
+});
+
+test('a message that was read before its trigger ran sends no alert', async () => {
+  const channelId = await createGroupChat(ben, [cat]);
+  const sentAt = Date.now();
+  await markReadAs(cat, channelId, sentAt);
+  await runCreationTrigger(await sendToCat({ text: 'Hello', sentAt }, channelId));
+  equal(await findAlert(cat, channelId), undefined);
+});
+
 test('a muted chat sends no alert', async () => {
   const channelId = await createGroupChat(ben, [cat]);
   await muteChannel(cat, channelId, Date.now() + HOUR);

@@ -194,7 +194,9 @@ describe('failures', () => {
     });
 
     test('other members receive their digests', async () => {
-      match((await getLatestDigest(ben)).body, /Mail outage/);
+      const digest = await getLatestDigest(ben);
+      match(digest.body, /Mail outage/);
+      partialDeepStrictEqual(await listAlerts(ben, 'digest'), [{ link: `/digests/${digest.id}` }]);
     });
 
     test('the retry job sends the mail once', async () => {
@@ -220,6 +222,14 @@ describe('stored digests follow access', () => {
       aiWritten: false,
       body: '• 1 new post\n  - Dan: Kept',
     });
+  });
+
+  test('editing a post replaces its text in stored digests', async () => {
+    const post = await calendar.addPost(dan, 'The door code is 4821');
+    await calendar.advanceDays(1);
+    await family.ref(post.path).update({ text: 'Ask me for the code' });
+    await waitForRedaction(ann, /door code/);
+    equal((await getLatestDigest(ann)).body, '• 1 new post\n  - Dan: Ask me for the code');
   });
 
   test('a post that is deleted after the sweep has read it is not left in a digest', async () => {

@@ -158,6 +158,17 @@ describe('reminders', () => {
     equal(await countReminders(ben, event), 0);
   });
 
+  test('an all-day event reminds each invitee in their own morning', async () => {
+    const event = await createEvent({ schedule: buildAllDaySchedule('2098-07-04', '2098-07-04') });
+    async function countRemindersAt(time) {
+      await sendReminder(createContext(Date.parse(time)), await family.get(event.path));
+      return Promise.all([ann, ben].map((person) => countReminders(person, event)));
+    }
+    deepEqual(await countRemindersAt('2098-07-03T09:00Z'), [1, 0]);
+    equal((await family.get(event.path)).remindAt, Date.parse('2098-07-03T09:00-07:00'));
+    deepEqual(await countRemindersAt('2098-07-03T09:00-07:00'), [1, 1]);
+  });
+
   test('a cancelled event sends no reminder', async () => {
     const event = await createUpcomingEvent();
     await family.ref(event.path).update({ status: 'cancelled' });
@@ -191,6 +202,13 @@ describe('tasks', () => {
     const task = await createTask();
     await setStatus(ben, task, 'done');
     await waitForAlert(ann, task, 'Ben finished a task');
+  });
+
+  test('completion moves updatedAt, by which digests select tasks', async () => {
+    const task = await createTask();
+    const now = Date.now() + HOUR;
+    await setStatus(ben, task, 'done', { now });
+    equal((await family.get(task.path)).updatedAt, now);
   });
 
   test('a repeated completion keeps the first completedAt', async () => {

@@ -125,6 +125,7 @@ describe('the subscription lifecycle', { concurrency: true }, () => {
 
   test('an expiry resets planTier', async () => {
     const { ann, family } = await createPaidFamily();
+    await devStore.applyEvent(ann.uid, 'expire');
     await refreshPurchases(ann, Date.now() + 14 * DAY);
     equal((await family.get()).planTier, 'free');
   });

@@ -44,6 +44,12 @@ async function createAlertedPost() {
   return post;
 }
 
+test('widening a post alerts its new readers', async () => {
+  const post = await postAs(ann, { text: 'Draft', audience: 'self' });
+  await ann.act('post.setAudience', { postId: post.id, audience: 'household' });
+  await waitForRecipients(post, [dan]);
+});
+
 test('a household post alerts only that household', async () => {
   await waitForRecipients(await postAs(ben, { text: 'Plumber', audience: 'household' }), [cat]);
 });

@@ -141,3 +141,22 @@ for (const [description, activity, readerFields] of EXCLUSIONS) {
     deepEqual(buildContent(activity, readerFields).sections, []);
   });
 }
+
+test('an older post is listed in the period in which it was widened', () => {
+  deepEqual(buildContent({ posts: [{ ...POST, createdAt: -1, widenedAt: 50 }] }).itemIds, ['posts/p']);
+});
+
+test('a task that the reader reopened is not listed', () => {
+  deepEqual(buildContent({ tasks: [{ ...TASK, statusChangedAt: 50, statusChangedBy: 'ann' }] }).itemIds, []);
+});
+
+test('a held invitation is not listed beside its event', () => {
+  const alert = {
+    memberId: 'ann',
+    actorId: 'ben',
+    sourcePaths: ['events/e'],
+    title: 'Invited',
+    createdAt: 50,
+  };
+  equal(formatHeadline(buildContent({ events: [EVENT], heldAlerts: [alert] }).sections), '1 event');
+});

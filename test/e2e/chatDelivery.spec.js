@@ -29,12 +29,16 @@ async function createDirectChat() {
   return { ann, ben, family, channelId, listTexts };
 }
 
-/** Sends `count` numbered messages one millisecond apart, and returns the time of the first. */
-async function sendNotes(person, channelId, count) {
+/** Sends `count` numbered messages one millisecond apart, waits for their triggers, and returns the first time. */
+async function sendNotes(person, { family, channelId }, count) {
   const startMs = Date.now() - 60_000;
   for (let index = 0; index < count; index += 1) {
     await sendMessageAs(person, channelId, { text: `Note ${index}.`, sentAt: startMs + index });
   }
+  const getSentTimes = async () => (await family.get(`channels/${channelId}`)).recentSentTimes?.[person.uid];
+  await expect
+    .poll(getSentTimes, { timeout: 120_000 })
+    .toEqual(expect.arrayContaining([startMs + count - 1]));
   return startMs;
 }
 
@@ -153,8 +157,8 @@ test('readers in Tokyo and Los Angeles see their own days and one order @chat', 
 });
 
 test('paged history keeps its scroll position @chat', async ({ device }) => {
-  const { ann, ben, channelId } = await createDirectChat();
-  await sendNotes(ann, channelId, 45);
+  const { ann, ben, family, channelId } = await createDirectChat();
+  await sendNotes(ann, { family, channelId }, 45);
   const page = await device(ann);
   await openThread(page, 'Ben');
   await expect(getMessageRow(page, 'Note 44.')).toBeInViewport();
@@ -182,8 +186,8 @@ test('paged history keeps its scroll position @chat', async ({ device }) => {
 });
 
 test('a thread opens at its first unread message, even on an earlier page @chat', async ({ device }) => {
-  const { ann, ben, channelId } = await createDirectChat();
-  const startMs = await sendNotes(ben, channelId, 40);
+  const { ann, ben, family, channelId } = await createDirectChat();
+  const startMs = await sendNotes(ben, { family, channelId }, 40);
   await markReadAs(ann, channelId, startMs + 6);
   const page = await device(ann);
   await openThread(page, 'Ben');

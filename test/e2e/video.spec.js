@@ -54,7 +54,9 @@ test('a 1080p video and a photo are stored compressed and without GPS, despite a
     { name: 'lake.jpg', mimeType: 'image/jpeg', buffer: photo },
   ]);
   await expect(button(page, 'Remove lake.jpg')).toBeVisible();
+  const droppedUpload = page.waitForEvent('requestfailed', (request) => request.method() === 'PUT');
   await button(page, 'Share').click();
+  await droppedUpload;
   await expect.poll(() => family.count({ from: 'posts' })).toBe(1);
   const [post] = await family.list({ from: 'posts' });
   const [videoId, photoId] = post.mediaIds;

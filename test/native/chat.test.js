@@ -140,6 +140,22 @@ test('going back during a recording keeps it in the draft', async () => {
   expect(await screen.findByLabelText('Remove Voice note')).toBeOnTheScreen();
 });
 
+test.each(['Record a voice note', 'Play voice note'])(
+  '"%s" leaves the audio session alone during a call',
+  async (label) => {
+    const { api, calls } = await renderThread({
+      mediaId: 'ben_1.audio',
+      media: { bytes: 1, durationMs: 3000 },
+    });
+    await screen.findByLabelText(label);
+    api.act.mockReturnValue(new Promise(() => {}));
+    await act(async () => calls.openSession({ kind: 'voice', memberId: 'ben' }));
+    await pressByLabel(label);
+    await screen.findByText('You can do that when your call has ended.');
+    expect(setAudioModeAsync).not.toHaveBeenCalled();
+  },
+);
+
 test('a denied microphone permission is explained', async () => {
   requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await renderThread();

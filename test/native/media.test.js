@@ -1,18 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Asset } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { createVideoPlayer } from 'expo-video';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import createDeviceMediaStore from '../../dev/app/deviceMediaStore';
 import { keepAttachment } from '../../mobile/src/device/attachments';
-import { saveRemoteFile, saveTextFile } from '../../mobile/src/device/saveFile';
-import { queuedFiles } from '../../mobile/src/device/shelves';
+import { openRemoteFile, openTextFile, saveRemoteFile } from '../../mobile/src/device/saveFile';
+import { queuedFiles, seenFiles } from '../../mobile/src/device/shelves';
 import { prepareVideo } from '../../mobile/src/device/videos';
 import { Camera, cameraHandle } from './support/cameraMock';
 import { GPS_COORDINATES, Video } from './support/compressorMock';
 import renderApp from './support/renderApp';
+import { makeRuntime } from './support/runtime';
 
 const VIDEO_ASSET = {
   type: 'video',
@@ -82,6 +83,11 @@ describe('video preparation', () => {
   test('lists the queued file under its media id', async () => {
     const { id } = await prepareAsset();
     expect(await queuedFiles.list()).toContainEqual(expect.objectContaining({ name: id }));
+  });
+
+  test('does not raise the bitrate of a low-bitrate source', async () => {
+    await prepareAsset({ fileSize: 300e6, duration: 2_400_000 });
+    expect(Video.compress.mock.calls[0][1].bitrate).toBe(1_000_000);
   });
 
   test('removes GPS from the queued file', async () => {
@@ -248,14 +254,33 @@ describe('albums', () => {
 });
 
 describe('saving files', () => {
-  test('text is shared as a file', async () => {
-    await saveTextFile({ text: 'Hello', fileName: 'note.txt', mimeType: 'text/plain' });
-    expect(await new File(shareAsync.mock.calls[0][0]).text()).toBe('Hello');
+  const REMOTE_FILE = { url: 'http://127.0.0.1/file', fileName: 'list.pdf' };
+  const previewSpy = jest.spyOn(File.prototype, 'preview');
+
+  test('text opens as a file in the viewer', async () => {
+    await openTextFile({ text: 'Hello', fileName: 'note.txt', mimeType: 'text/plain' });
+    expect(await previewSpy.mock.contexts[0].text()).toBe('Hello');
+  });
+
+  test('a file that no app can show goes to the share sheet', async () => {
+    jest.spyOn(File.prototype, 'canPreview').mockResolvedValueOnce(false);
+    await openRemoteFile(REMOTE_FILE);
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/list\.pdf$/), {});
   });
 
   test('a file name cannot form a path', async () => {
-    await saveRemoteFile({ url: 'http://127.0.0.1/file', fileName: '../list.pdf' });
-    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/exports\/__list\.pdf$/));
+    await openRemoteFile({ ...REMOTE_FILE, fileName: '../list.pdf' });
+    expect(previewSpy.mock.contexts[0].uri).toMatch(/\/exports\/__list\.pdf$/);
+  });
+
+  test('saving uses a picked directory on Android and the share sheet on iOS', async () => {
+    const directory = await Directory.pickDirectoryAsync();
+    directory.create({ intermediates: true });
+    await saveRemoteFile(REMOTE_FILE);
+    const counts = { copied: directory.list().length, shared: shareAsync.mock.calls.length };
+    expect(counts).toEqual(
+      Platform.select({ android: { copied: 1, shared: 0 }, ios: { copied: 0, shared: 1 } }),
+    );
   });
 });
 
@@ -282,4 +307,21 @@ describe('the device-file MediaStore', () => {
     await mediaStore.remove((await uploadText('third')).id, 'third');
     expect(await mediaStore.usage('third')).toEqual({ usedBytes: 0, quotaBytes: 8 });
   });
+});
+
+test('a selection that the picker cannot read is explained', async () => {
+  launchImageLibraryAsync.mockRejectedValueOnce(new Error('Failed to read picked video'));
+  await renderApp({ path: 'compose' });
+  await pressButton('Choose from library');
+  expect(await screen.findByText(/could not be read or downloaded/)).toBeOnTheScreen();
+});
+
+test('trimming the picture cache keeps the offline tree', async () => {
+  const fileNames = ['tree-1-f-manifest.json', 'ben_old.image'];
+  jest
+    .spyOn(seenFiles, 'list')
+    .mockResolvedValueOnce(fileNames.map((name) => ({ name, bytes: 1e9, savedAt: 0 })));
+  const removeSpy = jest.spyOn(seenFiles, 'remove');
+  await makeRuntime().pictures.uriOf({ holder: 'posts/ben_1', name: 'ben_new.image' });
+  await waitFor(() => expect(removeSpy.mock.calls).toEqual([['ben_old.image']]));
 });

@@ -2,10 +2,10 @@ import { mockAndroidDialogDateChange } from '@react-native-community/datetimepic
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildAllDaySchedule } from '@porchlight/core/plan/events';
-import { saveTextFile } from '../../mobile/src/device/saveFile';
+import { openTextFile } from '../../mobile/src/device/saveFile';
 import renderApp from './support/renderApp';
 
-jest.mock('../../mobile/src/device/saveFile', () => ({ saveTextFile: jest.fn() }));
+jest.mock('../../mobile/src/device/saveFile', () => ({ openTextFile: jest.fn() }));
 
 const documents = {
   'events/ben_1': {
@@ -72,7 +72,7 @@ test('an event opened from Plan accepts an RSVP', async () => {
 test('Add to calendar shares an .ics file', async () => {
   await renderApp({ path: 'event/ben_1', documents });
   await pressControl('Add to calendar');
-  expect(saveTextFile).toHaveBeenCalledWith({
+  expect(openTextFile).toHaveBeenCalledWith({
     fileName: 'Lake-day.ics',
     mimeType: 'text/calendar',
     text: expect.stringContaining('SUMMARY:Lake day'),

@@ -134,6 +134,10 @@ test('a read mark cannot name another member', () =>
   denied(owner.set(READ_MARK_PATH, { ...READ_MARK, memberId: 'member' })));
 test('a read mark holds a timestamp', () =>
   denied(owner.set(READ_MARK_PATH, { ...READ_MARK, readAt: 'now' })));
+test('a read mark cannot move backwards', async () => {
+  const family = await createFixture({}, { [READ_MARK_PATH]: { ...READ_MARK, readAt: timeAt(2) } });
+  await denied(family.as('owner').set(READ_MARK_PATH, READ_MARK));
+});
 test('a read mark has no other fields', () => denied(owner.set(READ_MARK_PATH, { ...READ_MARK, note: 'x' })));
 test('an admin outside the channel cannot leave a read mark', () =>
   denied(group.as('admin').set('readMarks/admin_c', { ...READ_MARK, memberId: 'admin' })));

@@ -97,3 +97,13 @@ test('a comment edit requires access to the post', async () => {
   const { as } = await createFamilyWithComment({ authorId: 'member', audienceKey: 'member:member' });
   await denied(as('owner').update(COMMENT_PATH, COMMENT_EDIT));
 });
+
+test('a comment is allowed while the post has its required audience', async () => {
+  const { as } = await familyWith({ [POST]: post() });
+  await allowed(as('owner').set(COMMENT_PATH, comment({ requiredAudienceKey: 'family' })));
+});
+
+test('a comment that was written for a household is denied once the post is widened', async () => {
+  const { as } = await familyWith({ [POST]: post() });
+  await denied(as('owner').set(COMMENT_PATH, comment({ requiredAudienceKey: 'household:north' })));
+});

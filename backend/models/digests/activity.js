@@ -4,6 +4,7 @@ import {
   queryMembersSince,
   queryPostResponsesSince,
   queryPostsSince,
+  queryPostsWidenedSince,
   queryTasksSince,
 } from '@porchlight/core/queries/digests';
 import { listActiveChannels } from '../unreadCounts.js';
@@ -18,15 +19,18 @@ async function loadMissingDocuments({ family }, collection, documents, requiredI
 /** Reads the family's activity after `sinceMs` once, for every audience. Callers filter it per member. */
 export async function loadFamilyActivity(ctx, { sinceMs, untilMs }) {
   const { family } = ctx;
-  const [newPosts, responses, events, tasks, newMembers, heldAlerts, channels] = await Promise.all([
-    family.list(queryPostsSince(sinceMs)),
-    family.list(queryPostResponsesSince(sinceMs)),
-    family.list(queryEventsSince(sinceMs)),
-    family.list(queryTasksSince(sinceMs)),
-    family.list(queryMembersSince(sinceMs)),
-    family.list(queryAlertsHeldForDigest(family.id, sinceMs, untilMs)),
-    listActiveChannels(ctx, sinceMs),
-  ]);
+  const [createdPosts, widenedPosts, responses, events, tasks, newMembers, heldAlerts, channels] =
+    await Promise.all([
+      family.list(queryPostsSince(sinceMs)),
+      family.list(queryPostsWidenedSince(sinceMs)),
+      family.list(queryPostResponsesSince(sinceMs)),
+      family.list(queryEventsSince(sinceMs)),
+      family.list(queryTasksSince(sinceMs)),
+      family.list(queryMembersSince(sinceMs)),
+      family.list(queryAlertsHeldForDigest(family.id, sinceMs, untilMs)),
+      listActiveChannels(ctx, sinceMs),
+    ]);
+  const newPosts = [...createdPosts, ...widenedPosts];
   const postIds = responses.map(({ postId }) => postId);
   const actorIds = [...newPosts.map(({ authorId }) => authorId), ...responses.map(({ actorId }) => actorId)];
   const [postsById, membersById] = await Promise.all([

@@ -1,5 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { canSee } from '@porchlight/core/audience';
 import { buildPlainContent, removeItems } from '@porchlight/core/digest';
+import { refreshPostQuotes } from '@porchlight/core/digestSections';
 import { collectionOf } from '@porchlight/core/ids';
 import { canSeeEvent } from '@porchlight/core/plan/events';
 import { canSeeTask } from '@porchlight/core/plan/tasks';
@@ -39,14 +41,29 @@ export async function redactInaccessibleItems(ctx, { id, memberId }, sourcePaths
     await redactDigest(ctx, id, ({ sourcePath }) => hiddenPaths.includes(sourcePath));
 }
 
+/** Replaces the digest's quotations of an edited post. An AI-written body can repeat them, so it reverts too. */
+function refreshDigestQuotes({ db, family }, digestId, postPath) {
+  return db.runTransaction(async (tx) => {
+    const digest = await family.get(`digests/${digestId}`, tx);
+    const post = await family.get(postPath);
+    if (!digest || !post) return;
+    const sections = refreshPostQuotes(digest.sections, post);
+    if (!isDeepStrictEqual(sections, digest.sections))
+      tx.update(family.ref(`digests/${digestId}`), buildPlainContent(sections));
+  });
+}
+
 async function revalidateSource(ctx, sourcePath) {
   const digests = await ctx.family.list(queryDigestsBySource(sourcePath));
   await runAll(digests, (digest) => redactInaccessibleItems(ctx, digest, [sourcePath]));
+  if (collectionOf(sourcePath) === 'posts')
+    await runAll(digests, ({ id }) => refreshDigestQuotes(ctx, id, sourcePath));
 }
 
 /**
- * Redacts the post, event or task at `sourcePath` from the digests of members who lost access to it. The revocation
- * is recorded first, for a sweep that has read the source but has not stored its digests yet.
+ * Redacts the post, event or task at `sourcePath` from the digests of members who lost access to it, and
+ * replaces a post's edited text in the others. The revocation is recorded first, for a sweep that has read the source
+ * but has not stored its digests yet.
  */
 export async function revokeSource(ctx, sourcePath) {
   const { family, now } = ctx;

@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { File, FileMode } from 'expo-file-system';
 import { stripMp4Metadata } from '@porchlight/core/mp4';
 import { SECOND } from '@porchlight/core/time';
-import { VIDEO_BITS_PER_SECOND, VIDEO_LONG_SIDE_MAX } from '@porchlight/core/video';
+import { VIDEO_LONG_SIDE_MAX } from '@porchlight/core/video';
 
 // Loading the module instantiates its native object, so it is deferred until the first video.
 const loadCompressor = () => require('react-native-compressor');
@@ -30,14 +30,14 @@ function stripMetadata(uri) {
   }
 }
 
-async function transcodeFile(sourceUri, { signal, onProgress }) {
+async function transcodeFile(sourceUri, { bitrate, signal, onProgress }) {
   const { Video } = loadCompressor();
   let cancellationId;
   const cancelCompression = () => Video.cancelCompression(cancellationId);
   const options = {
     compressionMethod: 'manual',
     maxSize: VIDEO_LONG_SIDE_MAX,
-    bitrate: VIDEO_BITS_PER_SECOND,
+    bitrate,
     progressDivider: 1,
     getCancellationId: (id) => (cancellationId = id),
   };
@@ -52,12 +52,12 @@ async function transcodeFile(sourceUri, { signal, onProgress }) {
 export const readVideoDurationMs = async (asset) => asset.duration;
 
 /**
- * Transcodes `asset` to an MP4 of about 720p without metadata. `onProgress` receives a fraction. Returns
+ * Transcodes `asset` to an MP4 of about 720p without metadata. `options` is `{bitrate, signal, onProgress}`. Returns
  * `{uri, posterUri, width, height, durationMs, takenAt, release}`, where `release` deletes both temporary files.
  */
-export async function compressVideo(asset, { signal, onProgress }) {
+export async function compressVideo(asset, options) {
   const { createVideoThumbnail, getVideoMetaData } = loadCompressor();
-  const uri = await transcodeFile(asset.uri, { signal, onProgress });
+  const uri = await transcodeFile(asset.uri, options);
   stripMetadata(uri);
   // Called after transcoding because, on iOS, `getVideoMetaData` never settles for a file without a video track.
   const [source, output, poster] = await Promise.all([

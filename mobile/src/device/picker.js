@@ -1,5 +1,10 @@
 import * as ImagePicker from 'expo-image-picker';
-import { refuseUnless } from '@porchlight/core/refusal';
+import { Refusal, refuseUnless } from '@porchlight/core/refusal';
+
+// The native picker rejects the whole selection if it cannot read one item, and does not identify that item.
+function throwPickerRefusal(error) {
+  throw new Refusal('pickerFailed', { cause: error.message });
+}
 
 /** Opens the library or the camera and returns the selected assets, or an empty array if the user cancels. */
 export async function pickAssets({ camera = false, limit = 1, mediaTypes = ['images'] } = {}) {
@@ -11,6 +16,6 @@ export async function pickAssets({ camera = false, limit = 1, mediaTypes = ['ima
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
     shouldDownloadFromNetwork: true,
-  });
+  }).catch(throwPickerRefusal);
   return assets ?? [];
 }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { Refusal, refuseUnless } from '@porchlight/core/refusal';
 
 const getExportDirectory = () => new Directory(Paths.cache, 'exports');
@@ -32,17 +33,34 @@ async function downloadFile({ url, fileName }) {
   return file;
 }
 
-/** Downloads `url` and opens the share sheet with it. */
-export async function saveRemoteFile({ url, fileName }) {
-  const file = await downloadFile({ url, fileName });
-  await shareAsync(file.uri);
+/** Opens `file` in the platform's viewer, or in the share sheet if no installed app can show it. */
+async function openFile(file, options = {}) {
+  const canPreview = await file.canPreview(options);
+  await (canPreview ? file.preview(options) : shareAsync(file.uri, options));
 }
 
-/** Writes `text` to a file and opens the share sheet with it. */
-export async function saveTextFile({ text, fileName, mimeType }) {
+async function copyToPickedDirectory(file) {
+  try {
+    await file.copy(await Directory.pickDirectoryAsync());
+  } catch (error) {
+    if (error.code !== 'ERR_PICKER_CANCELLED') throw new Refusal('saveFailed', { cause: error.message });
+  }
+}
+
+/** Downloads `url` and lets the user choose where to store it. Only iOS offers that in its share sheet. */
+export async function saveRemoteFile({ url, fileName }) {
+  const file = await downloadFile({ url, fileName });
+  await (Platform.OS === 'android' ? copyToPickedDirectory(file) : shareAsync(file.uri));
+}
+
+export async function openRemoteFile({ url, fileName }) {
+  await openFile(await downloadFile({ url, fileName }));
+}
+
+export async function openTextFile({ text, fileName, mimeType }) {
   const file = createExportFile(fileName);
   await file.write(text);
-  await shareAsync(file.uri, { mimeType });
+  await openFile(file, { mimeType });
 }
 
 /** Adds the photo or video at `url` to the device's photo library, using write-only permission. */

@@ -9,13 +9,14 @@ export async function saveRemoteFile({ url, fileName }) {
   anchor.click();
 }
 
-export async function saveTextFile({ text, fileName, mimeType }) {
+export async function openTextFile({ text, fileName, mimeType }) {
   const url = URL.createObjectURL(new Blob([text], { type: mimeType }));
   await saveRemoteFile({ url, fileName });
   // Safari reads the URL only after the user confirms the download.
   setTimeout(() => URL.revokeObjectURL(url), MINUTE);
 }
 
+export const openRemoteFile = saveRemoteFile;
 export const saveToPhotoLibrary = saveRemoteFile;
 
 /** Does nothing, because a browser download leaves no copy in the app's storage. */

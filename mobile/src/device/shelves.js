@@ -11,10 +11,11 @@ export async function clearShelf(shelf, prefix = '') {
   await Promise.all(files.map(({ name }) => shelf.remove(name)));
 }
 
-/** Drops the oldest files until the rest fit. */
-export async function trimShelf(shelf, maxBytes) {
+/** Deletes the oldest files for which `isEvictable(name)` is true, until the rest of those fit in `maxBytes`. */
+export async function trimShelf(shelf, maxBytes, isEvictable) {
   let total = 0;
-  const newestFirst = (await shelf.list()).sort((a, b) => b.savedAt - a.savedAt);
+  const evictableFiles = (await shelf.list()).filter(({ name }) => isEvictable(name));
+  const newestFirst = evictableFiles.sort((a, b) => b.savedAt - a.savedAt);
   const beyond = newestFirst.filter(({ bytes }) => (total += bytes) > maxBytes);
   await Promise.all(beyond.map(({ name }) => shelf.remove(name)));
 }

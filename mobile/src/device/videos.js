@@ -1,7 +1,12 @@
 import { MEDIA_BYTES_MAX, MEDIA_MEGABYTES_MAX } from '@porchlight/core/media';
 import { Refusal } from '@porchlight/core/refusal';
 import { SECOND } from '@porchlight/core/time';
-import { VIDEO_BITS_PER_SECOND, exceedsDuration, formatVideoDuration } from '@porchlight/core/video';
+import {
+  VIDEO_BITS_PER_SECOND,
+  exceedsDuration,
+  formatVideoDuration,
+  getVideoBitrate,
+} from '@porchlight/core/video';
 import { keepAttachment } from './attachments';
 import { compressVideo, readVideoDurationMs } from './compressVideo';
 import { makeThumbnail } from './photos';
@@ -11,8 +16,7 @@ const estimateCompressedBytes = (durationMs) => (durationMs / SECOND) * (VIDEO_B
 const createSizeRefusal = (name) => new Refusal('namedFileTooLarge', { name, limit: MEDIA_MEGABYTES_MAX });
 
 /** Throws before transcoding starts if `asset` exceeds `maxSeconds`, or would exceed the size limit once compressed. */
-async function validateVideo(asset, name, maxSeconds) {
-  const durationMs = await readVideoDurationMs(asset);
+function validateVideo(asset, { name, durationMs, maxSeconds }) {
   if (exceedsDuration(durationMs, maxSeconds)) {
     throw new Refusal('videoTooLong', { name, duration: formatVideoDuration(durationMs), limit: maxSeconds });
   }
@@ -25,8 +29,10 @@ async function validateVideo(asset, name, maxSeconds) {
 export async function prepareVideo(uid, asset, { maxSeconds = Infinity, signal, onProgress }) {
   const name = asset.fileName ?? asset.uri.split('/').pop();
   try {
-    await validateVideo(asset, name, maxSeconds);
-    const { posterUri, release, ...video } = await compressVideo(asset, { signal, onProgress });
+    const durationMs = await readVideoDurationMs(asset);
+    validateVideo(asset, { name, durationMs, maxSeconds });
+    const bitrate = getVideoBitrate({ byteCount: asset.fileSize, durationMs });
+    const { posterUri, release, ...video } = await compressVideo(asset, { bitrate, signal, onProgress });
     try {
       const thumbUri = await makeThumbnail(posterUri);
       return await keepAttachment(uid, { type: 'video', contentType: 'video/mp4', name, thumbUri, ...video });

@@ -17,7 +17,7 @@ import {
 } from 'mediabunny';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { SECOND } from '@porchlight/core/time';
-import { VIDEO_BITS_PER_SECOND, getCompressedSize } from '@porchlight/core/video';
+import { getCompressedSize } from '@porchlight/core/video';
 
 const INPUT_FORMATS = [MP4, QTFF, WEBM, MATROSKA, MPEG_TS];
 const CHUNK_BYTES = 4 * 2 ** 20;
@@ -46,7 +46,7 @@ async function getAudioOptions(audioTrack) {
   return { codec: canOutputAac ? 'aac' : 'opus' };
 }
 
-async function encodeMp4(input, size, { signal, onProgress }) {
+async function encodeMp4(input, size, { bitrate, signal, onProgress }) {
   const codec = await getFirstEncodableVideoCodec(['avc', 'vp9'], size);
   refuseUnless(codec, 'videoUnsupported');
   const { target, getBlob } = createBlobTarget();
@@ -58,7 +58,7 @@ async function encodeMp4(input, size, { signal, onProgress }) {
       ...size,
       fit: 'contain',
       codec,
-      quality: new Quality({ bitrate: VIDEO_BITS_PER_SECOND }),
+      quality: new Quality({ bitrate }),
       allowTransformationMetadata: false,
     },
     audio: getAudioOptions,

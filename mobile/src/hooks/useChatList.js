@@ -48,7 +48,8 @@ function getLatestPreview(channel, outboxEntries) {
   const entry = outboxEntries.findLast(
     ({ lane, writes }) => lane === getChannelLane(channel.id) && writes[0].set,
   );
-  if (!entry) return channel.lastMessage ?? null;
+  const isOldRefusal = entry?.refusal && channel.lastMessage?.sentAt > entry.order;
+  if (!entry || isOldRefusal) return channel.lastMessage ?? null;
   const preview = buildMessagePreview({ ...entry.writes[0].set, id: entry.id, sentAt: entry.order });
   return { ...preview, deliveryState: entry.refusal ? 'refused' : 'sending' };
 }

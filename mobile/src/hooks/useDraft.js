@@ -4,6 +4,14 @@ import openDrawer from '../store/drawer';
 import { showError } from '../store/slices/toasts';
 import { useUid } from './useSession';
 
+// Maps `uid/name` to the `applyChange` of the hook that was mounted last for that draft.
+const mountedEditors = new Map();
+
+const mergeFields = (draft, fields) => ({
+  ...draft,
+  ...(typeof fields === 'function' ? fields(draft) : fields),
+});
+
 /**
  * An object that is saved as it changes and outlasts a restart. `change` takes some fields, or a function of the
  * draft that gives them. `restored` says that it began from an earlier draft. Remount when `name` changes.
@@ -16,6 +24,8 @@ export default function useDraft(name, blank) {
   const [draft, setDraft] = useState(empty);
   const [restored, setRestored] = useState(false);
   const latest = useRef(empty);
+  const isUnmounted = useRef(false);
+  const editorKey = `${uid}/${name}`;
 
   const report = useCallback((error) => dispatch(showError(error)), [dispatch]);
   const show = useCallback((value) => {
@@ -31,12 +41,32 @@ export default function useDraft(name, blank) {
     }, report);
   }, [drawer, empty, name, report, show]);
 
-  const change = useCallback(
+  const applyChange = useCallback(
     (fields) => {
-      show({ ...latest.current, ...(typeof fields === 'function' ? fields(latest.current) : fields) });
+      show(mergeFields(latest.current, fields));
       return drawer.keep(name, latest.current).catch(report);
     },
     [drawer, name, report, show],
+  );
+
+  useEffect(() => {
+    isUnmounted.current = false;
+    mountedEditors.set(editorKey, applyChange);
+    return () => {
+      isUnmounted.current = true;
+      if (mountedEditors.get(editorKey) === applyChange) mountedEditors.delete(editorKey);
+    };
+  }, [applyChange, editorKey]);
+
+  // A task such as video compression can finish after its screen has closed, when this hook's copy is stale.
+  const change = useCallback(
+    (fields) => {
+      const applyToEditor = isUnmounted.current ? mountedEditors.get(editorKey) : applyChange;
+      if (applyToEditor) return applyToEditor(fields);
+      const saveMerged = (saved) => drawer.keep(name, mergeFields({ ...empty, ...saved }, fields));
+      return drawer.read(name).then(saveMerged).catch(report);
+    },
+    [applyChange, drawer, editorKey, empty, name, report],
   );
 
   const clear = useCallback(() => {

@@ -1,5 +1,5 @@
 import { mediaTypeOf } from '@porchlight/core/media';
-import { saveRemoteFile, saveToPhotoLibrary } from '../device/saveFile';
+import { openRemoteFile, saveRemoteFile, saveToPhotoLibrary } from '../device/saveFile';
 import useRuntime from './useRuntime';
 import useTask from './useTask';
 
@@ -9,7 +9,7 @@ const getDefaultFileName = (id) => `porchlight-${id.split('.')[0].slice(-8)}.${E
 
 /**
  * `run({holder, name, saveAs})` saves the stored file whose media id is `name`. On phones, photos and videos go to the
- * photo library and other files to the share sheet; browsers download. `options` are those of `useTask`.
+ * photo library and other files to a chosen location; browsers download. `options` are those of `useTask`.
  */
 export default function useSaveMedia(options) {
   const { pictures } = useRuntime();
@@ -23,4 +23,10 @@ export default function useSaveMedia(options) {
     const saveFile = type === 'image' || type === 'video' ? saveToPhotoLibrary : saveRemoteFile;
     await saveFile({ url, fileName });
   }, options);
+}
+
+/** `run({holder, name, saveAs})` opens a stored document in the platform's viewer. Browsers download it. */
+export function useOpenDocument() {
+  const { pictures } = useRuntime();
+  return useTask(async (file) => openRemoteFile({ url: await pictures.urlOf(file), fileName: file.saveAs }));
 }

@@ -7,6 +7,7 @@ import { getMessagePath } from '@porchlight/core/chat';
 import { Refusal, refuseUnless } from '@porchlight/core/refusal';
 import { SECOND } from '@porchlight/core/time';
 import { showError } from '../store/slices/toasts';
+import { selectIsInCall } from './useCalls';
 import useRuntime from './useRuntime';
 import { useOnline } from './useSession';
 import useTask from './useTask';
@@ -18,7 +19,7 @@ export default function useVoiceNotePlayer() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isOnline = useOnline();
-  const { pictures } = useRuntime();
+  const { calls, pictures } = useRuntime();
   const player = useAudioPlayer(null, { updateInterval: 200 });
   const status = useAudioPlayerStatus(player);
   const [messageId, setMessageId] = useState(null);
@@ -40,6 +41,8 @@ export default function useVoiceNotePlayer() {
   );
 
   const play = useTask(async (message) => {
+    // Playback reconfigures the audio session, which would cut the call's microphone.
+    refuseUnless(!selectIsInCall(calls.getSnapshot()), 'audioInUseByCall');
     requestedIdRef.current = message.id;
     if (message.id !== messageId) {
       refuseUnless(isOnline, 'offline');

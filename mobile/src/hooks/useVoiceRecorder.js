@@ -9,6 +9,8 @@ import { Refusal, refuseUnless } from '@porchlight/core/refusal';
 import { convertDecibelsToLevel } from '@porchlight/core/waveform';
 import { getRecordingMimeType } from '../device/recordingFormat';
 import { logFailure } from '../utils/log';
+import { selectIsInCall } from './useCalls';
+import useRuntime from './useRuntime';
 
 const METERING_INTERVAL_MS = 100;
 const DURATION_MIN_MS = 500;
@@ -22,9 +24,6 @@ const RECORDING_OPTIONS = {
 };
 const IDLE_STATE = { isRecording: false, durationMs: 0, levels: [] };
 
-// While `allowsRecording` is set, iOS routes playback to the earpiece.
-const setRecordingMode = (allowsRecording) => setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
-
 /**
  * Records speech. Returns `isRecording`, `durationMs` and `levels` (0 to 1, one per METERING_INTERVAL_MS), with:
  * - `start()`, which asks for the microphone permission;
@@ -36,9 +35,17 @@ export default function useVoiceRecorder() {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const [state, setState] = useState(IDLE_STATE);
   const isActiveRef = useRef(false);
+  const { calls } = useRuntime();
+  const isInCall = () => selectIsInCall(calls.getSnapshot());
+
+  // While `allowsRecording` is set, iOS routes playback to the earpiece. A call owns the audio session until it ends.
+  async function setRecordingMode(allowsRecording) {
+    if (!isInCall()) await setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+  }
 
   async function start() {
     if (isActiveRef.current) return;
+    refuseUnless(!isInCall(), 'audioInUseByCall');
     isActiveRef.current = true;
     try {
       refuseUnless((await requestRecordingPermissionsAsync()).granted, 'recordingDenied');

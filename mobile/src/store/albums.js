@@ -1,4 +1,4 @@
-import { audienceKeyFor } from '@porchlight/core/audience';
+import { audienceKeyFor, getRequiredAudienceKey } from '@porchlight/core/audience';
 import { parseLifeDate } from '@porchlight/core/lifeDate';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { SERVER_TIME } from '@porchlight/core/stored';
@@ -50,14 +50,14 @@ export const deleteAlbum = asMe((me, album) => {
 });
 
 /** Each file is its own outbox entry, so a refused file does not block the rest of its batch. */
-export function addAlbumItem(album, attachment) {
+export const addAlbumItem = asMe((me, album, attachment) => {
   const path = getAlbumPath(album.id);
   return send({
     lane: path,
     about: { what: t('unsent.albumItem', { name: attachment.name, title: album.title }) },
-    files: [{ ...attachment, holder: path }],
+    files: [{ ...attachment, holder: path, requiredAudienceKey: getRequiredAudienceKey(album, me) }],
   });
-}
+});
 
 /** Deletes the member's own `item`, or returns another member's to them. */
 export const removeAlbumItem = asMe((me, item) =>

@@ -61,7 +61,8 @@ export const leaveGroup = (channelId) => act('channel.leave', { channelId });
 export const markChannelRead = asMe((me, channelId, readAt) => {
   const path = getReadMarkPath(me.id, channelId);
   const readMark = { channelId, memberId: me.id, readAt: timeAt(Math.ceil(readAt)) };
-  return send({ lane: path, slot: path, deniedReason: 'chatNotMember', writes: [{ path, set: readMark }] });
+  // The rules deny a mark that another device has already passed.
+  return send({ lane: path, slot: path, isObsoleteIfDenied: true, writes: [{ path, set: readMark }] });
 });
 
 /** `mutedUntil` is a time in milliseconds; 0 unmutes. */

@@ -29,6 +29,7 @@ const isParcel = ({ id, lane, order }) => typeof id === 'string' && typeof lane 
  * - `slot`: for a value where only the latest matters. It replaces waiting parcels of that slot, and takes no receipt.
  *   A replay can therefore overwrite a newer value, so use it only where that is harmless.
  * - `permission` and `deniedReason`: how to explain a denial by the rules.
+ * - `isObsoleteIfDenied`: a denial means that the write is no longer needed, so it counts as delivered.
  */
 export default function createCourier({ api, mediaStore, pictures, store: { dispatch, getState } }) {
   const lanes = new Map();

@@ -34,6 +34,7 @@ export default async function deliver(parcel, { api, ...transfer }) {
       error.reason === 'notAllowed' ? commitWrites() : Promise.reject(error),
     );
   } catch (error) {
-    throw error.reason === 'notAllowed' ? await explainDenial(parcel, api) : error;
+    if (error.reason !== 'notAllowed') throw error;
+    if (!parcel.isObsoleteIfDenied) throw await explainDenial(parcel, api);
   }
 }

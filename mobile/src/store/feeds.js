@@ -80,6 +80,11 @@ export default function createFeeds({ api, store: { dispatch, getState }, cache 
     },
     more: (key) => feeds.get(key)?.watch?.more(),
     restart,
+    /** Writes the current result of `key` to the cache again, after a wipe. */
+    saveAgain(key) {
+      const feed = getState().live[key];
+      if (['cached', 'live'].includes(feed?.status)) cache.write(key, feed.docs);
+    },
     /** Asks the rules again: a listener that has lost access is told only at the next matching write. */
     restartAll: (except = []) => [...feeds.keys()].filter((key) => !except.includes(key)).forEach(restart),
   };

@@ -5,6 +5,7 @@ import { MINUTE, SECOND } from '@porchlight/core/time';
 import { clearShelf, queuedFiles, seenFiles, trimShelf } from '../device/shelves';
 import { logFailure } from '../utils/log';
 import { selectFamilyId } from './slices/session';
+import { TREE_FILE_PREFIX } from './treeFiles';
 
 const GATHER_FOR = 15;
 const LINKS_MAX = 400;
@@ -13,6 +14,8 @@ const TRIM_EVERY = 200;
 
 // A chat picture's local file name contains its channel id, so that it can be purged without its message.
 const CHAT_FILE_NAME_PATTERN = /^chat\.([^.]+)\.(.+)$/;
+
+const isPictureFile = (fileName) => !fileName.startsWith(TREE_FILE_PREFIX);
 
 function getLocalFileName({ holder, name }) {
   const channelId = getChannelIdFromPath(holder);
@@ -70,7 +73,7 @@ export default function createPictures({ mediaStore, store }) {
     // `wipe` replaces `links`, and must also remove a file that was downloading at the time.
     if (links !== linksAtStart) await seenFiles.remove(fileName);
     if (downloads++ % TRIM_EVERY === 0)
-      trimShelf(seenFiles, SHELF_BYTES_MAX).catch(logFailure('Trimming pictures'));
+      trimShelf(seenFiles, SHELF_BYTES_MAX, isPictureFile).catch(logFailure('Trimming pictures'));
     return seenFiles.link(fileName);
   }
 

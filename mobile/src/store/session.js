@@ -53,7 +53,11 @@ export default function createSession({
     const after = { ...before, ...fields };
     const purging = losesAccess(before.me, after.me) && Promise.all([cache.wipe(), pictures.wipe()]);
     dispatch(sessionChanged(fields));
-    if (purging) feeds.restartAll(before.me.familyId === after.me?.familyId ? Object.values(DIRECTORY) : []);
+    if (purging) {
+      const keptKeys = before.me.familyId === after.me?.familyId ? Object.values(DIRECTORY) : [];
+      feeds.restartAll(keptKeys);
+      keptKeys.forEach(feeds.saveAgain);
+    }
     await purging;
     const { uid, account, me, stage } = after;
     if (uid && 'me' in fields) await drawerOf(uid).keep('last', { account, me, stage });

@@ -4,8 +4,9 @@ import { seenFiles } from '../device/shelves';
 // `seenFiles`, which is wiped at sign-out and when the member loses access.
 
 const FORMAT_VERSION = 1;
+export const TREE_FILE_PREFIX = 'tree-';
 
-const getPrefix = (familyId) => `tree-${FORMAT_VERSION}-${familyId}-`;
+const getPrefix = (familyId) => `${TREE_FILE_PREFIX}${FORMAT_VERSION}-${familyId}-`;
 const getFileName = (familyId, name) => `${getPrefix(familyId)}${name}.json`;
 
 async function readArray(fileName) {

@@ -1,4 +1,4 @@
-import { audienceKeyFor } from '@porchlight/core/audience';
+import { audienceKeyFor, getRequiredAudienceKey } from '@porchlight/core/audience';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { SERVER_TIME } from '@porchlight/core/stored';
 import { checkedText } from '@porchlight/core/text';
@@ -56,15 +56,19 @@ export const reactToPost = asMe((me, postId, emoji) => {
   });
 });
 
-export const addComment = asMe((me, postId, typed) => {
-  const text = checkedText(typed, COMMENT_TEXT_MAX);
+export const addComment = asMe((me, post, typedText) => {
+  const postId = post.id;
+  const text = checkedText(typedText, COMMENT_TEXT_MAX);
+  const comment = { postId, authorId: me.id, text, createdAt: SERVER_TIME };
+  const requiredAudienceKey = getRequiredAudienceKey(post, me);
+  if (requiredAudienceKey) comment.requiredAudienceKey = requiredAudienceKey;
   const path = `posts/${postId}/comments/${newId(me.id)}`;
   return send({
     lane: `posts/${postId}`,
     permission: 'comment',
-    deniedReason: 'notFound',
+    deniedReason: requiredAudienceKey ? 'postAudienceChanged' : 'notFound',
     about: { what: t('unsent.comment'), text },
-    writes: [{ path, set: { postId, authorId: me.id, text, createdAt: SERVER_TIME } }],
+    writes: [{ path, set: comment }],
   });
 });
 

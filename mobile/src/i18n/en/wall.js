@@ -49,6 +49,9 @@ export default {
   'unsent.comment': 'A comment',
   'unsent.commentEdit': 'A change to a comment',
 
+  'refusal.postAudienceChanged': 'The post was deleted, or who can see it has changed since you wrote this.',
+  'refusal.albumAudienceChanged':
+    'More people can see this album now, so this was not added. Add it again if you still want to share it.',
   'refusal.audienceChanged':
     'Your household has changed since you wrote this. Copy the text and post it again.',
   'refusal.cannotWiden':

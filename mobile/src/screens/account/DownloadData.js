@@ -9,6 +9,7 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import { useMe } from '../../hooks/useFamily';
 import useLive from '../../hooks/useLive';
+import useMarkAlertsRead from '../../hooks/useMarkAlertsRead';
 import useThunk from '../../hooks/useThunk';
 import { t } from '../../i18n';
 import { createDataExport, saveExportArchive } from '../../store/account';
@@ -80,6 +81,7 @@ function ExportStatus({ dataExport }) {
 }
 
 export default function DownloadData() {
+  useMarkAlertsRead('/settings/download');
   const feed = useLive(queryDataExport(useMe().id));
   return (
     <Screen title={t('download.title')}>

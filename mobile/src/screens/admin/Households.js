@@ -14,6 +14,7 @@ import Screen from '../../components/Screen';
 import Txt from '../../components/Txt';
 import { useIsAdmin, useOpenHouseholds } from '../../hooks/useAdmin';
 import { nameOf, useMe, useMembersById } from '../../hooks/useFamily';
+import useMarkAlertsRead from '../../hooks/useMarkAlertsRead';
 import { t } from '../../i18n';
 import { createHousehold } from '../../store/admin';
 import HouseholdRequests from './HouseholdRequests';
@@ -40,6 +41,7 @@ function HouseholdCard({ household }) {
 const renderHousehold = ({ item }) => <HouseholdCard household={item} />;
 
 export default function Households() {
+  useMarkAlertsRead('/households');
   const dispatch = useDispatch();
   const [isCreating, setIsCreating] = useState(false);
   const isAdmin = useIsAdmin();

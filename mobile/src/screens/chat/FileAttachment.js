@@ -5,7 +5,7 @@ import IconTile from '../../components/IconTile';
 import { Down } from '../../components/Layout';
 import Tap from '../../components/Tap';
 import Txt from '../../components/Txt';
-import useSaveMedia from '../../hooks/useSaveMedia';
+import { useOpenDocument } from '../../hooks/useSaveMedia';
 import { t } from '../../i18n';
 import { useColors } from '../../theme';
 import { formatStorageSize } from '../../utils/format';
@@ -13,17 +13,18 @@ import { formatStorageSize } from '../../utils/format';
 const formatFileSize = (byteCount) =>
   byteCount < 1e6 ? t('chat.kilobytes', { size: Math.ceil(byteCount / 1e3) }) : formatStorageSize(byteCount);
 
-/** Pressing it downloads the file and opens the share sheet, from which it can be opened or saved. */
 export default function FileAttachment({ message, color, onLongPress }) {
   const colors = useColors();
-  const save = useSaveMedia();
+  const openDocument = useOpenDocument();
   const name = message.media.name || t('chat.kind.file');
   const size = formatFileSize(message.media.bytes);
   return (
     <Tap
       label={t('chat.openFile', { name, size })}
-      disabled={save.busy || Boolean(message.parcelId)}
-      onPress={() => save.run({ holder: getMessagePath(message), name: message.mediaId, saveAs: name })}
+      disabled={openDocument.busy || Boolean(message.parcelId)}
+      onPress={() =>
+        openDocument.run({ holder: getMessagePath(message), name: message.mediaId, saveAs: name })
+      }
       onLongPress={onLongPress}
       style={styles.file}
     >
@@ -36,7 +37,7 @@ export default function FileAttachment({ message, color, onLongPress }) {
           {size}
         </Txt>
       </Down>
-      {save.busy ? (
+      {openDocument.busy ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
       ) : (
         <Icon name="download-outline" color={color} />

@@ -2,6 +2,7 @@ import EmptyState from '../../components/EmptyState';
 import FeedList from '../../components/FeedList';
 import Screen from '../../components/Screen';
 import { useReports } from '../../hooks/useHelp';
+import useMarkAlertsRead from '../../hooks/useMarkAlertsRead';
 import { t } from '../../i18n';
 import ReportCard from './ReportCard';
 
@@ -9,6 +10,7 @@ import ReportCard from './ReportCard';
 const renderReport = ({ item }) => <ReportCard key={item.id} report={item} />;
 
 export default function Reports() {
+  useMarkAlertsRead('/reports');
   return (
     <Screen scroll={false} title={t('report.listTitle')}>
       <FeedList

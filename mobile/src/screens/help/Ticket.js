@@ -4,6 +4,7 @@ import Screen from '../../components/Screen';
 import Txt from '../../components/Txt';
 import WritingBar from '../../components/WritingBar';
 import { useReplyDraft, useTicket } from '../../hooks/useHelp';
+import useMarkAlertsRead from '../../hooks/useMarkAlertsRead';
 import useThunk from '../../hooks/useThunk';
 import { t } from '../../i18n';
 import { closeTicket } from '../../store/help';
@@ -26,6 +27,7 @@ function ReplyBar({ ticketId }) {
 
 export default function Ticket({ route }) {
   const { ticketId } = route.params;
+  useMarkAlertsRead(`/help/question/${ticketId}`);
   const feed = useTicket(ticketId);
   const closeTask = useThunk(closeTicket);
   const ticket = feed.doc;

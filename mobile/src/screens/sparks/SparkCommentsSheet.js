@@ -12,7 +12,7 @@ export default function SparkCommentsSheet({ spark, onClose }) {
         {Boolean(spark.text) && <LinkedText selectable size={15} text={spark.text} />}
         <Comments postId={spark.id} />
       </ScrollView>
-      <CommentBar postId={spark.id} />
+      <CommentBar post={spark} />
     </Sheet>
   );
 }

@@ -5,9 +5,9 @@ import useThunk from '../../hooks/useThunk';
 import { t } from '../../i18n';
 import { addComment } from '../../store/wall';
 
-export default function CommentBar({ postId }) {
-  const { draft, change, clear } = useDraft(`comment ${postId}`, { text: '' });
-  const add = useThunk(() => addComment(postId, draft.text));
+export default function CommentBar({ post }) {
+  const { draft, change, clear } = useDraft(`comment ${post.id}`, { text: '' });
+  const add = useThunk(() => addComment(post, draft.text));
   return (
     <Withheld permission="comment" style={{ margin: 12 }}>
       <WritingBar

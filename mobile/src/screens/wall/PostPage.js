@@ -14,7 +14,7 @@ export default function PostPage({ route }) {
   const post = feed.doc;
   useMarkAlertsRead(`/post/${postId}`);
   return (
-    <Screen title={t('post.title')} footer={post && <CommentBar key={postId} postId={postId} />}>
+    <Screen title={t('post.title')} footer={post && <CommentBar key={postId} post={post} />}>
       {post ? (
         <>
           <View style={{ margin: -16, marginBottom: 0 }}>

@@ -5,6 +5,7 @@ import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import Withheld from '../../../components/Withheld';
 import { useMe } from '../../../hooks/useFamily';
+import useMarkAlertsRead from '../../../hooks/useMarkAlertsRead';
 import { t } from '../../../i18n';
 import { formatShortName } from '../../../utils/persons';
 import PersonStories from '../../stories/PersonStories';
@@ -47,6 +48,7 @@ function PersonProfile({ person, treeState }) {
 }
 
 export default function Person({ route }) {
+  useMarkAlertsRead(`/person/${encodeURIComponent(route.params.personId)}`);
   return <PersonLoader personId={route.params.personId} component={PersonProfile} />;
 }
 
