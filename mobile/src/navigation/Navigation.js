@@ -1,6 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useMemo } from 'react';
+import { Suspense, useDeferredValue, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -59,6 +59,12 @@ function Screens({ stage }) {
   );
 }
 
+// Companions draw nothing at first, so they mount after the first screen has been painted.
+function Companions() {
+  const isReady = useDeferredValue(true, false);
+  return isReady && COMPANIONS.map((Companion, index) => <Companion key={index} />);
+}
+
 export default function Navigation() {
   const { settings } = useRuntime();
   const stage = useSelector(selectStage);
@@ -80,7 +86,7 @@ export default function Navigation() {
     <MeContext value={me}>
       <NavigationContainer linking={linking} theme={theme} documentTitle={TITLE} fallback={<Starting />}>
         {[OfflineBanner, ...BANNERS].reduceRight(underBanner, <Screens stage={stage} />)}
-        {me && COMPANIONS.map((Companion, index) => <Companion key={index} />)}
+        {me && <Companions />}
       </NavigationContainer>
     </MeContext>
   );
