@@ -14,6 +14,7 @@ export const CODE_PAGES = [
   ['windows-1257', 'baltic'],
   ['windows-1258', 'vietnamese'],
   ['windows-874', 'thai'],
+  ['iso-8859-2', 'centralEuropeanIso'],
   ['ibm866', 'cyrillicDos'],
   ['macintosh', 'westernMac'],
   ['utf-8', 'unicode'],
@@ -70,7 +71,7 @@ function namedCodePage(declared) {
   if (!declared || /^(UTF|UNICODE)/.test(declared)) return 'utf-8';
   if (declared === 'ANSEL') return 'ansel';
   if (declared.startsWith('MAC')) return 'macintosh';
-  const number = /\d{3,4}$/.exec(declared)?.[0];
+  const number = /\d{3,4}(-\d)?$/.exec(declared)?.[0];
   return (number && CODE_PAGES.find(({ id }) => id.endsWith(number))?.id) ?? null;
 }
 

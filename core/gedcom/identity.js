@@ -30,7 +30,9 @@ export function sourceKeys(tree) {
     // Many files have an undated "Mary" as @I2@, so she is told apart by her company.
     const { parents, spouses, children } = relatives.get(person.id);
     const nearest = lowestId(parents) ?? lowestId(spouses) ?? lowestId(children);
-    return digest([describe(person), fold(person.birthPlace ?? ''), describe(nearest), firstInFile]);
+    // `firstInFile` is a last resort, because correcting that one person changes every key that includes it.
+    const fileIdentity = nearest?.givenName && (nearest.surname || nearest.birthDate) ? null : firstInFile;
+    return digest([describe(person), fold(person.birthPlace ?? ''), describe(nearest), fileIdentity]);
   };
   return new Map(tree.persons.map((person) => [person.id, keyOf(person)]));
 }

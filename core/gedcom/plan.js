@@ -1,4 +1,5 @@
 import { refuseUnless } from '../refusal.js';
+import { BIRTH_PARENTS_MAX } from '../tree/limits.js';
 import { exportId, findImported, sourceKeys } from './identity.js';
 import { pairKey } from './relatives.js';
 
@@ -69,11 +70,23 @@ function planRelations({ file, tree, createId }, targetIds) {
   return relations;
 }
 
+/** Returns `relations` without those that would give a stored person more than `BIRTH_PARENTS_MAX` birth parents. */
+function omitExcessBirthParents(relations, tree) {
+  const birthParentCounts = new Map(tree.persons.filter(({ unknown }) => !unknown).map(({ id }) => [id, 0]));
+  function countBirthParent({ kind, toPersonId }) {
+    if (kind !== 'birth' || !birthParentCounts.has(toPersonId)) return 0;
+    birthParentCounts.set(toPersonId, birthParentCounts.get(toPersonId) + 1);
+    return birthParentCounts.get(toPersonId);
+  }
+  tree.relations.filter(({ fromPersonId }) => birthParentCounts.has(fromPersonId)).forEach(countBirthParent);
+  return relations.filter((relation) => countBirthParent(relation) <= BIRTH_PARENTS_MAX);
+}
+
 /**
  * Plans the import of `file` (from `readGedcom`) into `tree` (full documents). `merges` holds the accepted
  * `findDuplicates` pairs, and `createId()` returns an unused id. Returns the new `relations`, the `knownCount` of
- * skipped persons, and `additions` and `updates`: each `[{id, sources}]`, a new or stored person's id with the
- * persons of the file that become that person.
+ * skipped persons, the `omittedRelationCount`, and `additions` and `updates`: each `[{id, sources}]`, a new or stored
+ * person's id with the persons of the file that become that person.
  */
 export function planImport(input) {
   const { file, tree } = input;
@@ -88,10 +101,13 @@ export function planImport(input) {
     id,
     sources,
   }));
+  const newRelations = planRelations(input, targetIds);
+  const relations = omitExcessBirthParents(newRelations, tree);
   return {
     additions: targets.filter(({ id }) => !storedIds.has(id)),
     updates: targets.filter(({ id }) => storedIds.has(id)),
-    relations: planRelations(input, targetIds),
+    relations,
+    omittedRelationCount: newRelations.length - relations.length,
     knownCount: file.persons.filter(({ id, unknown }) => !unknown && knownIds.has(id)).length,
   };
 }

@@ -14,6 +14,9 @@ import { findStyle } from './whatsappLines.js';
 
 export { GROUP_MAX_BYTES, GROUP_MAX_PEOPLE } from './limits.js';
 
+// Chat assistants wrap a copied list in Markdown code fences.
+const CODE_FENCE_LINE = /^```\w*[ \t]*$/gm;
+
 function open(input, chatId) {
   if (typeof input === 'string') return open(new TextEncoder().encode(input));
   const given = ArrayBuffer.isView(input) ? input : new Uint8Array(input);
@@ -63,7 +66,7 @@ function withoutRepeats(members) {
 export function readGroupList(input, fileName, { region, chatId } = {}) {
   const { text, name } = open(input, chatId);
   const fileNames = [name, fileName ?? ''].map((path) => tidy(baseName(path)));
-  const { source, groupName, people } = readText(text, fileNames, chatId);
+  const { source, groupName, people } = readText(text.replace(CODE_FENCE_LINE, ''), fileNames, chatId);
   refuseIfTooMany(people.length);
   const members = people
     .map((person) => toMember(person, region))

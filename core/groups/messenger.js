@@ -8,7 +8,9 @@ const DELETED = /^(Facebook[ -](user|Nutzer(\/?in)?)|Usuario de Facebook)$/i;
 const ESCAPED = /[\xc2-\xdf][\x80-\xbf]|[\xe0-\xef][\x80-\xbf]{2}|[\xf0-\xf4][\x80-\xbf]{3}/g;
 const Escaped = z
   .string()
-  .transform((text) => text.replace(ESCAPED, (run) => new TextDecoder().decode(strToU8(run, true))));
+  .transform((text) =>
+    text.normalize('NFC').replace(ESCAPED, (run) => new TextDecoder().decode(strToU8(run, true))),
+  );
 
 /** Ordinary chats have `title` and `{name}`; encrypted ones have `threadName` and bare names. */
 export const MessengerExport = z.object({

@@ -40,7 +40,12 @@ export async function buildPlan(ctx, { id: importId, codePage }) {
     readImportJson(ctx, importId, 'merges'),
   ]);
   const createId = () => createRecordId(importId);
-  const { additions, updates, relations, knownCount } = planImport({ file, tree, merges, createId });
+  const { additions, updates, relations, knownCount, omittedRelationCount } = planImport({
+    file,
+    tree,
+    merges,
+    createId,
+  });
   refuseUnless(tree.persons.length + additions.length <= PERSONS_MAX, 'treeFull', { limit: PERSONS_MAX });
 
   const persons = additions.map(({ id, sources }) => ({
@@ -63,7 +68,9 @@ export async function buildPlan(ctx, { id: importId, codePage }) {
       knownCount,
       mergedCount: countNamed(file.persons) - addedCount - knownCount,
       relationCount: relations.length,
-      notices: file.notices.filter(({ count }) => count > 0),
+      notices: [...file.notices, { code: 'leftOutExtraParents', count: omittedRelationCount }].filter(
+        ({ count }) => count > 0,
+      ),
     },
   };
 }

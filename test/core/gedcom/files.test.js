@@ -68,3 +68,8 @@ test('a damaged file gives a refusal, or a tree that can be exported', () => {
     numRuns: 500,
   });
 });
+
+test('decodes a file that declares ISO-8859-2', () => {
+  const bytes = Buffer.from('0 HEAD\n1 CHAR ISO-8859-2\n0 @I1@ INDI\n1 NAME \xa9imon\n0 TRLR', 'latin1');
+  assert.equal(readGedcom(bytes).persons[0].givenName, 'Šimon');
+});

@@ -136,3 +136,26 @@ test("the preview samples each person's first word that depends on the code page
   const file = readGedcom(CYRILLIC_FILE, { codePage: 'windows-1251' });
   deepEqual(buildPreview(file, EMPTY_TREE).encoding.samples, ['Иван']);
 });
+
+const buildIndividual = (id, name) => `0 @${id}@ INDI\n1 NAME ${name}`;
+const buildTrio = (childName, fatherName, motherName) =>
+  Buffer.from(
+    [
+      '0 HEAD',
+      buildIndividual('I1', childName),
+      buildIndividual('I2', fatherName),
+      buildIndividual('I3', motherName),
+      '0 @F1@ FAM\n1 HUSB @I2@\n1 WIFE @I3@\n1 CHIL @I1@\n0 TRLR',
+    ].join('\n'),
+  );
+const leeTree = importIntoEmptyTree(buildTrio('Ann /Lee/', 'Bob /Lee/', 'Mary /Lee/'));
+
+test('correcting the first person of a file leaves the others recognised', () => {
+  equal(planFile(buildTrio('Anne /Lee/', 'Bob /Lee/', 'Mary /Lee/'), leeTree).knownCount, 2);
+});
+
+test('a merged person gains no third or fourth birth parent', () => {
+  const merges = [{ personId: '@I1@', otherId: leeTree.persons[0].id, where: 'tree' }];
+  const plan = planFile(buildTrio('Ann /Lee/', 'Robert /Lee/', 'Mary /Hart/'), leeTree, merges);
+  deepEqual([plan.relations.map(({ type }) => type), plan.omittedRelationCount], [['spouse'], 2]);
+});

@@ -119,3 +119,18 @@ test('a damaged file gives a list or a refusal', () => {
     numRuns: 1000,
   });
 });
+
+for (const text of [
+  'Your name,Phone number\nZoë Pike,+447700900001',
+  'Who,Phone\nZoë Pike,+447700900001',
+  'Prénom;Nom;Téléphone\nZoë;Pike;+447700900001',
+  '```csv\nName,Phone\nZoë Pike,+447700900001\n```',
+]) {
+  test(`reads one named member from ${JSON.stringify(text)}`, () => {
+    assert.deepEqual(rows(text), ['Zoë Pike|+447700900001|']);
+  });
+}
+
+test('reads a Messenger export that was saved with decomposed accents', () => {
+  assert.deepEqual(rows(MESSENGER.normalize('NFD')), ['Zoë||']);
+});
