@@ -8,18 +8,27 @@ import { getFullName, getProfile } from '../tree/person.js';
 import { personOf } from '../tree/relatives.js';
 
 // `state` is `{tree, members, consents}` for one family; `members` includes former members. An identity is
-// `{personName, birthYear}`, which every consent also stores.
+// `{personName, birthName, birthYear}`, which every consent also stores.
 
 const GENERATION_YEARS_MIN = 12;
 const CLOSE_RELATIVE_DISTANCE_MAX = 3;
 
 export const getIdentity = (person) => ({
   personName: getFullName(person),
+  birthName: person.birthName ?? '',
   birthYear: lifeDateYear(person.birthDate),
 });
 
-const getNameKey = ({ personName }) => fold(visibleText(personName)).replace(/[^\p{L}\p{N}]/gu, '');
-const hasSameName = (first, second) => getNameKey(first) !== '' && getNameKey(first) === getNameKey(second);
+const listNameWords = (name) => fold(visibleText(name)).match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** Returns the whole name, and the first name with each surname, so that a middle or birth name hides nobody. */
+function listNameKeys({ personName, birthName = '' }) {
+  const words = listNameWords(personName);
+  const surnames = [words.slice(1).at(-1), listNameWords(birthName).at(-1)].filter(Boolean);
+  return words.length === 0 ? [] : [words.join(''), ...surnames.map((surname) => words[0] + surname)];
+}
+
+const hasSameName = (first, second) => listNameKeys(first).some((key) => listNameKeys(second).includes(key));
 
 /** Namesakes count as one person unless their birth years are known to be a generation apart. */
 function isPossibleDuplicate(first, second) {

@@ -242,3 +242,10 @@ test('an earlier save of the same device that arrives late changes nothing', () 
   );
   equal(mergeDraft(applyDraft(emptyStory, secondDraft), firstDraft), null);
 });
+
+for (const names of [{ givenName: 'Rosa M.' }, { surname: 'Reyes' }]) {
+  test(`a dead copy of a member with the name ${Object.values(names)} is refused`, () => {
+    const persons = { copy: { ...deadRosaCopy, ...names } };
+    throws(() => getConsenterId('copy', { persons }), { reason: 'storyNamesake' });
+  });
+}
