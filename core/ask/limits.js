@@ -8,7 +8,7 @@ export const HISTORY_TURNS_MAX = 3;
 export const REQUEST_LENGTH_MAX = 24_000;
 
 /** The number of documents of each kind that one question reads. */
-export const SOURCE_LIMITS = { posts: 20, sparks: 5, events: 15, tasks: 15 };
+export const SOURCE_LIMITS = { posts: 20, sparks: 5, events: 100, tasks: 100 };
 
 /** AI requests per member in 24 hours. */
 export const DAILY_LIMITS = { question: 50, transcription: 50, suggestion: 50 };

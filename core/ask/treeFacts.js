@@ -3,7 +3,7 @@ import { wordLifeDate } from '../lifeDate.js';
 import { isActive } from '../permissions.js';
 import { findBirthdayPersons, listBirthdays } from '../plan/birthdays.js';
 import { excerpt } from '../text.js';
-import { findKinship, kinshipFinder } from '../tree/kinship/findKinship.js';
+import { kinshipFinder } from '../tree/kinship/findKinship.js';
 import { wordKinship } from '../tree/kinship/wordKinship.js';
 import { getFullName, getProfile } from '../tree/person.js';
 import { childrenOf, parentsOf, partnersOf, personOf } from '../tree/relatives.js';
@@ -67,6 +67,18 @@ function selectNamedPersons(tree, text, findKinshipTo) {
   return [...new Set(persons)].slice(0, NAMED_PERSONS_MAX);
 }
 
+/** Returns what each of `persons` is to every later one. */
+function buildPairFacts(tree, persons) {
+  return persons.slice(1).flatMap((other, index) => {
+    const findKinshipTo = kinshipFinder(tree, other.id);
+    const describePerson = (person) =>
+      formatKinship(tree, person, findKinshipTo(person.id), `${getName(other)}'s`);
+    return persons
+      .slice(0, index + 1)
+      .map((person) => buildPersonFact('person', person, describePerson(person)));
+  });
+}
+
 /** Returns what the persons named in `text`, and the near relatives, are to the member `askerId`. */
 export function buildKinshipFacts(tree, askerId, text) {
   const asker = tree.persons.find(({ memberId }) => memberId === askerId);
@@ -78,11 +90,12 @@ export function buildKinshipFacts(tree, askerId, text) {
 
   const namedPersons = selectNamedPersons(tree, text, findKinshipTo);
   const facts = namedPersons.map((person) => buildFact('person', person));
-  const [first, second] = namedPersons.filter((person) => person !== asker);
-  if (second) {
-    const kinship = findKinship(tree, second.id, first.id);
-    facts.push(buildPersonFact('person', first, formatKinship(tree, first, kinship, `${getName(second)}'s`)));
-  }
+  facts.push(
+    ...buildPairFacts(
+      tree,
+      namedPersons.filter((person) => person !== asker),
+    ),
+  );
   const relatives = asker ? listNearRelatives(tree, asker) : [];
   return facts.concat(
     relatives

@@ -110,3 +110,8 @@ test('an invented citation or link yields no source', () => {
 test('an overlong reply is cut to ANSWER_MAX', () => {
   equal(parseReply('a'.repeat(2 * ANSWER_MAX), []).text.length, ANSWER_MAX);
 });
+
+test('two named persons get their kinship even if the question also matches others', () => {
+  const facts = listNamedFacts('How is Rosa Alvarez related to David Okafor?');
+  match(facts.map(({ text }) => text).join('\n'), /Rosa Alvarez is David Okafor's mother-in-law/);
+});
