@@ -54,11 +54,11 @@ export function createBackend(makeServices) {
     runAll(Object.values(jobs), (job) => runJob(context(), job)),
   );
 
-  // Triggers on the same documents share one deployed function, and so one cold start.
+  // Triggers on the same documents share one deployed function, and so one cold start. Some cache whole trees.
   const watchers = [...Map.groupBy(triggers, (trigger) => trigger.document)].map(([document, group]) => [
     document.replace(/\/\{\w+\}/g, '').replaceAll('/', '_'),
     onDocumentWritten(
-      { document: `families/{familyId}/${document}`, retry: true },
+      { document: `families/{familyId}/${document}`, retry: true, memory: '1GiB' },
       ({ id, data, params }) => {
         const change = {
           eventId: id,

@@ -6,6 +6,7 @@ import { logAdminAction, runAdminTransaction } from './adminActions.js';
 import { prepareHouseholdExit, prepareRequestDeletion } from './households.js';
 import { prepareInviteRevocation } from './invites.js';
 import { writePlans } from './plans.js';
+import { prepareReviewerAddition } from './reports.js';
 
 /**
  * Makes the caller a member of `ctx.family`. `prepare(tx)` does the rest of the same transaction, so that an
@@ -19,6 +20,7 @@ export async function enrollMember(
   await db.runTransaction(async (tx) => {
     const { familyId } = await root.get(`accounts/${uid}`, tx);
     refuseUnless(!familyId, 'alreadyInFamily');
+    const formerMember = await family.get(`members/${uid}`, tx);
     await prepare(tx);
     tx.set(family.ref(`members/${uid}`), {
       familyId: family.id,
@@ -28,7 +30,8 @@ export async function enrollMember(
       role,
       invitedAsPersonId,
       householdId: null,
-      permissions: ALL_PERMISSIONS,
+      // Leaving and rejoining must not restore what an admin withheld.
+      permissions: formerMember?.permissions ?? ALL_PERMISSIONS,
       status: 'active',
       validSince: account.validSince,
       joinedAt: new Date(now),
@@ -70,6 +73,9 @@ export function setMemberRole(ctx, memberId, role) {
       );
       revokeInvites();
       deleteRequests();
+    } else {
+      const addReviewer = await prepareReviewerAddition(ctx, tx, memberId);
+      addReviewer();
     }
     tx.update(ctx.family.ref(`members/${memberId}`), { role });
     logAdminAction(ctx, tx, role === 'admin' ? 'memberPromoted' : 'memberDemoted', { memberId });

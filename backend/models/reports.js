@@ -1,7 +1,9 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { canSee } from '@porchlight/core/audience';
 import { getHistoryStart, isChannelMember } from '@porchlight/core/chat';
 import { getReportTargetKind } from '@porchlight/core/help';
 import { mediaTypeOf } from '@porchlight/core/media';
+import { queryOpenAdminReports } from '@porchlight/core/queries/help';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { notifyMembers } from './alerts.js';
 import { objectKey } from './media.js';
@@ -29,15 +31,30 @@ export async function readReportTarget({ family, member }, targetPath) {
   return { reportedMemberId: target.authorId, text: target.text, mediaIds: target.mediaIds ?? [] };
 }
 
-/** Returns `[{type, url}]` with a short-lived URL for each file of the reported item. */
-export function signReportMedia({ family, services }, report) {
+/** Returns `[{type, url}]` with a short-lived URL for each file of the reported item that has not been deleted. */
+export async function signReportMedia({ family, services }, report) {
+  const records = await family.getAll(report.mediaIds.map((id) => `media/${id}`));
+  const storedIds = records.filter((record) => record?.status === 'stored').map(({ id }) => id);
+  refuseUnless(storedIds.length > 0 || records.length === 0, 'reportFilesDeleted');
   const signMedia = async (mediaId) => ({
     type: mediaTypeOf(mediaId),
     url: await services.objects.signRead(objectKey(family, report.targetPath, mediaId), {
       seconds: MEDIA_URL_SECONDS,
     }),
   });
-  return Promise.all(report.mediaIds.map(signMedia));
+  return Promise.all(storedIds.map(signMedia));
+}
+
+/** Reads the open reports to the admins, and returns a function that adds the new admin `memberId` as a reviewer. */
+export async function prepareReviewerAddition({ family }, tx, memberId) {
+  const openReports = await family.list(queryOpenAdminReports(), tx);
+  const reports = openReports.filter(
+    (report) => ![report.reporterId, report.reportedMemberId].includes(memberId),
+  );
+  return () =>
+    reports.forEach(({ id }) =>
+      tx.update(family.ref(`reports/${id}`), { reviewerIds: FieldValue.arrayUnion(memberId) }),
+    );
 }
 
 /** Marks `report` closed and notifies its reporter. */

@@ -2,13 +2,22 @@ import * as z from 'zod';
 import { readAddress } from '@porchlight/core/address';
 import { refuseUnless } from '@porchlight/core/refusal';
 import { CODE_MINUTES, addressField, codeField, passwordField, regionField } from '@porchlight/core/signIn';
+import { inFamily } from '../lib/context.js';
 import { deliver } from '../lib/deliver.js';
 import { withinRate } from '../lib/rates.js';
 import { accountFor } from '../models/accounts.js';
+import { endSharesByMember } from '../models/locationShares.js';
 import { issueCode, spendCode } from '../models/signInCodes.js';
 
 const CODES_TO_ONE_ADDRESS = { limit: 5, minutes: 60 };
 const GUESSES_AT_ONE_ADDRESS = { limit: 25, minutes: 24 * 60, failuresOnly: true };
+
+// Firebase then signs out the account's other devices, which could no longer end their own location shares.
+async function setPassword(ctx, uid, password) {
+  const { familyId } = await ctx.root.get(`accounts/${uid}`);
+  if (familyId) await endSharesByMember(inFamily(ctx, familyId), uid);
+  await ctx.auth.updateUser(uid, { password });
+}
 
 export default {
   // This never looks the address up, so neither its reply nor its timing says whether the address is known.
@@ -45,7 +54,7 @@ export default {
         spendCode(ctx, address, code),
       );
       const uid = await accountFor(ctx, address);
-      if (newPassword) await ctx.auth.updateUser(uid, { password: newPassword });
+      if (newPassword) await setPassword(ctx, uid, newPassword);
       return { token: await ctx.auth.createCustomToken(uid) };
     },
   },

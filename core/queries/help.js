@@ -28,3 +28,11 @@ export const querySupportReports = (status) => ({
   ],
   orderBy: [['createdAt', 'desc']],
 });
+
+export const queryOpenAdminReports = () => ({
+  from: 'reports',
+  where: [
+    ['recipient', '==', 'admins'],
+    ['status', '==', 'open'],
+  ],
+});

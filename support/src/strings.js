@@ -51,6 +51,7 @@ const MESSAGE_BY_ERROR_CODE = {
   codeLocked: 'Too many wrong tries. Ask for a new code.',
   codeWrong: 'That code is not right.',
   notFound: STRINGS.deleted,
+  reportFilesDeleted: 'The files have been deleted since this was reported.',
   notSetUp: 'This is not set up on the Porchlight server yet.',
   required: 'Write a reply first.',
   signInAgain: 'Your session has ended. Sign out and sign in again.',

@@ -170,6 +170,21 @@ describe('reports', async () => {
     );
   });
 
+  test('a reviewer is told when the reported files have been deleted', async () => {
+    const post = await postAs(ben, { photos: [await scene('lake', 0, 64)] });
+    const report = await createReport(cat, post.path, 'admins');
+    await ben.act('media.remove', { id: post.mediaIds[0] });
+    await refused(ann.act('report.getMedia', report), 'reportFilesDeleted');
+  });
+
+  test('a newly promoted admin becomes a reviewer of the open reports', async () => {
+    const world = await makeFamily({ Ann: null, Ben: null, Cat: null, Dan: null });
+    const { reportId } = await createReport(world.cat, `members/${world.ben.uid}`, 'admins');
+    for (const { uid } of [world.ben, world.dan])
+      await world.ann.act('member.setRole', { memberId: uid, role: 'admin' });
+    deepEqual((await world.family.get(`reports/${reportId}`)).reviewerIds, [world.ann.uid, world.dan.uid]);
+  });
+
   test('closing a report alerts the reporter', async () => {
     await ann.act('report.close', await createReport(cat, `members/${ben.uid}`, 'admins'));
     equal((await listAlerts(cat, 'help')).length, 1);

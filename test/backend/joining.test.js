@@ -58,3 +58,12 @@ test('guessing is stopped after twenty wrong codes', async () => {
     await refused(guesser.act('invite.preview', { code: `AAAAAA${guess}` }), 'inviteUnknown');
   await refused(guesser.act('invite.preview', { code: 'AAAAAA99' }), 'tooFast');
 });
+
+test('a member who leaves and rejoins keeps their withheld permissions', async () => {
+  const { ann, ben, family } = await makeFamily({ Ann: null, Ben: null });
+  const { code } = await ann.act('invite.create', { shared: true });
+  await family.ref(`members/${ben.uid}`).update({ 'permissions.viewLocation': false });
+  await ben.act('family.leave', { isFamilyDeletionConfirmed: false });
+  await redeem(ben, code);
+  equal((await family.get(`members/${ben.uid}`)).permissions.viewLocation, false);
+});

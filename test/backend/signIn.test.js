@@ -8,7 +8,15 @@ import {
 } from 'firebase/auth';
 import { MINUTE } from '@porchlight/core/time';
 import { bareClient } from '../support/client.js';
-import { createPerson, lettersTo, refused, serverContext, stranger, sweep } from '../support/world.js';
+import {
+  createPerson,
+  lettersTo,
+  makeFamily,
+  refused,
+  serverContext,
+  stranger,
+  sweep,
+} from '../support/world.js';
 
 const newEmail = () => `${randomUUID()}@example.com`;
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
@@ -79,4 +87,12 @@ test('someone who registered another’s address gains nothing', async () => {
   await rejects(signInWithEmailAndPassword(squatter.auth, email, 'squatting'), {
     code: 'auth/wrong-password',
   });
+});
+
+test('setting a password ends the member’s location shares', async () => {
+  const { ann, ben, family } = await makeFamily({ Ann: null, Ben: null });
+  const share = await ann.act('location.start', { mode: 'always', viewerIds: [ben.uid] });
+  const input = { address: ann.email, code: await codeFor(ann.email), newPassword: 'a longer password' };
+  await stranger().act('signIn.checkCode', input);
+  equal((await family.get(`locationShares/${share.id}`)).status, 'ended');
 });

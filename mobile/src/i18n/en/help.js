@@ -107,6 +107,7 @@ export default {
   'refusal.agentOnly': 'Only a support agent can do that.',
   'refusal.noReviewer':
     'Your family has no other admin who could look at this. Send it to Porchlight support instead.',
+  'refusal.reportFilesDeleted': 'The files have been deleted since this was reported.',
   'refusal.reportReasonMissing': 'Choose what is wrong.',
   'refusal.ticketFull': 'This conversation has reached {{limit}} replies. Please ask a new question.',
 };

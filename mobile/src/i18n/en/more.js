@@ -29,7 +29,8 @@ export default {
   'profile.discardText': 'Your name and photo will stay as they were.',
 
   'password.title': 'Password',
-  'password.intro': 'To be sure that it is you, we first send a code to {{address}}.',
+  'password.intro':
+    'To be sure that it is you, we first send a code to {{address}}. A new password signs out your other devices and stops your location sharing.',
   'password.saved': 'Your new password is set',
   'password.notNeeded': 'No password needed',
 
