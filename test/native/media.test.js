@@ -7,6 +7,7 @@ import { createVideoPlayer } from 'expo-video';
 import { Linking, Platform } from 'react-native';
 import createDeviceMediaStore from '../../dev/app/deviceMediaStore';
 import { keepAttachment } from '../../mobile/src/device/attachments';
+import { pickAssets } from '../../mobile/src/device/picker';
 import { openRemoteFile, openTextFile, saveRemoteFile } from '../../mobile/src/device/saveFile';
 import { queuedFiles, seenFiles } from '../../mobile/src/device/shelves';
 import { prepareVideo } from '../../mobile/src/device/videos';
@@ -324,4 +325,9 @@ test('trimming the picture cache keeps the offline tree', async () => {
   const removeSpy = jest.spyOn(seenFiles, 'remove');
   await makeRuntime().pictures.uriOf({ holder: 'posts/ben_1', name: 'ben_new.image' });
   await waitFor(() => expect(removeSpy.mock.calls).toEqual([['ben_old.image']]));
+});
+
+test('a limit that Android’s picker would reject is left to the platform', async () => {
+  await pickAssets({ limit: 500 });
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 0 }));
 });

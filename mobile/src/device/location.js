@@ -119,8 +119,8 @@ export function startBackgroundUpdates({ profile, isForeground }) {
   };
   return Location.startLocationUpdatesAsync(TASK_NAME, {
     ...TASK_OPTIONS_BY_PROFILE[profile],
-    // The lowest accuracy that can still resolve a saved place.
-    accuracy: Location.Accuracy.Balanced,
+    // Balanced, about 100 m, cannot resolve a small saved place, but High would drain the battery in an endless share.
+    accuracy: profile === 'timed' ? Location.Accuracy.High : Location.Accuracy.Balanced,
     showsBackgroundLocationIndicator: true,
     // Android rejects this option in the background. A service that is already running continues without it.
     ...(isForeground && { foregroundService }),

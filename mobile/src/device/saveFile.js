@@ -1,23 +1,16 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { Refusal, refuseUnless } from '@porchlight/core/refusal';
-
-const getExportDirectory = () => new Directory(Paths.cache, 'exports');
-
-/** Deletes the app's copy of the last file that was saved or shared. */
-export function deleteExportedFile() {
-  const directory = getExportDirectory();
-  if (directory.exists) directory.delete();
-}
+import { getExportDirectory } from './exportDirectory';
 
 /**
  * Returns a File named `fileName` in an empty cache directory. The previous export is deleted here rather than after
  * sharing, because on Android the receiving app can still be reading it when `shareAsync` resolves.
  */
 function createExportFile(fileName) {
-  deleteExportedFile();
   const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
   directory.create();
   // `fileName` can come from another member, so it must not be able to form a path.
   return new File(directory, fileName.replace(/[/\\:*?"<>|%#]|^\.+/g, '_'));
@@ -39,9 +32,19 @@ async function openFile(file, options = {}) {
   await (canPreview ? file.preview(options) : shareAsync(file.uri, options));
 }
 
+async function copyWithUnusedName(file, directory) {
+  try {
+    await file.copy(directory);
+  } catch (error) {
+    if (error.code !== 'ERR_DESTINATION_ALREADY_EXISTS') throw error;
+    file.rename(`${Date.now()}-${file.name}`);
+    await file.copy(directory);
+  }
+}
+
 async function copyToPickedDirectory(file) {
   try {
-    await file.copy(await Directory.pickDirectoryAsync());
+    await copyWithUnusedName(file, await Directory.pickDirectoryAsync());
   } catch (error) {
     if (error.code !== 'ERR_PICKER_CANCELLED') throw new Refusal('saveFailed', { cause: error.message });
   }

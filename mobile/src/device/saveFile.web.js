@@ -18,6 +18,3 @@ export async function openTextFile({ text, fileName, mimeType }) {
 
 export const openRemoteFile = saveRemoteFile;
 export const saveToPhotoLibrary = saveRemoteFile;
-
-/** Does nothing, because a browser download leaves no copy in the app's storage. */
-export function deleteExportedFile() {}

@@ -1,5 +1,5 @@
-import { deleteExportedFile } from '../device/saveFile';
 import { clearShelf, queuedFiles } from '../device/shelves';
+import { deleteTemporaryFiles } from '../device/temporaryFiles';
 import { clearStoredValues, listStorageOwners } from './drawer';
 
 // Signing out keeps the `location` values on purpose, so they do not indicate leftover content.
@@ -15,7 +15,7 @@ export async function deleteOrphanedLocalData({ api, pictures }) {
   if (uids.length === 0) return;
   const { deletedUids = [] } = await api.act('account.listDeleted', { uids });
   if (deletedUids.length === 0) return;
-  deleteExportedFile();
+  deleteTemporaryFiles();
   await pictures.wipe();
   await Promise.all(deletedUids.map(deleteLocalAccountData));
 }

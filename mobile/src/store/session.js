@@ -3,8 +3,8 @@ import { PERMISSIONS, acceptsSignIn, can, isActive } from '@porchlight/core/perm
 import { accountOf, memberWithId } from '@porchlight/core/queries/family';
 import { SECOND } from '@porchlight/core/time';
 import { watchOnline } from '../device/network';
-import { deleteExportedFile } from '../device/saveFile';
 import { clearShelf, queuedFiles } from '../device/shelves';
+import { deleteTemporaryFiles } from '../device/temporaryFiles';
 import { logFailure } from '../utils/log';
 import { DIRECTORY } from './directory';
 import openDrawer from './drawer';
@@ -110,7 +110,7 @@ export default function createSession({
     if (previous && previous !== uid) {
       await change({ uid: null, account: null, me: null, stage: 'signedOut' });
       await Promise.all([cache.wipe(), drawerOf(previous).clear()]);
-      deleteExportedFile();
+      deleteTemporaryFiles();
     }
     cache.open(uid);
     const saved = uid && (await drawerOf(uid).read('last'));

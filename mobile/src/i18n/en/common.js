@@ -110,7 +110,7 @@ export default {
   'refusal.fileTooLarge': 'That file is too large. The limit is {{limit, number}} MB.',
   'refusal.pickerFailed':
     'One of the photos or videos could not be read or downloaded, so none was added. Try choosing fewer at a time.',
-  'refusal.saveFailed': 'It could not be saved there. The folder may already have a file with that name.',
+  'refusal.saveFailed': 'It could not be saved there. Try another folder.',
   'refusal.audioInUseByCall': 'You can do that when your call has ended.',
   'refusal.fileUnreadable': '“{{name}}” could not be read, so it was left out.',
   'refusal.noHousehold': 'You are not in a household yet. An admin can put you in one.',
