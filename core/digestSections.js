@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import { canSee } from './audience.js';
+import { canSee, readableKeys } from './audience.js';
 import { getUtcMidnight } from './dateKeys.js';
 import { SECTION_ITEMS_MAX } from './digest.js';
 import { isActive } from './permissions.js';
@@ -15,7 +15,8 @@ const formatDate = (dateKey) => format(new TZDate(getUtcMidnight(dateKey), 'UTC'
 const getName = ({ membersById }, memberId) => membersById.get(memberId)?.displayName || 'Former member';
 
 // A post that was widened is new to its added readers at that time.
-const getSharedAt = (post) => post.widenedAt ?? post.createdAt;
+const getSharedAt = (post, member) =>
+  post.widenedAt && !readableKeys(member).includes(post.widenedFromKey) ? post.widenedAt : post.createdAt;
 const describeResponses = (post, count, type) =>
   `${formatCount(count, type)} on “${summarizePost(post, 60)}”`;
 
@@ -41,7 +42,7 @@ function buildPostReference(post) {
 
 function listPostItems(activity, { member }, isInPeriod) {
   return [...activity.postsById.values()]
-    .filter((post) => isInPeriod(getSharedAt(post)) && canSee(post, member))
+    .filter((post) => isInPeriod(getSharedAt(post, member)) && canSee(post, member))
     .sort((a, b) => b.createdAt - a.createdAt)
     .map((post) => ({
       ...buildPostReference(post),
@@ -109,8 +110,9 @@ function listEventItems({ events }, { member, timeZone }, isInPeriod) {
     }));
 }
 
-function describeTask(task) {
+function describeTask(task, member) {
   if (isTaskDone(task)) return 'Done';
+  if (task.assigneeId !== member.id) return 'Reopened';
   return task.dueAt ? `Yours, due ${formatDate(task.dueAt)}` : 'Yours to do';
 }
 
@@ -122,7 +124,7 @@ function listTaskItems({ tasks }, { member }, isInPeriod) {
       link: `/task/${task.id}`,
       actorId: task.statusChangedAt === task.updatedAt ? task.statusChangedBy : task.creatorId,
       title: task.title,
-      detail: describeTask(task),
+      detail: describeTask(task, member),
     }));
 }
 

@@ -68,10 +68,13 @@ function buildRecipientFields({ member, delivery, quietUntil }) {
   };
 }
 
-/** Returns the `recipients` whose inbox row `alertId` does not show an event later than `occurredAt`. */
-async function omitSupersededRecipients({ family }, alertId, occurredAt, recipients) {
+/** Sets `isSuperseded` on each recipient whose row shows an event after `occurredAt`, or omits them if it is read. */
+async function markSupersededRecipients({ family }, alertId, occurredAt, recipients) {
   const rows = await family.getAll(recipients.map(({ member }) => getAlertPath(member.id, alertId)));
-  return recipients.filter((_, index) => (rows[index]?.occurredAt ?? 0) <= occurredAt);
+  return recipients.flatMap((recipient, index) => {
+    if ((rows[index]?.occurredAt ?? 0) <= occurredAt) return [recipient];
+    return rows[index].unreadCount > 0 ? [{ ...recipient, isSuperseded: true }] : [];
+  });
 }
 
 /**
@@ -85,7 +88,10 @@ function storeAlert({ db, family }, alertId, alert, recipients) {
     const newRecipients = recipients.filter(({ member }) => !notifiedIds.includes(member.id));
     for (const recipient of newRecipients) {
       const alertRef = family.ref(getAlertPath(recipient.member.id, alertId));
-      tx.set(alertRef, { ...alert, ...buildRecipientFields(recipient) }, { merge: true });
+      const fields = recipient.isSuperseded
+        ? { unreadCount: FieldValue.increment(1) }
+        : { ...alert, ...buildRecipientFields(recipient) };
+      tx.set(alertRef, fields, { merge: true });
     }
     tx.set(family.ref(eventPath), {
       recipientIds: [...notifiedIds, ...newRecipients.map(({ member }) => member.id)],
@@ -102,7 +108,7 @@ function storeAlert({ db, family }, alertId, alert, recipients) {
  *
  * `link` is the app path that the alert opens, and `sourcePath` is the document that it describes. Events with
  * the same `groupKey` share one inbox row; chat events are grouped by `link` by default. If
- * `hasLaterEvent`, a row that already shows an event after `occurredAt` is left unchanged.
+ * `hasLaterEvent`, a row that already shows an event after `occurredAt` only counts this one.
  */
 export async function notifyMembers(ctx, event) {
   const { id, kind, recipientIds, link, actorId = null, sourcePath = null, occurredAt = ctx.now } = event;
@@ -129,11 +135,13 @@ export async function notifyMembers(ctx, event) {
     expiresAt: new Date(ctx.now + ALERT_RETENTION_MS),
   };
   const currentRecipients = event.hasLaterEvent
-    ? await omitSupersededRecipients(ctx, alertId, occurredAt, recipients)
+    ? await markSupersededRecipients(ctx, alertId, occurredAt, recipients)
     : recipients;
   const newRecipients = await storeAlert(ctx, alertId, alert, currentRecipients);
   const membersToPush = newRecipients
-    .filter(({ delivery, quietUntil }) => delivery === 'instant' && !quietUntil)
+    .filter(
+      ({ delivery, quietUntil, isSuperseded }) => delivery === 'instant' && !quietUntil && !isSuperseded,
+    )
     .map(({ member }) => member);
   await pushToMembers(ctx, membersToPush, { ...content, collapseKey: alertId });
   return newRecipients.map(({ member }) => member.id);

@@ -140,7 +140,10 @@ test('a late trigger does not replace the alert of a newer message', async () =>
   await waitForAlertBody(newer, 'Ben: Sorry, seven');
   const fields = { text: 'Dinner at six', sentAt: newer.snapshot.sentAt - 1000 };
   await runCreationTrigger(await sendToCat(fields, newer.channelId));
-  equal((await findAlert(cat, newer.channelId)).body, 'Ben: Sorry, seven');
+  partialDeepStrictEqual(await findAlert(cat, newer.channelId), {
+    body: 'Ben: Sorry, seven',
+    unreadCount: 2,
+  });
 });
 
 test('a message that was read before its trigger ran sends no alert', async () => {

@@ -160,3 +160,13 @@ test('a held invitation is not listed beside its event', () => {
   };
   equal(formatHeadline(buildContent({ events: [EVENT], heldAlerts: [alert] }).sections), '1 event');
 });
+
+test('a widened post is not listed again for its earlier readers', () => {
+  const post = { ...POST, createdAt: -1, widenedAt: 50, widenedFromKey: 'household:north' };
+  deepEqual(buildContent({ posts: [post] }).itemIds, []);
+});
+
+test('a task that its assignee reopened is not described as the creator’s own', () => {
+  const task = { ...TASK, creatorId: 'ann', assigneeId: 'ben', statusChangedAt: 50, statusChangedBy: 'ben' };
+  equal(buildContent({ tasks: [task] }).sections[0].items[0].detail, 'Reopened');
+});

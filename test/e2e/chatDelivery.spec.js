@@ -9,6 +9,7 @@ import {
   openThread,
   sendMessageAs,
   sendText,
+  syncChannels,
 } from './support/chat.js';
 import {
   button,
@@ -197,6 +198,7 @@ test('a thread opens at its first unread message, even on an earlier page @chat'
 
 test('a slow upload shows its progress and does not delay another chat @chat', async ({ device }) => {
   const { ann, listTexts } = await createDirectChat();
+  await syncChannels(ann);
   const page = await device(ann);
   const upload = Promise.withResolvers();
   await page.route(/\.file/, (route) => upload.promise.then(() => route.continue()));

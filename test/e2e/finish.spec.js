@@ -30,12 +30,15 @@ test.beforeAll(async () => {
   admin = { uid, email, familyId, family: serverContext({ familyId }).family };
 });
 
-function recordConsoleProblems(page) {
-  const messages = [];
-  page.on('console', (message) => {
-    if (['error', 'warning'].includes(message.type())) messages.push(message.text());
-  });
-  return messages;
+/** Returns an array of the page's console errors and warnings since its launch, to which later ones are appended. */
+async function recordConsoleProblems(page) {
+  const problems = [];
+  function recordMessage(message) {
+    if (['error', 'warning'].includes(message.type())) problems.push(message.text());
+  }
+  page.on('console', recordMessage);
+  (await page.consoleMessages()).forEach(recordMessage);
+  return problems;
 }
 
 async function inspectRoute(page, name) {
@@ -49,7 +52,7 @@ async function inspectRoute(page, name) {
 
 /** Opens and inspects every route that the navigator has registered, so that none can be left out. */
 async function inspectAllRoutes(page) {
-  const consoleProblems = recordConsoleProblems(page);
+  const consoleProblems = await recordConsoleProblems(page);
   const runtime = await runtimeOf(page);
   await runtime.evaluate(
     ({ store }, payload) => store.dispatch({ type: 'appearance/changed', payload }),

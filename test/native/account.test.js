@@ -128,3 +128,20 @@ describe('a saved archive', () => {
     expect(cachedFile.exists).toBe(false);
   });
 });
+
+test('the picker’s copy of a photo is deleted at sign-out', async () => {
+  const { session } = await renderApp();
+  await screen.findByLabelText('New post');
+  const pickedFile = new File(Paths.cache, 'ImagePicker', 'photo.jpg');
+  pickedFile.create({ intermediates: true });
+  await act(() => session.signOut());
+  expect(pickedFile.exists).toBe(false);
+});
+
+test('signing out with no family asks first', async () => {
+  const documents = { 'accounts/ann': { address: 'ann@example.com', status: 'active', familyId: null } };
+  const { store } = await renderApp({ documents });
+  await pressButton('Sign out');
+  await screen.findByLabelText('Close');
+  expect(store.getState().session.uid).toBe('ann');
+});

@@ -42,11 +42,12 @@ export default function useDraft(name, blank) {
   }, [drawer, empty, name, report, show]);
 
   const applyChange = useCallback(
-    (fields) => {
-      show(mergeFields(latest.current, fields));
+    (fields, saved) => {
+      // `saved` stands in while this hook's own read is still pending.
+      show(mergeFields(latest.current === empty ? { ...empty, ...saved } : latest.current, fields));
       return drawer.keep(name, latest.current).catch(report);
     },
-    [drawer, name, report, show],
+    [drawer, empty, name, report, show],
   );
 
   useEffect(() => {
@@ -61,10 +62,12 @@ export default function useDraft(name, blank) {
   // A task such as video compression can finish after its screen has closed, when this hook's copy is stale.
   const change = useCallback(
     (fields) => {
-      const applyToEditor = isUnmounted.current ? mountedEditors.get(editorKey) : applyChange;
-      if (applyToEditor) return applyToEditor(fields);
-      const saveMerged = (saved) => drawer.keep(name, mergeFields({ ...empty, ...saved }, fields));
-      return drawer.read(name).then(saveMerged).catch(report);
+      if (!isUnmounted.current) return applyChange(fields);
+      function applyToSaved(saved) {
+        if (mountedEditors.has(editorKey)) return mountedEditors.get(editorKey)(fields, saved);
+        return drawer.keep(name, mergeFields({ ...empty, ...saved }, fields));
+      }
+      return drawer.read(name).then(applyToSaved).catch(report);
     },
     [applyChange, drawer, editorKey, empty, name, report],
   );

@@ -36,7 +36,7 @@ export function useFirstStepsProgress() {
   const posts = usePosts('post');
   const person = useLive(queryPersonByMember(useMe().id));
   const parentRelations = useLive(person.doc ? queryAnyParentRelation(person.doc.id) : null);
-  if (!hasLoaded(posts) || !hasLoaded(person.doc ? parentRelations : person)) return null;
+  if (!hasLoaded(posts) || !hasLoaded(person)) return null;
   return {
     invite: members.length > 1,
     parents: parentRelations.docs.length > 0,

@@ -52,7 +52,7 @@ export default function useMessageDraft(channelId) {
     // Keeps anything that was typed or attached while the outbox was saving.
     await change(({ text, attachments }) => ({
       text: text.startsWith(draft.text) ? text.slice(draft.text.length) : text,
-      attachments: attachments.filter((attachment) => !draft.attachments.includes(attachment)),
+      attachments: attachments.filter(({ id }) => !draft.attachments.some((sent) => sent.id === id)),
       replyToId: null,
     }));
   });

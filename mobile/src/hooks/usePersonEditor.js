@@ -18,6 +18,7 @@ export default function usePersonEditor(person) {
   const saveEdit = useTreeEdit();
   const [base, setBase] = useState(() => getProfile(person));
   const [attachment, setAttachment] = useState(null);
+  const [storageFullError, setStorageFullError] = useState(null);
   // `{current, profile, conflicts}` while a merge is in progress.
   const [merge, setMerge] = useState(null);
   const form = usePersonForm(base);
@@ -52,12 +53,13 @@ export default function usePersonEditor(person) {
   async function saveProfile() {
     const edited = await form.readProfile();
     if (listChangedFields(base, edited).length === 0) return;
-    if (attachment && attachment.id === edited.photoId)
-      await dispatch(uploadPersonPhoto(person.id, attachment));
     try {
+      if (attachment && attachment.id === edited.photoId)
+        await dispatch(uploadPersonPhoto(person.id, attachment));
       const description = t('tree.edit.updated', { name: formatPersonName(edited) });
       await saveEdit('tree.updatePerson', { personId: person.id, base, edited }, description);
     } catch (error) {
+      setStorageFullError(error.reason === 'storageFull' ? error : null);
       if (error.reason === 'profileConflict') {
         const { current } = error.values;
         setMerge({ current, ...mergeProfiles({ base, edited, current }) });
@@ -68,6 +70,7 @@ export default function usePersonEditor(person) {
 
   return {
     form,
+    storageFullError,
     conflict: merge && getNextConflict(),
     changePhoto,
     resolveConflict,

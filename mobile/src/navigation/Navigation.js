@@ -44,13 +44,12 @@ function Screens({ stage }) {
     >
       {stage === 'member' && <Stack.Screen name="Home" component={Tabs} />}
       {ROUTES.filter(({ stages = ['member'] }) => stages.includes(stage)).map(
-        ({ name, screen, getId, rises, persistsAcrossStages }) => (
+        ({ name, screen, rises, persistsAcrossStages }) => (
           <Stack.Screen
             key={name}
             navigationKey={persistsAcrossStages ? undefined : stage}
             name={name}
             getComponent={screen}
-            getId={getId}
             options={rises && { animation: 'slide_from_bottom' }}
           />
         ),

@@ -24,7 +24,7 @@ import wall from '../screens/wall';
  * - `tab`: `{name, path, icon, screen, useBadge}`. Tabs follow the order below.
  * - `routes`: `[{name, path, screen, stages, rises}]`. `screen` loads the component when it is first opened, and
  *   `stages` says who can open it: members, unless it lists signedOut or noFamily. A route closes when the stage
- *   changes, unless it sets `persistsAcrossStages`. `getId` is React Navigation's.
+ *   changes, unless it sets `persistsAcrossStages`.
  * - `Banner`: drawn above every screen, at every stage.
  * - `Companion`: mounted for as long as a member is signed in.
  */

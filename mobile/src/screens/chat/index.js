@@ -12,12 +12,7 @@ export default {
   routes: [
     { name: 'NewChat', path: 'new-chat', screen: () => require('./NewChat').default },
     { name: 'NewGroup', path: 'new-group', screen: () => require('./NewGroup').default },
-    {
-      name: 'Thread',
-      path: 'chat/:channelId',
-      getId: ({ params }) => params.channelId,
-      screen: () => require('./Thread').default,
-    },
+    { name: 'Thread', path: 'chat/:channelId', screen: () => require('./Thread').default },
     { name: 'ChatDetails', path: 'chat/:channelId/details', screen: () => require('./ChatDetails').default },
   ],
   Companion: RevokedChannelPurger,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import IconTile from '../../components/IconTile';
@@ -7,11 +8,10 @@ import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import Txt from '../../components/Txt';
-import useRuntime from '../../hooks/useRuntime';
 import { useAccount, useHeldInvite } from '../../hooks/useSession';
-import useTask from '../../hooks/useTask';
 import { t } from '../../i18n';
 import { PILL, themed, tint } from '../../theme';
+import { SignOutSheet } from '../more/SignOutRows';
 import DoorNotice from './DoorNotice';
 import Invitation from './Invitation';
 import StepTitle from './StepTitle';
@@ -52,7 +52,7 @@ export default function FoundOrJoin({ navigation }) {
   const styles = useStyles();
   const invite = useHeldInvite();
   const account = useAccount();
-  const signOut = useTask(useRuntime().session.signOut);
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   return (
     <Screen glow header={null}>
       <View style={[styles.disc, styles.upper]} />
@@ -64,13 +64,14 @@ export default function FoundOrJoin({ navigation }) {
         <Txt kind="caption" center>
           {t('begin.signedInAs', { address: account?.address })}
         </Txt>
-        <Button look="quiet" title={t('common.signOut')} busy={signOut.busy} onPress={signOut.run} />
+        <Button look="quiet" title={t('common.signOut')} onPress={() => setIsSignOutOpen(true)} />
         <Button
           look="quiet"
           title={t('deletion.title')}
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Down>
+      {isSignOutOpen && <SignOutSheet scope="device" onClose={() => setIsSignOutOpen(false)} />}
     </Screen>
   );
 }

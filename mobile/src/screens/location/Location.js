@@ -6,7 +6,6 @@ import RowGroup from '../../components/RowGroup';
 import Screen, { useBottomClearance } from '../../components/Screen';
 import Withheld from '../../components/Withheld';
 import { useIncomingShares, useOwnShares } from '../../hooks/useLocationShares';
-import useMarkAlertsRead from '../../hooks/useMarkAlertsRead';
 import useRuntime from '../../hooks/useRuntime';
 import { t } from '../../i18n';
 import { COLUMN } from '../../theme';
@@ -16,7 +15,6 @@ import Sharers from './Sharers';
 import SharersMap from './SharersMap';
 
 export default function Location({ navigation, route }) {
-  useMarkAlertsRead('/location');
   const hasMap = Boolean(useRuntime().MapView);
   const bottomClearance = useBottomClearance();
   const own = useOwnShares();

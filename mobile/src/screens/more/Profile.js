@@ -9,6 +9,7 @@ import Screen from '../../components/Screen';
 import SendState from '../../components/SendState';
 import { useMembersFeed } from '../../hooks/useAdmin';
 import { useMe } from '../../hooks/useFamily';
+import { useUnsent } from '../../hooks/useOutbox';
 import useProfileForm from '../../hooks/useProfileForm';
 import { t } from '../../i18n';
 
@@ -18,7 +19,8 @@ export default function Profile({ navigation }) {
   const { form, displayName, photoId, isDirty, changePhoto, discardPhoto } = useProfileForm(profile);
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
-  const isSaved = form.formState.isSubmitted && !isDirty && !profile.parcelId;
+  const outboxEntry = useUnsent().findLast(({ lane }) => lane === `members/${me.id}`);
+  const isSaved = form.formState.isSubmitted && !isDirty && !outboxEntry;
 
   function discardAndLeave() {
     discardPhoto();
@@ -38,7 +40,7 @@ export default function Profile({ navigation }) {
         autoComplete="name"
       />
       <Notice text={form.error} />
-      <SendState parcelId={profile.parcelId} />
+      <SendState parcelId={outboxEntry?.id} />
       {isSaved && <Notice tone="success" text={t('profile.saved')} />}
       <Button title={t('common.save')} disabled={!isDirty} busy={form.busy} onPress={form.submit} />
       {blockedAction && (

@@ -12,7 +12,7 @@ import { signOutAllDevices, signOutDevice } from '../../store/signOut';
 import OfflineSignOutNotice from '../location/OfflineSignOutNotice';
 
 /** `scope` is 'device' or 'everywhere'. */
-function SignOutSheet({ scope, onClose }) {
+export function SignOutSheet({ scope, onClose }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const unsentCount = useUnsent().length;

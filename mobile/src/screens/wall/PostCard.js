@@ -22,7 +22,7 @@ function PostCard({ post, opened }) {
   const navigation = useNavigation();
   const arrived = post.parcelId !== post.id;
   const count = post.commentCount ?? 0;
-  const isTruncated = !opened && isLongText(post.text);
+  const isTruncated = !opened && arrived && isLongText(post.text);
   const openPost = () => navigation.navigate('Post', { postId: post.id });
 
   // The list reuses a card for another post, so parts with state of their own are keyed.

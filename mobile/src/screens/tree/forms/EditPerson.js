@@ -5,17 +5,19 @@ import EmptyState from '../../../components/EmptyState';
 import FeedState from '../../../components/FeedState';
 import PhotoChooser from '../../../components/PhotoChooser';
 import Screen from '../../../components/Screen';
+import UpgradeNotice from '../../../components/UpgradeNotice';
 import { useMe } from '../../../hooks/useFamily';
 import useLive from '../../../hooks/useLive';
 import usePersonEditor from '../../../hooks/usePersonEditor';
-import { t } from '../../../i18n';
+import { explain, t } from '../../../i18n';
 import { formatPersonName } from '../../../utils/persons';
 import ConflictSheet from './ConflictSheet';
 import FormScreen from './FormScreen';
 import ProfileFields from './ProfileFields';
 
 function EditPersonForm({ person }) {
-  const { form, conflict, changePhoto, resolveConflict, cancelMerge, saveProfile } = usePersonEditor(person);
+  const { form, storageFullError, conflict, changePhoto, resolveConflict, cancelMerge, saveProfile } =
+    usePersonEditor(person);
   const photoId = useWatch({ control: form.control, name: 'photoId' });
   return (
     <FormScreen
@@ -30,6 +32,7 @@ function EditPersonForm({ person }) {
         photoId={photoId}
         onChange={changePhoto}
       />
+      {storageFullError && <UpgradeNotice text={explain(storageFullError)} />}
       <ProfileFields form={form} />
       {conflict && (
         <ConflictSheet
