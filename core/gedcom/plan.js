@@ -70,6 +70,18 @@ function planRelations({ file, tree, createId }, targetIds) {
   return relations;
 }
 
+/** Sorts last each relation whose child already has a stored birth parent of that sex, so it is omitted first. */
+function sortByMissingParentSex(relations, tree, targets) {
+  const sexById = new Map([
+    ...targets.map(({ id, sources }) => [id, sources[0].sex]),
+    ...tree.persons.map(({ id, sex }) => [id, sex]),
+  ]);
+  const getRoleKey = ({ fromPersonId, toPersonId }) => `${toPersonId} ${sexById.get(fromPersonId)}`;
+  const storedRoleKeys = new Set(tree.relations.filter(({ kind }) => kind === 'birth').map(getRoleKey));
+  const isRoleFilled = (relation) => storedRoleKeys.has(getRoleKey(relation));
+  return [...relations.filter((relation) => !isRoleFilled(relation)), ...relations.filter(isRoleFilled)];
+}
+
 /** Returns `relations` without those that would give a stored person more than `BIRTH_PARENTS_MAX` birth parents. */
 function omitExcessBirthParents(relations, tree) {
   const birthParentCounts = new Map(tree.persons.filter(({ unknown }) => !unknown).map(({ id }) => [id, 0]));
@@ -102,7 +114,7 @@ export function planImport(input) {
     sources,
   }));
   const newRelations = planRelations(input, targetIds);
-  const relations = omitExcessBirthParents(newRelations, tree);
+  const relations = omitExcessBirthParents(sortByMissingParentSex(newRelations, tree, targets), tree);
   return {
     additions: targets.filter(({ id }) => !storedIds.has(id)),
     updates: targets.filter(({ id }) => storedIds.has(id)),

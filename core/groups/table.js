@@ -3,10 +3,9 @@ import { refuseUnless } from '../refusal.js';
 import { fold } from '../text.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const NAME_COLUMNS = ['saved', 'full', 'given', 'surname', 'shown'];
 const HEADINGS = Object.entries({
   saved: /^(saved|contact) ?name$/,
-  full: /^((full|member|participant|your|your full) ?)?names?$|^nombre completo$|^(member|participant|person|nom)$/,
+  full: /^((full|member|participant|your|your full) ?)?names?$|^nombre completo$|^(member|participant|person|who|nom)$/,
   given: /^(first|given|fore) ?name$|^(first|vorname|nombre|prenom)$/,
   middle: /^(middle|additional) ?name$/,
   surname: /^(last|family|sur) ?name$|^(last|nachname|apellidos?)$/,
@@ -83,22 +82,11 @@ function readRow(cells, columns) {
   };
 }
 
-/** If no heading names a person, returns `columns` with the first unknown column of words marked as the name. */
-function inferNameColumn(columns, rows) {
-  if (columns.some((column) => NAME_COLUMNS.includes(column))) return columns;
-  const index = columns.findIndex(
-    (column, columnIndex) =>
-      !column && rows.some((cells) => /^\s*\p{L}[^\d@]*$/u.test(cells[columnIndex] ?? '')),
-  );
-  return columns.map((column, columnIndex) => (columnIndex === index ? 'full' : column));
-}
-
-export function readTable(text, { delimiter, row, columns: headingColumns }) {
+export function readTable(text, { delimiter, row, columns }) {
   const { data, errors } = parse(text, delimiter);
   const unclosed = errors.find(({ code }) => code === 'MissingQuotes');
   refuseUnless(!unclosed, 'groupUnclosedQuote', { row: unclosed?.row + 1 });
   const heading = data[row].join();
   const rows = data.slice(row + 1).filter((cells) => cells.some(Boolean) && cells.join() !== heading);
-  const columns = inferNameColumn(headingColumns, rows);
   return { source: 'csv', people: rows.map((cells) => readRow(cells, columns)) };
 }

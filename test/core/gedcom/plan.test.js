@@ -159,3 +159,16 @@ test('a merged person gains no third or fourth birth parent', () => {
   const plan = planFile(buildTrio('Ann /Lee/', 'Robert /Lee/', 'Mary /Hart/'), leeTree, merges);
   deepEqual([plan.relations.map(({ type }) => type), plan.omittedRelationCount], [['spouse'], 2]);
 });
+
+test('a merged person who has a father gains the file’s mother', () => {
+  const tree = {
+    persons: [{ id: 'ann' }, { id: 'dad', sex: 'm' }],
+    relations: [{ type: 'parent', kind: 'birth', fromPersonId: 'dad', toPersonId: 'ann' }],
+  };
+  const bytes = buildTrio('Ann /Lee/', 'Robert /Lee/\n1 SEX M', 'Mary /Hart/\n1 SEX F');
+  const { additions, relations } = planFile(bytes, tree, [
+    { personId: '@I1@', otherId: 'ann', where: 'tree' },
+  ]);
+  const { fromPersonId } = relations.find(({ toPersonId }) => toPersonId === 'ann');
+  equal(additions.find(({ id }) => id === fromPersonId).sources[0].givenName, 'Mary');
+});
