@@ -28,7 +28,15 @@ function listNameKeys({ personName, birthName = '' }) {
   return words.length === 0 ? [] : [words.join(''), ...surnames.map((surname) => words[0] + surname)];
 }
 
-const hasSameName = (first, second) => listNameKeys(first).some((key) => listNameKeys(second).includes(key));
+/** Returns true if every word of the name of `other`, initials aside, occurs in `personName` or `birthName`. */
+function includesName({ personName, birthName = '' }, other) {
+  const joinedName = listNameWords(`${personName} ${birthName}`).join('');
+  return listNameWords(other.personName).every((word) => word.length === 1 || joinedName.includes(word));
+}
+
+const hasSameName = (first, second) =>
+  listNameKeys(first).some((key) => listNameKeys(second).includes(key)) &&
+  (includesName(first, second) || includesName(second, first));
 
 /** Namesakes count as one person unless their birth years are known to be a generation apart. */
 function isPossibleDuplicate(first, second) {

@@ -249,3 +249,11 @@ for (const names of [{ givenName: 'Rosa M.' }, { surname: 'Reyes' }]) {
     throws(() => getConsenterId('copy', { persons }), { reason: 'storyNamesake' });
   });
 }
+
+test('relatives whose compound first names differ are not taken for one person', () => {
+  const persons = {
+    elena: { givenName: 'María José', surname: 'García', birthDate: '1930' },
+    carmen: { givenName: 'María Carmen', surname: 'García' },
+  };
+  equal(getConsenterId('carmen', { persons }), 'rosa');
+});
