@@ -25,6 +25,10 @@ export function deletePushTokens(ctx, tokens) {
   return deleteDocuments(ctx.db, refs);
 }
 
+export async function deleteMemberPushTokens(ctx, memberId) {
+  await deletePushTokens(ctx, getTokens(await listDevices(ctx, [memberId])));
+}
+
 /** Binds `token` to the caller's session. Past the device limit, the least recently registered is deleted. */
 export async function savePushToken(ctx, { token, platform }) {
   const { family, uid, authTime, now } = ctx;

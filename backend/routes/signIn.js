@@ -7,15 +7,19 @@ import { deliver } from '../lib/deliver.js';
 import { withinRate } from '../lib/rates.js';
 import { accountFor } from '../models/accounts.js';
 import { endSharesByMember } from '../models/locationShares.js';
+import { deleteMemberPushTokens } from '../models/pushTokens.js';
 import { issueCode, spendCode } from '../models/signInCodes.js';
 
 const CODES_TO_ONE_ADDRESS = { limit: 5, minutes: 60 };
 const GUESSES_AT_ONE_ADDRESS = { limit: 25, minutes: 24 * 60, failuresOnly: true };
 
-// Firebase then signs out the account's other devices, which could no longer end their own location shares.
+// Firebase then signs out the account's other devices, which could no longer end their shares or their pushes.
 async function setPassword(ctx, uid, password) {
   const { familyId } = await ctx.root.get(`accounts/${uid}`);
-  if (familyId) await endSharesByMember(inFamily(ctx, familyId), uid);
+  if (familyId) {
+    await endSharesByMember(inFamily(ctx, familyId), uid);
+    await deleteMemberPushTokens(inFamily(ctx, familyId), uid);
+  }
   await ctx.auth.updateUser(uid, { password });
 }
 

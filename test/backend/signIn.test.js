@@ -6,6 +6,7 @@ import {
   signInWithCustomToken,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
+import { queryPushTokensByAccount } from '@porchlight/core/queries/account';
 import { MINUTE } from '@porchlight/core/time';
 import { bareClient } from '../support/client.js';
 import {
@@ -95,4 +96,12 @@ test('setting a password ends the member’s location shares', async () => {
   const input = { address: ann.email, code: await codeFor(ann.email), newPassword: 'a longer password' };
   await stranger().act('signIn.checkCode', input);
   equal((await family.get(`locationShares/${share.id}`)).status, 'ended');
+});
+
+test('setting a password unregisters the member’s devices from push', async () => {
+  const { ann } = await makeFamily({ Ann: null });
+  await ann.act('pushToken.register', { token: randomUUID(), platform: 'ios' });
+  const input = { address: ann.email, code: await codeFor(ann.email), newPassword: 'a longer password' };
+  await stranger().act('signIn.checkCode', input);
+  equal(await serverContext().root.count(queryPushTokensByAccount(ann.uid)), 0);
 });
