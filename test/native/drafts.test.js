@@ -34,3 +34,10 @@ describe('a change from a closed screen, such as a finished compression,', () =>
     await waitFor(() => expect(result.current.draft).toEqual(expected));
   });
 });
+
+test('two open screens of one draft show the same text', async () => {
+  const lowerScreen = await renderDraft();
+  const upperScreen = await renderDraft();
+  await act(() => upperScreen.result.current.change({ text: 'Typed above' }));
+  expect(lowerScreen.result.current.draft.text).toBe('Typed above');
+});

@@ -4,8 +4,9 @@ import openDrawer from '../store/drawer';
 import { showError } from '../store/slices/toasts';
 import { useUid } from './useSession';
 
-// Maps `uid/name` to the `applyChange` of the hook that was mounted last for that draft.
-const mountedEditors = new Map();
+// One `{editorKey, show, applyChange, reset}` per mounted hook. The stack can hold the same screen twice.
+const mountedEditors = new Set();
+const listEditors = (editorKey) => [...mountedEditors].filter((editor) => editor.editorKey === editorKey);
 
 const mergeFields = (draft, fields) => ({
   ...draft,
@@ -45,26 +46,34 @@ export default function useDraft(name, blank) {
     (fields, saved) => {
       // `saved` stands in while this hook's own read is still pending.
       show(mergeFields(latest.current === empty ? { ...empty, ...saved } : latest.current, fields));
+      listEditors(editorKey).forEach((editor) => editor.show(latest.current));
       return drawer.keep(name, latest.current).catch(report);
     },
-    [drawer, empty, name, report, show],
+    [drawer, editorKey, empty, name, report, show],
   );
+
+  const reset = useCallback(() => {
+    show(empty);
+    setRestored(false);
+  }, [empty, show]);
 
   useEffect(() => {
     isUnmounted.current = false;
-    mountedEditors.set(editorKey, applyChange);
+    const editor = { editorKey, show, applyChange, reset };
+    mountedEditors.add(editor);
     return () => {
       isUnmounted.current = true;
-      if (mountedEditors.get(editorKey) === applyChange) mountedEditors.delete(editorKey);
+      mountedEditors.delete(editor);
     };
-  }, [applyChange, editorKey]);
+  }, [applyChange, editorKey, reset, show]);
 
   // A task such as video compression can finish after its screen has closed, when this hook's copy is stale.
   const change = useCallback(
     (fields) => {
       if (!isUnmounted.current) return applyChange(fields);
       function applyToSaved(saved) {
-        if (mountedEditors.has(editorKey)) return mountedEditors.get(editorKey)(fields, saved);
+        const [editor] = listEditors(editorKey);
+        if (editor) return editor.applyChange(fields, saved);
         return drawer.keep(name, mergeFields({ ...empty, ...saved }, fields));
       }
       return drawer.read(name).then(applyToSaved).catch(report);
@@ -73,10 +82,9 @@ export default function useDraft(name, blank) {
   );
 
   const clear = useCallback(() => {
-    show(empty);
-    setRestored(false);
+    listEditors(editorKey).forEach((editor) => editor.reset());
     return drawer.remove(name).catch(report);
-  }, [drawer, empty, name, report, show]);
+  }, [drawer, editorKey, name, report]);
 
   return { draft, restored, change, clear };
 }
