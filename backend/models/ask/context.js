@@ -27,9 +27,10 @@ async function loadVisibleActivity({ family, member }) {
   };
 }
 
+// Facts of equal relevance keep this order, so the few posts are not displaced by many events.
 const buildActivityFacts = ({ posts, events, tasks }, options) => [
-  ...events.map((event) => ({ ...buildEventFact(event, options), path: `events/${event.id}` })),
   ...posts.map((post) => ({ ...buildPostFact(post, options), path: `posts/${post.id}` })),
+  ...events.map((event) => ({ ...buildEventFact(event, options), path: `events/${event.id}` })),
   ...tasks.map((task) => ({ ...buildTaskFact(task, options), path: `tasks/${task.id}` })),
 ];
 

@@ -62,7 +62,7 @@ export default function Conversation({ entitlements }) {
 
   return (
     <AskLayout scroll={false} actions={actions} footer={footer}>
-      <TurnList conversation={conversation} speech={entitlements.voice ? speech : null}>
+      <TurnList conversation={conversation} speech={entitlements.voice && !voice.isRecording ? speech : null}>
         <PromptChips disabled={!entitlements.ai || isBusy || conversation.text !== ''} onAsk={handleAsk} />
       </TurnList>
       {isHistoryOpen && <HistoryDrawer conversation={conversation} onClose={() => setIsHistoryOpen(false)} />}
