@@ -15,8 +15,11 @@ const formatDate = (dateKey) => format(new TZDate(getUtcMidnight(dateKey), 'UTC'
 const getName = ({ membersById }, memberId) => membersById.get(memberId)?.displayName || 'Former member';
 
 // A post that was widened is new to its added readers at that time.
-const getSharedAt = (post, member) =>
-  post.widenedAt && !readableKeys(member).includes(post.widenedFromKey) ? post.widenedAt : post.createdAt;
+function getSharedAt(post, member) {
+  if (!post.widenedAt) return post.createdAt;
+  return readableKeys(member).includes(post.widenedFromKey) ? post.previousSharedAt : post.widenedAt;
+}
+
 const describeResponses = (post, count, type) =>
   `${formatCount(count, type)} on “${summarizePost(post, 60)}”`;
 

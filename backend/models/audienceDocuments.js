@@ -26,6 +26,7 @@ export const changeAudience = (ctx, path, audience, queryContribution) =>
       refuseUnless(can(ctx.member, 'post'), 'withheld', { permission: 'post' });
       refuseUnless((await ctx.family.list(queryContribution(document), tx)).length === 0, 'cannotWiden');
       fields.widenedAt = new Date(ctx.now);
+      fields.previousSharedAt = new Date(document.widenedAt ?? document.createdAt);
       fields.widenedFromKey = document.audienceKey;
     }
     tx.update(ctx.family.ref(path), fields);

@@ -162,7 +162,13 @@ test('a held invitation is not listed beside its event', () => {
 });
 
 test('a widened post is not listed again for its earlier readers', () => {
-  const post = { ...POST, createdAt: -1, widenedAt: 50, widenedFromKey: 'household:north' };
+  const post = {
+    ...POST,
+    createdAt: -1,
+    previousSharedAt: -1,
+    widenedAt: 50,
+    widenedFromKey: 'household:north',
+  };
   deepEqual(buildContent({ posts: [post] }).itemIds, []);
 });
 
