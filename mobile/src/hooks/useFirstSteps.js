@@ -37,6 +37,9 @@ export function useFirstStepsProgress() {
   const person = useLive(queryPersonByMember(useMe().id));
   const parentRelations = useLive(person.doc ? queryAnyParentRelation(person.doc.id) : null);
   if (!hasLoaded(posts) || !hasLoaded(person)) return null;
+  // An unfinished card stays mounted while the parents load, and a finished one never appears.
+  const mayBeComplete = members.length > 1 && posts.docs.length > 0;
+  if (mayBeComplete && person.doc && !hasLoaded(parentRelations)) return null;
   return {
     invite: members.length > 1,
     parents: parentRelations.docs.length > 0,
