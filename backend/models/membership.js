@@ -6,11 +6,11 @@ import { logAdminAction, runAdminTransaction } from './adminActions.js';
 import { prepareHouseholdExit, prepareRequestDeletion } from './households.js';
 import { prepareInviteRevocation } from './invites.js';
 import { writePlans } from './plans.js';
-import { prepareReviewerAddition } from './reports.js';
+import { addReviewerToOpenReports } from './reports.js';
 
 /**
- * Makes the caller a member of `ctx.family`. `prepare(tx)` does the rest of the same transaction, so that an
- * account is in one family however many requests race.
+ * Makes the caller a member of `ctx.family`. `prepare(tx, formerMember)` does the rest of the same transaction, so
+ * that an account is in one family however many requests race.
  */
 export async function enrollMember(
   { db, auth, root, family, uid, account, now },
@@ -21,7 +21,7 @@ export async function enrollMember(
     const { familyId } = await root.get(`accounts/${uid}`, tx);
     refuseUnless(!familyId, 'alreadyInFamily');
     const formerMember = await family.get(`members/${uid}`, tx);
-    await prepare(tx);
+    await prepare(tx, formerMember);
     tx.set(family.ref(`members/${uid}`), {
       familyId: family.id,
       userId: uid,
@@ -74,8 +74,7 @@ export function setMemberRole(ctx, memberId, role) {
       revokeInvites();
       deleteRequests();
     } else {
-      const addReviewer = await prepareReviewerAddition(ctx, tx, memberId);
-      addReviewer();
+      await addReviewerToOpenReports(ctx, tx, memberId);
     }
     tx.update(ctx.family.ref(`members/${memberId}`), { role });
     logAdminAction(ctx, tx, role === 'admin' ? 'memberPromoted' : 'memberDemoted', { memberId });

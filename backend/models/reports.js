@@ -45,16 +45,12 @@ export async function signReportMedia({ family, services }, report) {
   return Promise.all(storedIds.map(signMedia));
 }
 
-/** Reads the open reports to the admins, and returns a function that adds the new admin `memberId` as a reviewer. */
-export async function prepareReviewerAddition({ family }, tx, memberId) {
-  const openReports = await family.list(queryOpenAdminReports(), tx);
-  const reports = openReports.filter(
-    (report) => ![report.reporterId, report.reportedMemberId].includes(memberId),
-  );
-  return () =>
-    reports.forEach(({ id }) =>
-      tx.update(family.ref(`reports/${id}`), { reviewerIds: FieldValue.arrayUnion(memberId) }),
-    );
+/** Adds the new admin `memberId` to the open reports that are not by or about them. Reads, then writes, in `tx`. */
+export async function addReviewerToOpenReports({ family }, tx, memberId) {
+  for (const { id, reporterId, reportedMemberId } of await family.list(queryOpenAdminReports(), tx)) {
+    if (memberId === reporterId || memberId === reportedMemberId) continue;
+    tx.update(family.ref(`reports/${id}`), { reviewerIds: FieldValue.arrayUnion(memberId) });
+  }
 }
 
 /** Marks `report` closed and notifies its reporter. */

@@ -89,11 +89,12 @@ export default {
     async run(base, { code, displayName }) {
       const { id, familyId, personId } = await findInvite(base, code);
       const ctx = inFamily(base, familyId);
-      const { family, uid, now } = ctx;
-      return enrollMember(ctx, { displayName, role: 'member', invitedAsPersonId: personId }, async (tx) => {
-        const [invite, former] = await family.getAll([`invites/${id}`, `members/${uid}`], tx);
+      const { family, now } = ctx;
+      const fields = { displayName, role: 'member', invitedAsPersonId: personId };
+      return enrollMember(ctx, fields, async (tx, formerMember) => {
+        const invite = await family.get(`invites/${id}`, tx);
         requireUsable(invite, now);
-        refuseUnless(mayReturn(former, invite), 'needsPersonalInvite');
+        refuseUnless(mayReturn(formerMember, invite), 'needsPersonalInvite');
         refuseUnless((await family.count(activeMembers())) < MEMBERS_MAX, 'familyFull', {
           limit: MEMBERS_MAX,
         });
