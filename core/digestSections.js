@@ -145,6 +145,10 @@ function listMemberItems({ membersById }, _, isInPeriod) {
 
 // A held alert can describe a location, so its body is never copied into a digest.
 function listAlertItems(activity, reader, isInPeriod) {
+  const alerts = activity.heldAlerts.filter(
+    (alert) => alert.memberId === reader.member.id && isInPeriod(alert.createdAt),
+  );
+  if (alerts.length === 0) return [];
   const planItems = [
     ...listEventItems(activity, reader, isInPeriod),
     ...listTaskItems(activity, reader, isInPeriod),
@@ -153,8 +157,8 @@ function listAlertItems(activity, reader, isInPeriod) {
     planItems.some(
       ({ sourcePath, actorId }) => sourcePath === alert.sourcePaths[0] && actorId === alert.actorId,
     );
-  return activity.heldAlerts
-    .filter((alert) => alert.memberId === reader.member.id && isInPeriod(alert.createdAt) && !isListed(alert))
+  return alerts
+    .filter((alert) => !isListed(alert))
     .map(({ sourcePaths, link, actorId, title }) => ({
       sourcePath: sourcePaths[0] ?? null,
       link,
