@@ -77,6 +77,11 @@ describe('adding relatives', () => {
       parentIds: [fatherId],
     });
     deepEqual(await describeRelatives(siblingsOf, sibling.personId), ['Person half']);
+    const parents = await listRelatives(parentsOf, sibling.personId);
+    const descriptions = parents.map(
+      ({ person, kind }) => `${person.unknown ? 'Placeholder' : person.givenName} ${kind}`,
+    );
+    deepEqual(descriptions.sort(), ['Dad birth', 'Placeholder birth']);
   });
 
   test('adding an existing person as a child replaces their placeholder parent', async () => {
