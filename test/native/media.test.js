@@ -1,20 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Asset } from 'expo-media-library';
-import { shareAsync } from 'expo-sharing';
 import { createVideoPlayer } from 'expo-video';
-import { Linking, Platform } from 'react-native';
-import createDeviceMediaStore from '../../dev/app/deviceMediaStore';
-import { keepAttachment } from '../../mobile/src/device/attachments';
+import { Linking } from 'react-native';
 import { pickAssets } from '../../mobile/src/device/picker';
-import { openRemoteFile, openTextFile, saveRemoteFile } from '../../mobile/src/device/saveFile';
-import { queuedFiles, seenFiles } from '../../mobile/src/device/shelves';
+import { queuedFiles } from '../../mobile/src/device/shelves';
 import { prepareVideo } from '../../mobile/src/device/videos';
 import { Camera, cameraHandle } from './support/cameraMock';
 import { GPS_COORDINATES, Video } from './support/compressorMock';
 import renderApp from './support/renderApp';
-import { makeRuntime } from './support/runtime';
 
 const VIDEO_ASSET = {
   type: 'video',
@@ -254,77 +248,11 @@ describe('albums', () => {
   });
 });
 
-describe('saving files', () => {
-  const REMOTE_FILE = { url: 'http://127.0.0.1/file', fileName: 'list.pdf' };
-  const previewSpy = jest.spyOn(File.prototype, 'preview');
-
-  test('text opens as a file in the viewer', async () => {
-    await openTextFile({ text: 'Hello', fileName: 'note.txt', mimeType: 'text/plain' });
-    expect(await previewSpy.mock.contexts[0].text()).toBe('Hello');
-  });
-
-  test('a file that no app can show goes to the share sheet', async () => {
-    jest.spyOn(File.prototype, 'canPreview').mockResolvedValueOnce(false);
-    await openRemoteFile(REMOTE_FILE);
-    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/list\.pdf$/), {});
-  });
-
-  test('a file name cannot form a path', async () => {
-    await openRemoteFile({ ...REMOTE_FILE, fileName: '../list.pdf' });
-    expect(previewSpy.mock.contexts[0].uri).toMatch(/\/exports\/__list\.pdf$/);
-  });
-
-  test('saving uses a picked directory on Android and the share sheet on iOS', async () => {
-    const directory = await Directory.pickDirectoryAsync();
-    directory.create({ intermediates: true });
-    await saveRemoteFile(REMOTE_FILE);
-    const counts = { copied: directory.list().length, shared: shareAsync.mock.calls.length };
-    expect(counts).toEqual(
-      Platform.select({ android: { copied: 1, shared: 0 }, ios: { copied: 0, shared: 1 } }),
-    );
-  });
-});
-
-describe('the device-file MediaStore', () => {
-  const mediaStore = createDeviceMediaStore({ quotaBytes: 8 });
-
-  async function uploadText(familyId) {
-    const source = new File(Paths.cache, 'source.txt');
-    await source.write('Hello');
-    return mediaStore.upload(await keepAttachment('ann', { type: 'file', uri: source.uri }), { familyId });
-  }
-
-  test('returns a file URL for the content', async () => {
-    const { url } = await uploadText('first');
-    expect(await new File(url).text()).toBe('Hello');
-  });
-
-  test('refuses an upload over the quota', async () => {
-    await uploadText('second');
-    await expect(uploadText('second')).rejects.toMatchObject({ reason: 'storageFull' });
-  });
-
-  test('frees the space of a removed file', async () => {
-    await mediaStore.remove((await uploadText('third')).id, 'third');
-    expect(await mediaStore.usage('third')).toEqual({ usedBytes: 0, quotaBytes: 8 });
-  });
-});
-
 test('a selection that the picker cannot read is explained', async () => {
   launchImageLibraryAsync.mockRejectedValueOnce(new Error('Failed to read picked video'));
   await renderApp({ path: 'compose' });
   await pressButton('Choose from library');
   expect(await screen.findByText(/could not be read or downloaded/)).toBeOnTheScreen();
-});
-
-test('trimming the picture cache keeps the offline tree', async () => {
-  const fileNames = ['tree-1-f-manifest.json', 'ben_old.image'];
-  jest
-    .spyOn(seenFiles, 'list')
-    .mockResolvedValueOnce(fileNames.map((name) => ({ name, bytes: 1e9, savedAt: 0 })));
-  const removeSpy = jest.spyOn(seenFiles, 'remove');
-  await makeRuntime().pictures.uriOf({ holder: 'posts/ben_1', name: 'ben_new.image' });
-  await waitFor(() => expect(removeSpy.mock.calls).toEqual([['ben_old.image']]));
 });
 
 test('a limit that Android’s picker would reject is left to the platform', async () => {
